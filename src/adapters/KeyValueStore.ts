@@ -1,0 +1,6 @@
+/** Synchronous storage for preferences and caches. Not for secrets. */
+export interface KeyValueStore {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+}

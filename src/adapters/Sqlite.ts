@@ -1,0 +1,16 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+export interface SqliteConnection {
+  /** Runs one statement and returns its rows as arrays of column values. */
+  query(sql: string, params: SqlValue[]): Promise<SqlValue[][]>;
+  /** Runs any number of statements that take no parameters. */
+  execute(script: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface Sqlite {
+  /** Opens the app's one database file, and creates it if it is missing. */
+  open(): Promise<SqliteConnection>;
+  /** Returns the database file's URI, so that the recovery screen can share it. */
+  getUri(): string;
+}
