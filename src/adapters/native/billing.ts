@@ -1,0 +1,12 @@
+import type { Billing } from '../Billing';
+
+/** The app links no store billing library, so it reports the store as unavailable. */
+export function createUnavailableBilling(): Billing {
+  return {
+    isAvailable: async () => false,
+    purchase: async () => ({ status: 'unavailable' }),
+    restore: async () => [],
+    finish: async () => {},
+    subscribe: () => () => {},
+  };
+}

@@ -1,0 +1,70 @@
+import { toFailure } from '@/types/AppError';
+
+import type { ServiceContext } from '../ServiceContext';
+
+const INITIAL_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+export type SyncTaskContext = Pick<ServiceContext, 'networkState' | 'onDispose'> & {
+  adapters: Pick<ServiceContext['adapters'], 'lifecycle'>;
+};
+
+export interface SyncTask {
+  /** Resolves once an attempt that started after this call has ended. Never rejects. */
+  run(): Promise<void>;
+}
+
+/**
+ * Runs `synchronize` on request, on reconnect and on foreground, one attempt at a time. Nothing runs
+ * while offline. A failed attempt is retried with exponential backoff. `signal` aborts on disposal.
+ */
+export function createSyncTask(
+  context: SyncTaskContext,
+  synchronize: (signal: AbortSignal) => Promise<void>,
+): SyncTask {
+  const { networkState, adapters } = context;
+  const disposal = new AbortController();
+  let lastAttempt = Promise.resolve();
+  let isAttemptQueued = false;
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function runAttempt(): Promise<void> {
+    isAttemptQueued = false;
+    clearTimeout(retryTimer);
+    if (disposal.signal.aborted || !networkState.getState().isOnline) return;
+    try {
+      await synchronize(disposal.signal);
+      retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    } catch (error) {
+      if (disposal.signal.aborted) return;
+      // Logs anything but an AppError, which is the expected result of a bad connection.
+      toFailure(error);
+      retryTimer = setTimeout(run, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    }
+  }
+
+  function run(): Promise<void> {
+    if (!isAttemptQueued) {
+      isAttemptQueued = true;
+      lastAttempt = lastAttempt.then(runAttempt);
+    }
+    return lastAttempt;
+  }
+
+  const unsubscribeNetwork = networkState.subscribe((state, previousState) => {
+    if (state.isOnline && !previousState.isOnline) void run();
+  });
+  const unsubscribeLifecycle = adapters.lifecycle.subscribe((event) => {
+    if (event === 'foreground') void run();
+  });
+  context.onDispose(() => {
+    disposal.abort();
+    clearTimeout(retryTimer);
+    unsubscribeNetwork();
+    unsubscribeLifecycle();
+  });
+
+  return { run };
+}
