@@ -8,6 +8,7 @@ CREATE TABLE `artifacts` (
 	`bytes` integer NOT NULL,
 	`version` integer NOT NULL,
 	`created_at` integer NOT NULL,
+	`preview` text,
 	`content` text NOT NULL,
 	FOREIGN KEY (`message_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE cascade
 );

@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ArtifactKind } from '@/types/artifact';
+import type { ArtifactKind, ArtifactPreview } from '@/types/artifact';
 
 import { messages } from './messages';
 
@@ -18,6 +18,7 @@ export const artifacts = sqliteTable(
     bytes: integer().notNull(),
     version: integer().notNull(),
     createdAt: integer().notNull(),
+    preview: text({ mode: 'json' }).$type<ArtifactPreview>(),
     // Up to several megabytes: list queries must not select it.
     content: text().notNull(),
   },
