@@ -47,8 +47,6 @@ export interface LlamaCompletionResult extends LlamaOutput {
   /** The raw output, with the markup of reasoning and tool calls. */
   text: string;
   tokens_predicted: number;
-  /** The length of the whole prompt. */
-  tokens_evaluated: number;
   stopped_eos: boolean;
   context_full: boolean;
   interrupted: boolean;
@@ -63,6 +61,8 @@ export interface LlamaContextParams {
   n_gpu_layers: number;
   n_parallel: 1;
   ctx_shift: false;
+  /** Loads the tokenizer and chat template without the weights. */
+  vocab_only?: boolean;
 }
 
 export interface LlamaContext {

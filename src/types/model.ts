@@ -16,6 +16,15 @@ export type Capability = (typeof CAPABILITIES)[number];
 export type ModelAccess = 'free' | 'plan' | 'byok';
 export type DownloadState = 'none' | 'downloading' | 'paused' | 'ready' | 'failed';
 
+/** How a local model may be loaded, from its last load and the user's choices. */
+export interface LoadPolicy {
+  /** True if the process died while it loaded this model. */
+  hasCrashed: boolean;
+  isCpuOnly: boolean;
+  /** The largest memory estimate that the user has chosen to load despite a warning. */
+  approvedMemoryBytes: number;
+}
+
 export interface Model {
   /** `<source>:<name>`, such as `hosted:satchel-pro`. */
   id: string;
@@ -32,11 +41,15 @@ export interface Model {
   canChat: boolean;
   /** The OpenRouter endpoint that produces this model's image, audio or video. */
   mediaEndpoint?: 'chat' | 'images' | 'speech' | 'videos';
-  speechVoices?: string[];
+  speech?: { voices: string[]; format: 'mp3' | 'wav' | 'pcm' };
   price?: { promptUsdPerMillion: number; completionUsdPerMillion: number };
   /** True for an Ollama model that its server runs in the cloud. */
   isRemote?: boolean;
+  /** For a local model, this includes its vision projector. */
   fileSize?: number;
+  /** The KV cache size of one context token, for local and Ollama models whose metadata is known. */
+  kvBytesPerToken?: number;
+  loadPolicy?: LoadPolicy;
   /** Relative to the app's data directory. */
   localPath?: string;
   downloadState: DownloadState;
@@ -45,6 +58,8 @@ export interface Model {
 export type UnavailableReason =
   | 'model_missing'
   | 'not_downloaded'
+  | 'low_memory'
+  | 'load_crashed'
   | 'offline'
   | 'ollama_unreachable'
   | 'needs_plan'
@@ -53,8 +68,7 @@ export type UnavailableReason =
   | 'needs_tokens';
 
 export type Availability =
-  | { isAvailable: true }
-  | { isAvailable: false; reason: UnavailableReason };
+  { isAvailable: true } | { isAvailable: false; reason: UnavailableReason };
 
 export function getModelSource(modelId: string): ModelSource | undefined {
   return MODEL_SOURCES.find((source) => modelId.startsWith(`${source}:`));

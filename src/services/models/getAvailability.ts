@@ -1,0 +1,64 @@
+import type { Account } from '@/types/account';
+import type { Availability, Model, UnavailableReason } from '@/types/model';
+
+import { getMemoryFit } from './memoryFit';
+
+/** Everything besides the model that decides whether it can be used. */
+export interface AccessState {
+  isOnline: boolean;
+  isOllamaReachable: boolean;
+  hasOpenRouterKey: boolean;
+  /** Null for a local profile. */
+  account: Pick<Account, 'plan' | 'remainingTokens' | 'minimumReplyTokens'> | null;
+  totalMemoryBytes: number | null;
+}
+
+/** The user can choose such a model; the chat then shows how to resolve the reason. */
+const SEND_ONLY_REASONS: UnavailableReason[] = [
+  'needs_sign_in',
+  'needs_tokens',
+  'low_memory',
+  'load_crashed',
+];
+
+function getLocalReason(model: Model, access: AccessState): UnavailableReason | null {
+  if (model.downloadState !== 'ready') return 'not_downloaded';
+  if (model.loadPolicy?.hasCrashed) return 'load_crashed';
+  const fit = getMemoryFit(model, access.totalMemoryBytes);
+  const approvedBytes = model.loadPolicy?.approvedMemoryBytes ?? 0;
+  return fit?.level === 'tooLarge' && fit.requiredBytes > approvedBytes ? 'low_memory' : null;
+}
+
+function getHostedReason({ account }: AccessState): UnavailableReason | null {
+  if (account === null || account.plan === 'free') return 'needs_plan';
+  return account.remainingTokens < account.minimumReplyTokens ? 'needs_tokens' : null;
+}
+
+function getOpenRouterReason(model: Model, access: AccessState): UnavailableReason | null {
+  if (access.hasOpenRouterKey) return null;
+  if (model.access === 'byok') return 'needs_key';
+  return access.account === null ? 'needs_sign_in' : null;
+}
+
+function getUnavailableReason(model: Model, access: AccessState): UnavailableReason | null {
+  if (model.source === 'local') return getLocalReason(model, access);
+  if (model.source === 'ollama' && !access.isOllamaReachable) return 'ollama_unreachable';
+  if (!access.isOnline && !isOfflineModel(model)) return 'offline';
+  if (model.source === 'hosted') return getHostedReason(access);
+  return model.source === 'openrouter' ? getOpenRouterReason(model, access) : null;
+}
+
+/** Returns whether a model works without the internet. */
+export function isOfflineModel(model: Model): boolean {
+  return model.source === 'local' || (model.source === 'ollama' && !model.isRemote);
+}
+
+/** Decides whether a request can be sent to a model now. The picker and the chat service share it. */
+export function getAvailability(model: Model | undefined, access: AccessState): Availability {
+  const reason = model ? getUnavailableReason(model, access) : 'model_missing';
+  return reason === null ? { isAvailable: true } : { isAvailable: false, reason };
+}
+
+export function isSelectable(availability: Availability): boolean {
+  return availability.isAvailable || SEND_ONLY_REASONS.includes(availability.reason);
+}
