@@ -61,7 +61,7 @@ export function createFakeBilling(): FakeBilling {
   }
 
   return {
-    isAvailable: async () => currentOutcome !== 'unavailable',
+    getStoreName: async () => (currentOutcome === 'unavailable' ? null : 'app_store'),
     purchase,
     restore: async () => transactions.map(createReceipt),
     async finish(receipt) {

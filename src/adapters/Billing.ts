@@ -1,5 +1,7 @@
+export type StoreName = 'app_store' | 'google_play';
+
 export interface Receipt {
-  store: 'app_store' | 'google_play';
+  store: StoreName;
   /** Stays the same when a pending transaction is delivered again as paid. */
   transactionId: string;
   /** App Store: the signed transaction. Google Play: the purchase token. */
@@ -14,7 +16,8 @@ export type BillingResult =
   | { status: 'pending' | 'cancelled' | 'failed' | 'unavailable' };
 
 export interface Billing {
-  isAvailable(): Promise<boolean>;
+  /** Resolves to null when this device cannot make purchases. */
+  getStoreName(): Promise<StoreName | null>;
   /** Shows the store's payment sheet and binds the transaction to `accountId`. */
   purchase(productId: string, accountId: string): Promise<BillingResult>;
   /** Returns the receipts of active subscriptions and unfinished transactions. */

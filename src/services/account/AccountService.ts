@@ -10,6 +10,8 @@ export interface AccountService {
   /** Sends the session token, and calls `handleUnauthorized` when the server refuses it. */
   api: ApiClient;
   getSessionToken(): string | null;
+  /** Null unless signed in. */
+  getAccountId(): string | null;
   /** Returns to Sign-in. Conversations and unsynced usage are kept. */
   handleUnauthorized(): void;
   applyBalance(balance: Balance): void;

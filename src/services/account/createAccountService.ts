@@ -80,6 +80,7 @@ export async function createAccountService(context: AccountContext): Promise<Acc
     store,
     api,
     getSessionToken: () => sessionToken,
+    getAccountId: () => store.getState().account?.id ?? null,
     handleUnauthorized,
     applyBalance: updateAccount,
     applyAccount,

@@ -18,4 +18,6 @@ export interface UsageService {
   readDeviceUsage(): Promise<DailyUsage[]>;
   /** Returns the account's totals from all its devices for the same days. */
   fetchAccountUsage(): Promise<DailyUsage[]>;
+  /** Removes this device's events of a deleted account. */
+  deleteAccountEvents(accountId: string): Promise<void>;
 }
