@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { Logo } from '@/components/ui/Logo';
+import { Text } from '@/components/ui/Text';
+
+const FEATURES = [
+  { key: 'local', icon: 'memory', tone: 'accent' },
+  { key: 'files', icon: 'description', tone: 'success' },
+  { key: 'voice', icon: 'graphic-eq', tone: 'violet' },
+] as const;
+
+const ACCOUNT_BENEFITS = [
+  { key: 'freeModels', icon: 'auto-awesome', tone: 'accent' },
+  { key: 'keepChats', icon: 'forum', tone: 'success' },
+] as const;
+
+/** A local profile that upgrades already knows the app, so it sees what an account adds. */
+export function SignInHero({ isUpgrade }: { isUpgrade: boolean }): ReactElement {
+  const { t } = useTranslation('account');
+  return (
+    <View className="gap-5">
+      <Logo size={68} />
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        {t(isUpgrade ? 'signIn.upgradeHeadline' : 'signIn.headline')}
+      </Text>
+      <View className="gap-4">
+        {(isUpgrade ? ACCOUNT_BENEFITS : FEATURES).map(({ key, icon, tone }) => (
+          <View key={key} className="flex-row items-center gap-3">
+            <IconTile icon={icon} tone={tone} />
+            <View className="flex-1">
+              <Text weight="semibold">{t(`signIn.features.${key}.title`)}</Text>
+              <Text variant="caption" tone="secondary">
+                {t(`signIn.features.${key}.description`)}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
