@@ -7,6 +7,6 @@ export interface PageSize {
 
 export interface Pdf {
   printHtml(html: string, pageSize: PageSize): Promise<Uint8Array>;
-  /** Returns the text layer of the PDF at a path in the data directory. */
-  extractText(path: string): Promise<string>;
+  /** Returns the text layer of the PDF at a path in the data directory, or null if it needs a password. */
+  extractText(path: string): Promise<string | null>;
 }

@@ -1,0 +1,6 @@
+import { runCleanups } from '../cleanup';
+
+afterEach(async () => {
+  jest.useRealTimers();
+  await runCleanups();
+});

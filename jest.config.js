@@ -1,0 +1,73 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/jest';
+/** Packages that ship only ES modules. */
+const ESM_PACKAGES = ['@exodus/bytes', 'nanoid', '@clack', 'remend'];
+/** Packages outside the `expo*` and `react-native*` patterns that ship untranspiled sources. */
+const REACT_NATIVE_PACKAGES = ['@shopify/flash-list', 'nativewind', 'llama.rn'];
+
+const sharedOptions = {
+  roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The package exports only an `import` condition.
+    '^remend$': '<rootDir>/node_modules/remend/dist/index.js',
+  },
+  setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupCleanup.ts`],
+};
+
+function createNodeProject(displayName, directories) {
+  return {
+    ...sharedOptions,
+    displayName,
+    testEnvironment: 'node',
+    testMatch: [`<rootDir>/__tests__/@(${directories})/**/*.test.ts`],
+    transform: { '\\.m?[jt]s$': `${SUPPORT_DIRECTORY}/esbuildTransformer.js` },
+    transformIgnorePatterns: [`/node_modules/(?!.*(${ESM_PACKAGES.join('|')})/)`],
+  };
+}
+
+function createPhoneProject(platform, { watchPlugins, ...preset }) {
+  const transformedPackages = [
+    '@?react-native',
+    '@?expo',
+    '@react-navigation',
+    'standard-navigation',
+    ...REACT_NATIVE_PACKAGES,
+    ...ESM_PACKAGES,
+  ];
+  const babelOptions = {
+    caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  };
+  return {
+    ...preset,
+    ...sharedOptions,
+    displayName: platform,
+    testMatch: ['<rootDir>/__tests__/@(screens|components|hooks|adapters)/**/*.test.ts?(x)'],
+    testEnvironment: `${SUPPORT_DIRECTORY}/PhoneEnvironment.js`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(.*/node_modules/)?(${transformedPackages.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '\\.css$': `${SUPPORT_DIRECTORY}/emptyModule.js`,
+      ...sharedOptions.moduleNameMapper,
+      ...preset.moduleNameMapper,
+    },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupPhone.ts`, ...sharedOptions.setupFilesAfterEnv],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('node', 'services|db|api|cli|i18n|store|types|dev|config|faults'),
+    createNodeProject('interop', 'interop'),
+    createPhoneProject('ios', getIOSPreset()),
+    createPhoneProject('android', getAndroidPreset()),
+  ],
+};
