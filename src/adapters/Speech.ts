@@ -26,7 +26,7 @@ export interface RecognitionOptions {
   isOnDevice: boolean;
 }
 
-/** `end` is always last, also after `error`. `level` is between 0 and 1. */
+/** `end` is last, but iOS omits it after an error at start-up. `level` is between 0 and 1. */
 export type RecognitionEvent =
   | { type: 'result'; transcript: string; isFinal: boolean }
   | { type: 'volume'; level: number }
@@ -39,15 +39,22 @@ export interface RecognitionSession {
   stop(): void;
   /** Ends the audio input and discards the result. */
   abort(): void;
+  /** Removes the listener. */
+  close(): void;
 }
 
-/** Whether a language can be recognised without the system's network speech service. */
-export type OnDeviceSupport = 'installed' | 'downloadable' | 'unsupported';
+export interface RecognitionLocales {
+  supported: string[];
+  /** Known to be recognised on the device, without the system's network speech service. */
+  installed: string[];
+  /** Whether `downloadLanguage` can install a supported locale. */
+  canDownload: boolean;
+}
 
 export interface SpeechRecognizer {
   hasPermission(isOnDevice: boolean): Promise<boolean>;
   requestPermission(isOnDevice: boolean): Promise<boolean>;
-  getOnDeviceSupport(language: string): Promise<OnDeviceSupport>;
+  getLocales(): Promise<RecognitionLocales>;
   downloadLanguage(language: string): Promise<void>;
   /** Recognises one utterance. */
   start(

@@ -6,6 +6,8 @@ export const FONT_FAMILIES = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  italic: 'Inter_400Regular_Italic',
+  semiboldItalic: 'Inter_600SemiBold_Italic',
   monospace: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 };
 

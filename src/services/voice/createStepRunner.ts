@@ -1,0 +1,103 @@
+import { resolveLocale } from '@/i18n/createI18n';
+import type { TranscriptMessage } from '@/types/conversation';
+
+import type { ChatService, ReplyOptions } from '../chat/ChatService';
+import type { ServiceContext } from '../ServiceContext';
+import type { Listener } from './createListener';
+import type { Speaker } from './createSpeaker';
+import { describeNotice } from './describeNotice';
+import { speakReply } from './speakReply';
+import type { Notice, VoiceStore } from './VoiceService';
+
+/** The states of a conversation. Each step returns the next one. */
+export type Step =
+  | { type: 'listen' }
+  | { type: 'send'; text: string; options?: ReplyOptions }
+  | { type: 'answer'; completion: Promise<TranscriptMessage | null> }
+  | { type: 'report'; notice: Notice }
+  | { type: 'idle' };
+
+export type RunStep = (step: Step, conversationId: string, signal: AbortSignal) => Promise<Step>;
+
+interface Dependencies {
+  chat: Pick<ChatService, 'store' | 'sendMessage'>;
+  listener: Listener;
+  speaker: Speaker;
+  store: VoiceStore;
+}
+
+export function createStepRunner(
+  { preferences, i18n }: ServiceContext,
+  { chat, listener, speaker, store }: Dependencies,
+): RunStep {
+  /** The app's own sentences use the chosen language if they are translated into it, or else the app's. */
+  function getAnnouncementLocale(): string {
+    const { language } = preferences.getState();
+    return resolveLocale(null, language) === language ? language : i18n.language;
+  }
+
+  async function listen(signal: AbortSignal): Promise<Step> {
+    const result = await listener.listen(signal);
+    if ('transcript' in result) return { type: 'send', text: result.transcript };
+    return result.notice ? { type: 'report', notice: result.notice } : { type: 'idle' };
+  }
+
+  async function send(conversationId: string, text: string, options?: ReplyOptions): Promise<Step> {
+    store.setState({ phase: 'thinking', level: 0, answer: '', artifacts: [] });
+    const spokenLanguage = preferences.getState().language;
+    const result = await chat.sendMessage(conversationId, { text }, { ...options, spokenLanguage });
+    if (result.status === 'started') return { type: 'answer', completion: result.completion };
+    return { type: 'report', notice: { type: 'blocked', reason: result.reason } };
+  }
+
+  async function answer(
+    conversationId: string,
+    completion: Promise<TranscriptMessage | null>,
+    signal: AbortSignal,
+  ): Promise<Step> {
+    store.setState({ phase: 'thinking' });
+    const queue = speaker.openQueue();
+    const reply = await speakReply({
+      conversationId,
+      completion,
+      chatStore: chat.store,
+      store,
+      queue,
+      signal,
+    });
+    if (!reply) return { type: 'idle' };
+    const locale = getAnnouncementLocale();
+    for (const { fileName } of reply.artifacts) {
+      queue.add(i18n.t('voice:fileReady', { fileName, lng: locale }), locale);
+    }
+    store.setState({ phase: 'speaking', artifacts: reply.artifacts });
+    await queue.waitUntilSpoken();
+    if (!reply.failure) return { type: 'listen' };
+    return { type: 'report', notice: { type: 'failure', failure: reply.failure } };
+  }
+
+  async function report(notice: Notice): Promise<Step> {
+    store.setState({ phase: 'idle', level: 0, notice });
+    const locale = getAnnouncementLocale();
+    const queue = speaker.openQueue();
+    queue.add(describeNotice(i18n, locale, notice, preferences.getState().language), locale);
+    // The notice is on screen, and a failure to speak it must not replace it.
+    await queue.waitUntilSpoken().catch(console.warn);
+    return { type: 'idle' };
+  }
+
+  return async (step, conversationId, signal) => {
+    switch (step.type) {
+      case 'listen':
+        return listen(signal);
+      case 'send':
+        return send(conversationId, step.text, step.options);
+      case 'answer':
+        return answer(conversationId, step.completion, signal);
+      case 'report':
+        return report(step.notice);
+      case 'idle':
+        return step;
+    }
+  };
+}
