@@ -7,6 +7,7 @@ import files from './files.json';
 import models from './models.json';
 import plan from './plan.json';
 import settings from './settings.json';
+import transcripts from './transcripts.json';
 import voice from './voice.json';
 import { errors } from './errors';
 
@@ -20,6 +21,7 @@ export const es = {
   account,
   plan,
   settings,
+  transcripts,
   voice,
   errors,
 };
