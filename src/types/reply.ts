@@ -31,7 +31,7 @@ export interface ReplyRequest {
   requestId: string;
   conversationId: string;
   model: Model;
-  /** The last message always has the role `user`. */
+  /** The last message has the role `user`, or `tool` when an invalid call is sent back. */
   messages: PromptMessage[];
   tools: ToolDefinition[];
   temperature?: number;

@@ -17,7 +17,6 @@ export interface OllamaService {
    */
   connectServer(input: { url: string; token?: string }): Promise<void>;
   removeServer(): Promise<void>;
-  removeToken(): Promise<void>;
   /** Checks the saved server and lists its models. A failure goes to the store and is not thrown. */
   refreshModels(): Promise<void>;
   /** Returns null if no valid URL is saved. */

@@ -21,6 +21,7 @@ export interface ReplyWriter {
   writeEvent(event: ReplyEvent): void;
   /** Replaces the running timeout. A stream has none until this is called. */
   startTimeout(timeout: ReplyTimeout): void;
+  stopTimeout(): void;
 }
 
 type Outcome = { type: 'end' } | { type: 'error'; error: unknown };
@@ -43,9 +44,14 @@ export async function* createReplyStream(
   let activeTimeout: ReplyTimeout | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  function stopTimeout(): void {
+    activeTimeout = undefined;
+    clearTimeout(timer);
+  }
+
   function settle(result: Outcome): void {
     outcome ??= result;
-    clearTimeout(timer);
+    stopTimeout();
     controller.abort();
     wakeConsumer();
   }
@@ -70,9 +76,8 @@ export async function* createReplyStream(
   const endStream = (): void => settle({ type: 'end' });
   stopSignal.addEventListener('abort', endStream);
   try {
-    produce({ signal: controller.signal, writeEvent, startTimeout }).then(endStream, (error) =>
-      settle({ type: 'error', error }),
-    );
+    const writer = { signal: controller.signal, writeEvent, startTimeout, stopTimeout };
+    produce(writer).then(endStream, (error) => settle({ type: 'error', error }));
     while (!stopSignal.aborted) {
       const event = queue.shift();
       if (event) yield event;

@@ -1,0 +1,30 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
+import { AppError } from '@/types/AppError';
+
+import type { ReplyTimeout } from './createReplyStream';
+
+/** The deadline of an image or an audio clip. */
+export const MEDIA_TIMEOUT: ReplyTimeout = {
+  kind: 'deadline',
+  durationMs: 5 * 60_000,
+  errorCode: 'reply_media_timeout',
+};
+
+export function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+export function decodeBase64(base64: string): Uint8Array {
+  try {
+    return fromBase64(base64);
+  } catch (cause) {
+    throw new AppError('reply_malformed', 'media is not valid base64', { cause });
+  }
+}
