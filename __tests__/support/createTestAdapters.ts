@@ -9,6 +9,7 @@ import { createFakeDevice } from '../../dev/fakes/device';
 import { createFakeDisk } from '../../dev/fakes/disk';
 import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
 import { createFakeNetwork, type Transport } from '../../dev/fakes/network';
+import { createFakeSpeech } from '../../dev/fakes/speech';
 import { createNodeDevice } from '../../dev/node/createNodeDevice';
 import { createNodeTransport } from '../../dev/node/transport';
 import { createTemporaryDirectory, registerCleanup } from './cleanup';
@@ -59,7 +60,7 @@ function createDefaultAdapters(deviceDirectory: string) {
     network: createFakeNetwork(createLoopbackTransport()),
     pickers: createFakePickers(path.join(deviceDirectory, 'picked')),
     sharing: createFakeSharing(),
-    speech: {} as Adapters['speech'],
+    speech: createFakeSpeech(),
   } satisfies Adapters;
 }
 
