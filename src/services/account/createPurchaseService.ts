@@ -14,7 +14,7 @@ import type { PurchaseService } from './PurchaseService';
 const PAYMENT_FAILED: Checkout = { status: 'failed', failure: { code: 'payment_failed' } };
 const FEATURE_BY_STORE_NAME = { app_store: 'appStore', google_play: 'googlePlay' } as const;
 
-export function isCheckoutInProgress(checkout: Checkout | null): boolean {
+function isCheckoutInProgress(checkout: Checkout | null): boolean {
   return checkout !== null && ['paying', 'verifying', 'restoring'].includes(checkout.status);
 }
 

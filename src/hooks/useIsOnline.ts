@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useServices } from './useServices';
+
+export function useIsOnline(): boolean {
+  return useStore(useServices().networkState, (state) => state.isOnline);
+}
