@@ -1,0 +1,79 @@
+import Papa from 'papaparse';
+import { z } from 'zod';
+
+import { decodeJson, extractFencedCode, isJsonLike } from '../content/looseInput';
+import { normalizeRows, textTableSchema } from '../content/tableRows';
+import { removeControlCharacters } from '../content/textSchema';
+import { parseMarkdownTable } from '../markdown/parseMarkdownBlocks';
+
+/** A delimiter with a space comes first, so that a quoted field after the space is recognised. */
+const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const SAMPLE_ROW_COUNT = 50;
+const SEPARATOR_HINT = /^"?sep=(.)"?\n/i;
+
+function parseRows(text: string, delimiter: string, preview = 0): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, {
+    delimiter,
+    preview,
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+  });
+}
+
+/** The header is the first row with several cells; rows above it are titles. */
+function findHeader(rows: string[][]): string[] | undefined {
+  return rows.find((row) => row.length > 1);
+}
+
+/**
+ * Returns the delimiter that splits the most rows like the header. Papa Parse's own guess fails on
+ * a title row, and prefers decimal commas to semicolons.
+ */
+function chooseDelimiter(text: string): string {
+  const candidates = DELIMITERS.map((delimiter) => {
+    const { data: rows, errors } = parseRows(text, delimiter, SAMPLE_ROW_COUNT);
+    const columnCount = findHeader(rows)?.length ?? 0;
+    const matchCount = rows.filter((row) => row.length === columnCount).length;
+    return { delimiter, columnCount, score: matchCount - errors.length };
+  });
+  candidates.sort((a, b) => b.score - a.score || b.columnCount - a.columnCount);
+  const [best] = candidates;
+  return best && best.score > 0 ? best.delimiter : ',';
+}
+
+function removeEmptyTail(row: string[]): string[] {
+  let length = row.length;
+  while (length > 1 && row[length - 1]?.trim() === '') length -= 1;
+  return row.slice(0, length);
+}
+
+function parseDelimitedText(text: string, context: z.RefinementCtx): string[][] {
+  const body = text.replace(SEPARATOR_HINT, '');
+  const delimiter = SEPARATOR_HINT.exec(text)?.[1] ?? chooseDelimiter(body);
+  const { data, errors } = parseRows(body, delimiter);
+  for (const { row = 0, message } of errors) {
+    context.addIssue({ code: 'custom', message: `row ${row + 1}: ${message}` });
+  }
+
+  const rows = data.map(removeEmptyTail);
+  const columnCount = findHeader(data)?.length ?? 1;
+  const longRowIndex = rows.findIndex((row) => row.length > columnCount);
+  if (longRowIndex !== -1) {
+    const message = `row ${longRowIndex + 1} has more fields than the header's ${columnCount}; put double quotes around a field that contains "${delimiter.trim()}"`;
+    context.addIssue({ code: 'custom', message });
+  }
+  return rows;
+}
+
+function parseCsvInput(value: unknown, context: z.RefinementCtx): unknown {
+  if (typeof value !== 'string' || isJsonLike(value)) {
+    return normalizeRows(decodeJson(value, context));
+  }
+  const cleanText = extractFencedCode(removeControlCharacters(value).replace(/^\uFEFF/, ''));
+  // A model that escapes twice writes each line break as a backslash and an "n".
+  const text = cleanText.includes('\n') ? cleanText : cleanText.replace(/(\\r)?\\n/g, '\n');
+  return parseMarkdownTable(text) ?? parseDelimitedText(text, context);
+}
+
+/** Rows from delimited text, a Markdown table, an array of rows or a list of records. */
+export const csvSchema = z.preprocess(parseCsvInput, textTableSchema);
