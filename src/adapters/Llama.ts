@@ -48,6 +48,8 @@ export interface LlamaCompletionResult extends LlamaOutput {
   text: string;
   tokens_predicted: number;
   stopped_eos: boolean;
+  /** The stop string of the chat template that ended the completion, if any. */
+  stopping_word?: string;
   context_full: boolean;
   interrupted: boolean;
   /** `prompt_n` counts the prompt tokens that were not in the KV cache. */

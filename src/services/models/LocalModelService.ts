@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { SlotState } from '@/services/providers/local/createContextSlot';
 import type { LocalModelStore, TransferStore } from '@/store/localModelStore';
 import type { DownloadSource, ModelFileRole } from '@/types/localModel';
 import type { LoadPolicy, Model } from '@/types/model';
@@ -7,14 +8,10 @@ import type { Provider, ReplyRequest } from '@/types/reply';
 
 export type Prompt = Pick<ReplyRequest, 'messages' | 'tools'>;
 
-export interface RuntimeState {
-  loadedModel: { id: string; isOnGpu: boolean } | null;
-}
-
 export interface LocalModelService {
   store: LocalModelStore;
   transferStore: TransferStore;
-  runtimeStore: StoreApi<RuntimeState>;
+  runtimeStore: StoreApi<SlotState>;
   provider: Provider;
   /** Returns the exact length of the formatted prompt, without image tokens. It loads no weights. */
   countPromptTokens(model: Model, prompt: Prompt): Promise<number>;
@@ -23,14 +20,16 @@ export interface LocalModelService {
   /** Starts a download and returns the model's id. The outcome appears in `store`. */
   downloadModel(source: DownloadSource): string;
   downloadProjector(modelId: string, source: DownloadSource): void;
-  /** Opens the file picker and resolves after verification. Throws an AppError for an unusable file. */
-  importModel(): Promise<void>;
-  importProjector(modelId: string): Promise<void>;
+  /** Opens the file picker and starts an import. Resolves to the model's id, or null on cancel. */
+  importModel(): Promise<string | null>;
+  /** Resolves to false on cancel. */
+  importProjector(modelId: string): Promise<boolean>;
   pauseDownload(modelId: string, role: ModelFileRole): Promise<void>;
   /** Continues a paused download or retries a failed one. */
   resumeDownload(modelId: string, role: ModelFileRole): void;
   /** Also cancels a download. Deleting the weights removes the model and its projector. */
   deleteFile(modelId: string, role: ModelFileRole): Promise<void>;
   updateLoadPolicy(modelId: string, changes: Partial<LoadPolicy>): void;
-  unloadModel(): Promise<void>;
+  /** Frees a model's memory, and ends its running reply with an error. */
+  unloadModel(modelId: string): Promise<void>;
 }

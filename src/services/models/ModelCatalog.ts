@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Failure } from '@/types/AppError';
 import type { DownloadSource } from '@/types/localModel';
 import type { Availability, Model } from '@/types/model';
 
@@ -15,8 +16,9 @@ export interface CatalogState {
   /** Most recent first. */
   recentModelIds: string[];
   access: AccessState;
-  /** The state of the last request for the server's list. */
-  refreshStatus: 'idle' | 'loading' | 'failed';
+  isRefreshing: boolean;
+  /** Why the last request for the server's list failed. */
+  refreshFailure: Failure | null;
 }
 
 export interface ModelCatalog {

@@ -1,3 +1,4 @@
+import { hasPaidPlan, hasReplyTokens } from '@/services/account/balance';
 import type { Account } from '@/types/account';
 import type { Availability, Model, UnavailableReason } from '@/types/model';
 
@@ -9,7 +10,7 @@ export interface AccessState {
   isOllamaReachable: boolean;
   hasOpenRouterKey: boolean;
   /** Null for a local profile. */
-  account: Pick<Account, 'plan' | 'remainingTokens' | 'minimumReplyTokens'> | null;
+  account: Account | null;
   totalMemoryBytes: number | null;
 }
 
@@ -21,17 +22,20 @@ const SEND_ONLY_REASONS: UnavailableReason[] = [
   'load_crashed',
 ];
 
-function getLocalReason(model: Model, access: AccessState): UnavailableReason | null {
+export function getLocalReason(
+  model: Model,
+  totalMemoryBytes: number | null,
+): UnavailableReason | null {
   if (model.downloadState !== 'ready') return 'not_downloaded';
   if (model.loadPolicy?.hasCrashed) return 'load_crashed';
-  const fit = getMemoryFit(model, access.totalMemoryBytes);
+  const fit = getMemoryFit(model, totalMemoryBytes);
   const approvedBytes = model.loadPolicy?.approvedMemoryBytes ?? 0;
   return fit?.level === 'tooLarge' && fit.requiredBytes > approvedBytes ? 'low_memory' : null;
 }
 
 function getHostedReason({ account }: AccessState): UnavailableReason | null {
-  if (account === null || account.plan === 'free') return 'needs_plan';
-  return account.remainingTokens < account.minimumReplyTokens ? 'needs_tokens' : null;
+  if (account === null || !hasPaidPlan(account)) return 'needs_plan';
+  return hasReplyTokens(account) ? null : 'needs_tokens';
 }
 
 function getOpenRouterReason(model: Model, access: AccessState): UnavailableReason | null {
@@ -41,7 +45,7 @@ function getOpenRouterReason(model: Model, access: AccessState): UnavailableReas
 }
 
 function getUnavailableReason(model: Model, access: AccessState): UnavailableReason | null {
-  if (model.source === 'local') return getLocalReason(model, access);
+  if (model.source === 'local') return getLocalReason(model, access.totalMemoryBytes);
   if (model.source === 'ollama' && !access.isOllamaReachable) return 'ollama_unreachable';
   if (!access.isOnline && !isOfflineModel(model)) return 'offline';
   if (model.source === 'hosted') return getHostedReason(access);

@@ -1,0 +1,44 @@
+import type { Availability, Capability, Model, ModelSource } from '@/types/model';
+
+import { getAvailability, isSelectable } from './getAvailability';
+import type { CatalogState } from './ModelCatalog';
+
+export interface ModelFilter {
+  source: ModelSource | 'all';
+  /** A model must have all of them. */
+  capabilities: Capability[];
+  query: string;
+}
+
+export type PickerSection = 'recent' | 'ready' | 'more';
+
+export interface PickerItem {
+  section: PickerSection;
+  model: Model;
+  availability: Availability;
+}
+
+function createMatcher({ source, capabilities, query }: ModelFilter): (model: Model) => boolean {
+  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
+  return (model) =>
+    (source === 'all' || model.source === source) &&
+    capabilities.every((capability) => model.capabilities.includes(capability)) &&
+    words.every((word) => model.name.toLowerCase().includes(word));
+}
+
+/** Lists the matching models: recent ones, then the other selectable ones, then the rest. */
+export function listPickerItems(
+  { models, recentModelIds, access }: Pick<CatalogState, 'models' | 'recentModelIds' | 'access'>,
+  filter: ModelFilter,
+): PickerItem[] {
+  const sections: Record<PickerSection, PickerItem[]> = { recent: [], ready: [], more: [] };
+  for (const model of models.filter(createMatcher(filter))) {
+    const availability = getAvailability(model, access);
+    const selectableSection = recentModelIds.includes(model.id) ? 'recent' : 'ready';
+    const section = isSelectable(availability) ? selectableSection : 'more';
+    sections[section].push({ section, model, availability });
+  }
+  const getRank = (item: PickerItem) => recentModelIds.indexOf(item.model.id);
+  sections.recent.sort((left, right) => getRank(left) - getRank(right));
+  return [...sections.recent, ...sections.ready, ...sections.more];
+}
