@@ -1,0 +1,32 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { MarkdownNode } from './MarkdownNode';
+
+function isSameNode(first: MarkdownNode, second: MarkdownNode): boolean {
+  return (
+    first.type === second.type &&
+    first.content === second.content &&
+    first.markup === second.markup &&
+    first.sourceInfo === second.sourceInfo &&
+    shallow(first.attributes, second.attributes) &&
+    shallow(first.children, second.children)
+  );
+}
+
+/**
+ * Keys `nodes` by index, counting from `startIndex`, and substitutes the node of `previousNodes` at
+ * that index wherever the two are equal, so that React neither remounts nor re-renders it.
+ */
+export function reuseNodes(
+  nodes: MarkdownNode[],
+  previousNodes: MarkdownNode[],
+  startIndex = 0,
+): MarkdownNode[] {
+  return nodes.map((node, offset) => {
+    const index = startIndex + offset;
+    const previousNode = previousNodes[index];
+    const children = reuseNodes(node.children, previousNode?.children ?? []);
+    const keyedNode = { ...node, key: String(index), index, children };
+    return previousNode && isSameNode(previousNode, keyedNode) ? previousNode : keyedNode;
+  });
+}

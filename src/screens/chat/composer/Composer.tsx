@@ -1,0 +1,107 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
+import { TextInput } from '@/components/ui/TextInput';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import type { Model } from '@/types/model';
+
+import { getPromptedMediaKind } from '../getPromptedMediaKind';
+import { DraftAccessories } from './DraftAccessories';
+import type { Draft } from './useDraft';
+
+const LINE_HEIGHT = 22;
+const MAX_LINE_COUNT = 6;
+const VERTICAL_PADDING = 11;
+/** Large text or a low window lowers the line limit, so that the keyboard leaves room to read. */
+const MAX_WINDOW_SHARE = 0.25;
+/** With a hardware keyboard, a tablet shows at most a shortcut bar, which is lower than this. */
+const MIN_SOFT_KEYBOARD_HEIGHT = 120;
+
+interface ComposerProps {
+  inputRef: Ref<NativeTextInput>;
+  draft: Draft;
+  model: Model | undefined;
+  isReplying: boolean;
+  isSubmitting: boolean;
+  onSend: () => void;
+  onStop: () => void;
+  onStartVoice: () => void;
+}
+
+export function Composer(props: ComposerProps): ReactElement {
+  const { inputRef, draft, model, isReplying, isSubmitting, onSend, onStop, onStartVoice } = props;
+  const { t } = useTranslation('chat');
+  const { height, fontScale } = useWindowDimensions();
+  const hasSoftKeyboard = useKeyboardState((state) => state.height >= MIN_SOFT_KEYBOARD_HEIGHT);
+  const sendsOnEnter = useIsTablet() && !hasSoftKeyboard;
+  const mediaKind = getPromptedMediaKind(model);
+  const canAttach = !mediaKind && !draft.isEditing;
+  const hasContent = draft.text.trim() !== '' || draft.attachments.length > 0;
+  const canSend = hasContent && !isReplying && !isSubmitting && draft.readingFileName === null;
+  const maxTextHeight = Math.min(
+    MAX_LINE_COUNT * LINE_HEIGHT * fontScale,
+    height * MAX_WINDOW_SHARE,
+  );
+
+  function getMainButton(): IconButtonProps {
+    if (isReplying) return { icon: 'stop', label: t('composer.stop'), onPress: onStop };
+    if (!hasContent && !draft.isEditing) {
+      return { icon: 'mic', label: t('composer.voice'), onPress: onStartVoice };
+    }
+    return {
+      icon: 'arrow-upward',
+      label: t('composer.send'),
+      onPress: onSend,
+      isDisabled: !canSend,
+    };
+  }
+
+  return (
+    <View className="rounded-[27px] border border-border bg-surface">
+      <DraftAccessories draft={draft} />
+      <View className="flex-row items-end p-1">
+        {canAttach && (
+          <IconButton
+            icon="attach-file"
+            tone="secondary"
+            label={t('composer.attachDocument')}
+            isDisabled={draft.readingFileName !== null}
+            onPress={draft.attachDocument}
+          />
+        )}
+        {canAttach && model?.capabilities.includes('vision') && (
+          <IconButton
+            icon="add-photo-alternate"
+            tone="secondary"
+            label={t('composer.attachImage')}
+            onPress={draft.attachImage}
+          />
+        )}
+        <TextInput
+          ref={inputRef}
+          label={t('composer.label')}
+          placeholder={t(`composer.placeholder.${mediaKind ?? 'text'}`)}
+          value={draft.text}
+          onChangeText={draft.setText}
+          multiline
+          submitBehavior={sendsOnEnter ? 'submit' : 'newline'}
+          blurOnSubmit={sendsOnEnter}
+          onSubmitEditing={() => sendsOnEnter && canSend && onSend()}
+          className="min-w-0 flex-1"
+          style={{
+            lineHeight: LINE_HEIGHT,
+            maxHeight: maxTextHeight + 2 * VERTICAL_PADDING,
+            paddingTop: VERTICAL_PADDING,
+            paddingBottom: VERTICAL_PADDING,
+            paddingLeft: canAttach ? 2 : 14,
+            paddingRight: 6,
+          }}
+        />
+        <IconButton variant="primary" {...getMainButton()} />
+      </View>
+    </View>
+  );
+}

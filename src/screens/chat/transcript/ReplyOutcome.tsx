@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NoticeCard } from '@/components/chat/NoticeCard';
+import { FAILURE_REMEDIES, useRemedies } from '@/components/chat/useRemedies';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Failure } from '@/types/AppError';
+import { MEDIA_KINDS, type MediaKind } from '@/types/artifact';
+import type { TranscriptMessage } from '@/types/conversation';
+
+import { useTranscriptActions } from './TranscriptActions';
+
+const MEDIA_ICONS: Record<MediaKind, IconName> = {
+  image: 'image',
+  audio: 'music-note',
+  video: 'movie',
+};
+
+interface FailureProps {
+  messageId: string;
+  failure: Failure;
+}
+
+function MissingCapabilityCard({
+  messageId,
+  failure,
+  kind,
+}: FailureProps & { kind: MediaKind }): ReactElement {
+  const { t } = useTranslation('chat');
+  const { translateFailure } = useFormatters();
+  const { chooseModelForReply } = useTranscriptActions();
+  const label = t(`reply.showModels.${kind}`);
+  return (
+    <NoticeCard
+      icon={MEDIA_ICONS[kind]}
+      tone="warning"
+      buttons={[{ label, variant: 'tinted', onPress: () => chooseModelForReply(messageId, kind) }]}
+    >
+      <Text>{translateFailure(failure)}</Text>
+    </NoticeCard>
+  );
+}
+
+function FailureBanner({ messageId, failure }: FailureProps): ReactElement {
+  const { t } = useTranslation();
+  const { translateFailure } = useFormatters();
+  const { regenerateReply, chooseModelForReply } = useTranscriptActions();
+  const { remedies } = useRemedies({
+    onOpenPicker: () => chooseModelForReply(messageId),
+    onSelectModel: (model) => regenerateReply(messageId, model),
+  });
+  const remedyName = FAILURE_REMEDIES[failure.code];
+  return (
+    <View className="gap-1">
+      <Banner
+        tone="danger"
+        icon="error-outline"
+        text={translateFailure(failure)}
+        action={{ label: t('retry'), icon: 'refresh', onPress: () => regenerateReply(messageId) }}
+      />
+      {remedyName && <Button variant="tinted" size="small" {...remedies[remedyName]} />}
+    </View>
+  );
+}
+
+interface ReplyOutcomeProps {
+  message: TranscriptMessage;
+  isLast: boolean;
+}
+
+/** Explains a reply that did not end normally, and offers the way forward. */
+export function ReplyOutcome({ message, isLast }: ReplyOutcomeProps): ReactElement | null {
+  const { t } = useTranslation(['chat', 'common']);
+  const { regenerateReply, continueReply } = useTranscriptActions();
+  const { id, failure } = message;
+
+  if (failure) {
+    const kind = MEDIA_KINDS.find((mediaKind) => mediaKind === failure.params?.kind);
+    return failure.code === 'missing_capability' && kind ? (
+      <MissingCapabilityCard messageId={id} failure={failure} kind={kind} />
+    ) : (
+      <FailureBanner messageId={id} failure={failure} />
+    );
+  }
+  if (message.status === 'stopped') {
+    return (
+      <Banner
+        icon="stop-circle"
+        text={t('reply.stopped')}
+        action={{ label: t('common:retry'), icon: 'refresh', onPress: () => regenerateReply(id) }}
+      />
+    );
+  }
+  if (message.finishReason !== 'length') return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="content-cut"
+      text={t('reply.cutOff')}
+      action={isLast ? { label: t('reply.continue'), onPress: () => continueReply(id) } : undefined}
+    />
+  );
+}
