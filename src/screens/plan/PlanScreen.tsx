@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { LocalProfileCard } from '@/components/LocalProfileCard';
 import { Screen, ScreenScroll, TabHeader } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useAccount } from '@/hooks/useAccount';
@@ -11,7 +12,6 @@ import { useServices } from '@/hooks/useServices';
 
 import { CheckoutSheet } from './CheckoutSheet';
 import { FreePlanCard } from './FreePlanCard';
-import { LocalProfileCard } from './LocalProfileCard';
 import { PaidBalanceCard } from './PaidBalanceCard';
 import { PlanChooser } from './PlanChooser';
 import { PlanListLoader } from './PlanListLoader';
