@@ -18,11 +18,14 @@ declare module 'i18next' {
   }
 }
 
+export function isTranslated(locale: string): boolean {
+  return locale.replace(/-.*/, '') in resources;
+}
+
 /** Returns the locale for texts and formats. It keeps the device's region when the languages agree. */
 export function resolveLocale(appLanguage: AppLanguage | null, deviceLocale: string): string {
-  const [deviceLanguage = ''] = deviceLocale.split('-');
-  const language = appLanguage ?? (deviceLanguage in resources ? deviceLanguage : 'en');
-  return language === deviceLanguage ? deviceLocale : language;
+  if (appLanguage) return deviceLocale.startsWith(`${appLanguage}-`) ? deviceLocale : appLanguage;
+  return isTranslated(deviceLocale) ? deviceLocale : 'en';
 }
 
 export function createI18n(locale: string): i18n {

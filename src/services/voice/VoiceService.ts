@@ -19,5 +19,6 @@ export interface VoiceService {
   pauseSession(): void;
   /** Sends the transcript that was blocked. */
   resendTranscript(options?: ReplyOptions): void;
+  dismissNotice(): void;
   downloadLanguage(): Promise<void>;
 }

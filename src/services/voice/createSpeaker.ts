@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceVoice } from '@/adapters/Speech';
+import { isTranslated } from '@/i18n/createI18n';
 import { AppError } from '@/types/AppError';
 
 import type { ServiceContext } from '../ServiceContext';
 import { splitAtLength } from './splitSentences';
-import { getBaseLanguage, needsNetwork, resolveVoice } from './voices';
+import { getBaseLanguage, getLanguageName, needsNetwork, resolveVoice } from './voices';
 
 export interface SpeechQueue {
   /** Speaks `text` after the texts before it, in the chosen language unless `language` differs from it. */
@@ -21,6 +22,8 @@ export interface Speaker {
   loadVoices(): Promise<DeviceVoice[]>;
   /** Stops the previous queue. */
   openQueue(): SpeechQueue;
+  /** Speaks a sample sentence in the chosen voice. */
+  speakSample(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -28,6 +31,7 @@ export function createSpeaker({
   adapters,
   preferences,
   networkState,
+  i18n,
   onDispose,
 }: ServiceContext): Speaker {
   const { synthesizer, configurePlayback } = adapters.speech;
@@ -106,6 +110,19 @@ export function createSpeaker({
     };
   }
 
+  function speakSample(): Promise<void> {
+    const { language } = preferences.getState();
+    const queue = openQueue();
+    // A voice pronounces its own language's name, and numbers, correctly in any language.
+    const untranslatedSample = `${getLanguageName(language)}. 1, 2, 3, 4, 5.`;
+    queue.add(
+      isTranslated(language)
+        ? i18n.t('voice:settings.sample', { lng: language })
+        : untranslatedSample,
+    );
+    return queue.waitUntilSpoken();
+  }
+
   onDispose(stop);
-  return { store, loadVoices, openQueue, stop };
+  return { store, loadVoices, openQueue, speakSample, stop };
 }

@@ -1,4 +1,4 @@
-import { resolveLocale } from '@/i18n/createI18n';
+import { isTranslated } from '@/i18n/createI18n';
 import type { TranscriptMessage } from '@/types/conversation';
 
 import type { ChatService, ReplyOptions } from '../chat/ChatService';
@@ -33,7 +33,7 @@ export function createStepRunner(
   /** The app's own sentences use the chosen language if they are translated into it, or else the app's. */
   function getAnnouncementLocale(): string {
     const { language } = preferences.getState();
-    return resolveLocale(null, language) === language ? language : i18n.language;
+    return isTranslated(language) ? language : i18n.language;
   }
 
   async function listen(signal: AbortSignal): Promise<Step> {

@@ -126,6 +126,7 @@ export function createVoiceService(
     handleTap,
     resendTranscript: (options) =>
       startRun(() => ({ type: 'send', text: store.getState().transcript, options })),
+    dismissNotice: () => store.setState({ notice: null }),
     downloadLanguage: listener.downloadLanguage,
   };
 }

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useServices } from '@/hooks/useServices';
+
+import { FailureBanner } from '../forms/FailureBanner';
+import { Dialog } from '../ui/Dialog';
+
+interface DeleteConversationsDialogProps {
+  /** An empty list closes the dialog. */
+  conversationIds: string[];
+  onClose: () => void;
+  onDeleted?: () => void;
+}
+
+export function DeleteConversationsDialog({
+  conversationIds,
+  onClose,
+  onDeleted,
+}: DeleteConversationsDialogProps): ReactElement {
+  const { t } = useTranslation(['conversations', 'common']);
+  const { conversations } = useServices();
+  const count = conversationIds.length;
+  const deletion = useAsyncAction(async () => {
+    await conversations.deleteConversations(conversationIds);
+    onClose();
+    onDeleted?.();
+  });
+  return (
+    <Dialog
+      isOpen={count > 0}
+      title={t('delete.title', { count })}
+      message={t('delete.message', { count })}
+      action={{
+        label: t('common:delete'),
+        variant: 'destructive',
+        onPress: deletion.run,
+        isLoading: deletion.isPending,
+      }}
+      onClose={onClose}
+    >
+      <FailureBanner failure={deletion.failure} />
+    </Dialog>
+  );
+}

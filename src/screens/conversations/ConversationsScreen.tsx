@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { AdBanner } from '@/components/ads/AdBanner';
+import { DeleteConversationsDialog } from '@/components/conversations/DeleteConversationsDialog';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ContentColumn, Screen, TabHeader } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { useOpenChat } from '@/hooks/useOpenChat';
+import { useReportError } from '@/hooks/useReportError';
+import { useServices } from '@/hooks/useServices';
+
+import { ConversationList } from './ConversationList';
+import { SearchResults } from './SearchResults';
+import { SelectionHeader } from './SelectionHeader';
+
+interface ConversationsScreenProps {
+  /** The conversation beside the list in the split view. */
+  openConversationId?: string;
+  onOpenDeleted: () => void;
+}
+
+function toggleId(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
+}
+
+export function ConversationsScreen({
+  openConversationId,
+  onOpenDeleted,
+}: ConversationsScreenProps): ReactElement {
+  const { t } = useTranslation(['conversations', 'common']);
+  const { conversations } = useServices();
+  const isEmpty = useStore(conversations.store, (state) => state.conversations.length === 0);
+  const openChat = useOpenChat();
+  const reportError = useReportError();
+  const [query, setQuery] = useState('');
+  const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
+  const [deletedIds, setDeletedIds] = useState<string[]>([]);
+
+  function startConversation(): void {
+    conversations.createConversation().then(({ id }) => openChat(id), reportError);
+  }
+
+  function handleDeleted(): void {
+    setCheckedIds(null);
+    if (openConversationId && deletedIds.includes(openConversationId)) onOpenDeleted();
+  }
+
+  function renderContent(): ReactElement {
+    if (isEmpty) {
+      const action = { label: t('newChat'), icon: 'add', onPress: startConversation } as const;
+      return (
+        <EmptyState
+          icon="forum"
+          title={t('empty.title')}
+          description={t('empty.description')}
+          action={action}
+        />
+      );
+    }
+    if (query.trim()) return <SearchResults query={query.trim()} />;
+    return (
+      <ConversationList
+        openConversationId={openConversationId}
+        checkedIds={checkedIds}
+        onToggleChecked={(id) => setCheckedIds((ids) => toggleId(ids ?? [], id))}
+        onDelete={(id) => setDeletedIds([id])}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      {checkedIds ? (
+        <SelectionHeader
+          count={checkedIds.length}
+          onCancel={() => setCheckedIds(null)}
+          onDelete={() => setDeletedIds(checkedIds)}
+        />
+      ) : (
+        <TabHeader
+          title={t('common:tabs.Chats')}
+          trailing={
+            !isEmpty && (
+              <Button label={t('new')} icon="add" size="small" onPress={startConversation} />
+            )
+          }
+        />
+      )}
+      {!isEmpty && !checkedIds && (
+        <ContentColumn>
+          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+        </ContentColumn>
+      )}
+      {renderContent()}
+      <AdBanner />
+      <DeleteConversationsDialog
+        conversationIds={deletedIds}
+        onClose={() => setDeletedIds([])}
+        onDeleted={handleDeleted}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/hooks/useServices';
+import type { SearchResult } from '@/services/chat/ConversationService';
+import { toFailure, type Failure } from '@/types/AppError';
+
+const DEBOUNCE_MS = 120;
+
+type SearchState =
+  | { status: 'loading' }
+  | { status: 'ready'; query: string; results: SearchResult[] }
+  | { status: 'failed'; failure: Failure };
+
+/** Keeps the previous results while the next query runs, and searches again when the list changes. */
+export function useSearchResults(query: string): SearchState {
+  const { conversations } = useServices();
+  const summaries = useStore(conversations.store, (state) => state.conversations);
+  const [state, setState] = useState<SearchState>({ status: 'loading' });
+
+  useEffect(() => {
+    let isCurrent = true;
+    const timer = setTimeout(() => {
+      conversations.searchConversations(query).then(
+        (results) => isCurrent && setState({ status: 'ready', query, results }),
+        (error: unknown) => isCurrent && setState({ status: 'failed', failure: toFailure(error) }),
+      );
+    }, DEBOUNCE_MS);
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [conversations, query, summaries]);
+
+  return state;
+}

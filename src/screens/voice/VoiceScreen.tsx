@@ -1,0 +1,74 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/ui/Banner';
+import { ContentColumn, Screen } from '@/components/ui/Screen';
+import { useServices } from '@/hooks/useServices';
+import { useTranscript } from '@/hooks/useTranscript';
+import type { RootParamList } from '@/navigation/routes';
+import { GUTTER } from '@/theme/metrics';
+import { ThemeScope } from '@/theme/ThemeScope';
+
+import { useVoiceSession } from './useVoiceSession';
+import { VoiceBlockCard } from './VoiceBlockCard';
+import { VoiceGlow } from './VoiceGlow';
+import { VoiceHeader } from './VoiceHeader';
+import { VoiceNoticeCard } from './VoiceNoticeCard';
+import { VoiceOrb } from './VoiceOrb';
+import { VoiceSelectors } from './VoiceSelectors';
+import { VoiceStatus } from './VoiceStatus';
+import { VoiceTranscript } from './VoiceTranscript';
+
+const MAX_ORB_SIZE = 250;
+const ORB_HEIGHT_RATIO = 0.29;
+
+/** Dark in both themes, like a call screen. */
+export function VoiceScreen({
+  route,
+}: NativeStackScreenProps<RootParamList, 'Voice'>): ReactElement {
+  const { conversationId } = route.params;
+  const { t } = useTranslation('voice');
+  const { voice } = useServices();
+  const { conversation } = useTranscript(conversationId);
+  const phase = useStore(voice.store, (state) => state.phase);
+  const showsServiceNote = useStore(
+    voice.store,
+    (state) => state.usesSystemService && !state.notice,
+  );
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  useVoiceSession(conversationId);
+
+  return (
+    <ThemeScope scheme="dark">
+      {isFocused && <StatusBar style="light" />}
+      <Screen>
+        <VoiceGlow />
+        <VoiceHeader conversation={conversation} />
+        <ScrollView tabIndex={0} className="flex-1">
+          <ContentColumn className="gap-4 py-5">
+            <VoiceNoticeCard />
+            <VoiceBlockCard
+              conversationId={conversationId}
+              modelId={conversation?.modelId ?? null}
+            />
+            {showsServiceNote && <Banner icon="info-outline" text={t('systemService')} />}
+            <VoiceTranscript />
+          </ContentColumn>
+        </ScrollView>
+        <ContentColumn className="items-center" style={{ paddingBottom: bottom + GUTTER }}>
+          <VoiceOrb phase={phase} size={Math.min(MAX_ORB_SIZE, height * ORB_HEIGHT_RATIO)} />
+          <VoiceStatus phase={phase} />
+          <VoiceSelectors />
+        </ContentColumn>
+      </Screen>
+    </ThemeScope>
+  );
+}
