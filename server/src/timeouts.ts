@@ -1,0 +1,19 @@
+export const DEFAULT_TIMEOUTS = {
+  /** From the socket's opening to its `auth` frame. */
+  socketAuthMs: 10_000,
+  /** Between pings. A socket that misses one pong is terminated. */
+  heartbeatIntervalMs: 30_000,
+  /** Between two events of an upstream stream. */
+  upstreamIdleMs: 60_000,
+  mediaDeadlineMs: 5 * 60_000,
+  mediaProgressIntervalMs: 10_000,
+  /** A reservation that is not renewed expires after this long. */
+  reservationLifetimeMs: 90_000,
+  reservationRenewalIntervalMs: 30_000,
+  databaseRetryDelayMs: 1000,
+  maintenanceIntervalMs: 60_000,
+  /** How long a shutdown waits for replies to settle and connections to close. */
+  shutdownMs: 10_000,
+};
+
+export type Timeouts = typeof DEFAULT_TIMEOUTS;
