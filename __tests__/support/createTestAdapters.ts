@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type { Adapters } from '@/adapters/Adapters';
 
+import { DEVICE_LAYOUT } from '../../dev/deviceLayout';
 import { createFakeAdSlot } from '../../dev/fakes/adSlot';
 import { createFakeBilling } from '../../dev/fakes/billing';
 import { createFakeDevice } from '../../dev/fakes/device';
@@ -58,7 +59,7 @@ function createDefaultAdapters(deviceDirectory: string) {
     device: createFakeDevice(),
     lifecycle: createFakeLifecycle(),
     network: createFakeNetwork(createLoopbackTransport()),
-    pickers: createFakePickers(path.join(deviceDirectory, 'picked')),
+    pickers: createFakePickers(path.join(deviceDirectory, DEVICE_LAYOUT.pickedDirectory)),
     sharing: createFakeSharing(),
     speech: createFakeSpeech(),
   } satisfies Adapters;

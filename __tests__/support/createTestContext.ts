@@ -1,9 +1,5 @@
-import { createStore } from 'zustand/vanilla';
-
-import { openDatabase } from '@/db/openDatabase';
-import { createI18n } from '@/i18n/createI18n';
+import { createContext } from '@/services/createContext';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { createPreferencesStore } from '@/store/preferencesStore';
 
 import { registerCleanup } from './cleanup';
 import { createTestAdapters, type TestAdapters } from './createTestAdapters';
@@ -15,26 +11,7 @@ export interface TestContext extends ServiceContext {
 }
 
 export async function createTestContext(adapters = createTestAdapters()): Promise<TestContext> {
-  const database = await openDatabase(adapters.sqlite);
-  const networkState = createStore(() => ({ isOnline: true, isMetered: false }));
-  networkState.setState(await adapters.network.getState());
-  const cleanups: (() => unknown)[] = [
-    () => database.close(),
-    adapters.network.subscribe((state) => networkState.setState(state)),
-  ];
-
-  async function dispose(): Promise<void> {
-    for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
-  }
-  registerCleanup(dispose);
-
-  return {
-    adapters,
-    database,
-    networkState,
-    preferences: createPreferencesStore(adapters.keyValue, adapters.device.getLocale()),
-    i18n: createI18n('en-US'),
-    onDispose: (cleanup) => void cleanups.push(cleanup),
-    dispose,
-  };
+  const context = await createContext(adapters);
+  registerCleanup(context.dispose);
+  return { ...context, adapters };
 }

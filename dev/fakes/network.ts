@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { Network, NetworkState, Socket } from '@/adapters/Network';
 
 export type Transport = Pick<Network, 'fetch' | 'openSocket'>;
@@ -61,7 +63,9 @@ export function createFakeNetwork(transport: Transport): FakeNetwork {
   let internetLink = new AbortController();
 
   function updateState(change: Partial<NetworkState>): void {
-    state = { ...state, ...change };
+    const nextState = { ...state, ...change };
+    if (shallow(state, nextState)) return;
+    state = nextState;
     listeners.forEach((listener) => listener(state));
   }
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { FileSystem } from '@/adapters/FileSystem';
 import type { SecretStore } from '@/adapters/SecretStore';
 
+import { DEVICE_LAYOUT } from '../deviceLayout';
 import type { MemoryKeyValueStore } from '../fakes/keyValueStore';
 import { createNodeFileSystem } from './fileSystem';
 import { createNodeKeyValueStore } from './keyValueStore';
@@ -29,16 +30,16 @@ export interface NodeDevice {
 /** Creates the Node implementations of a phone's storage, inference and PDF modules. */
 export function createNodeDevice(deviceDirectory: string, tokenIntervalMs = 0): NodeDevice {
   mkdirSync(deviceDirectory, { recursive: true });
-  const dataDirectory = path.join(deviceDirectory, 'data');
-  const sqlite = createNodeSqlite(path.join(deviceDirectory, 'satchel.db'));
+  const dataDirectory = path.join(deviceDirectory, DEVICE_LAYOUT.dataDirectory);
+  const sqlite = createNodeSqlite(path.join(deviceDirectory, DEVICE_LAYOUT.databaseFile));
   const llama = createNodeLlama(tokenIntervalMs);
   const pdf = createNodePdf(dataDirectory);
   return {
     deviceDirectory,
     dataDirectory,
     files: createNodeFileSystem(dataDirectory),
-    keyValue: createNodeKeyValueStore(path.join(deviceDirectory, 'key-value.json')),
-    secrets: createNodeSecretStore(path.join(deviceDirectory, 'secrets.json')),
+    keyValue: createNodeKeyValueStore(path.join(deviceDirectory, DEVICE_LAYOUT.keyValueFile)),
+    secrets: createNodeSecretStore(path.join(deviceDirectory, DEVICE_LAYOUT.secretsFile)),
     llama,
     pdf,
     sqlite,

@@ -7,6 +7,7 @@ import type { Sqlite, SqliteConnection, SqlValue } from '@/adapters/Sqlite';
 
 export interface NodeSqlite extends Sqlite {
   filePath: string;
+  isOpen(): boolean;
   /** Closes the open connection, as the end of the app's process would. */
   dispose(): void;
 }
@@ -44,6 +45,7 @@ export function createNodeSqlite(filePath: string): NodeSqlite {
 
   return {
     filePath,
+    isOpen: () => database?.isOpen ?? false,
     dispose,
     getUri: () => pathToFileURL(filePath).href,
     async open() {

@@ -15,9 +15,9 @@ export interface FileSystem {
   readBytes(path: string, range?: ByteRange): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
-  /** Copies a file that a picker returned into the data directory. */
+  /** Copies a file that a picker returned into the data directory. `sourceUri` is valid once. */
   importFile(sourceUri: string, path: string): Promise<void>;
-  /** Renames a file atomically and replaces an existing destination. */
+  /** Renames a file and replaces an existing destination. The rename itself is atomic. */
   movePath(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file or a directory tree. A missing path is not an error. */
   deletePath(path: string): Promise<void>;

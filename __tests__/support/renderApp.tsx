@@ -1,0 +1,58 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '@/App';
+
+import { registerCleanup } from './cleanup';
+import { createTestAdapters, snapshotDevice, type TestAdapters } from './createTestAdapters';
+import { createTestServices, installScriptedModel, type TestServices } from './createTestServices';
+import { waitUntil } from './waitUntil';
+
+export interface RenderAppOptions {
+  adapters?: TestAdapters;
+  /** Starts with the local profile instead of the Sign-in screen. */
+  hasLocalProfile?: boolean;
+  /** Starts with the scripted GGUF installed. It implies `hasLocalProfile`. */
+  hasScriptedModel?: boolean;
+  /** Stores data through the services of an earlier launch. */
+  prepare?: (services: TestServices) => unknown;
+}
+
+export interface RenderedApp {
+  adapters: TestAdapters;
+  /** Kills the app and launches it on the files as they were at that instant. */
+  relaunch(): Promise<RenderedApp>;
+}
+
+async function prepareDevice(adapters: TestAdapters, options: RenderAppOptions): Promise<void> {
+  const hasLocalProfile = options.hasLocalProfile || options.hasScriptedModel;
+  if (!hasLocalProfile && !options.prepare) return;
+  const services = await createTestServices(adapters);
+  if (hasLocalProfile) services.account.continueOffline();
+  if (options.hasScriptedModel) await installScriptedModel(services);
+  await options.prepare?.(services);
+  await services.dispose();
+}
+
+/** Renders the whole app and waits for its first screen. Query it through `screen`. */
+export async function renderApp(options: RenderAppOptions = {}): Promise<RenderedApp> {
+  const adapters = options.adapters ?? createTestAdapters();
+  await prepareDevice(adapters, options);
+
+  const view = render(<App adapters={adapters} />);
+  async function closeApp(): Promise<void> {
+    view.unmount();
+    // The app closes its database after every service has stopped.
+    await waitUntil(() => !adapters.sqlite.isOpen());
+  }
+  registerCleanup(closeApp);
+  await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0));
+
+  return {
+    adapters,
+    async relaunch() {
+      const snapshot = snapshotDevice(adapters);
+      await closeApp();
+      return renderApp({ adapters: snapshot });
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { existsSync } from 'node:fs';
+
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/node/findChromium';
+import { addresses, isPreviewReused } from './e2e/support/addresses';
+import { PHONE } from './e2e/support/screenProfiles';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+export default defineConfig({
+  globalSetup: isPreviewReused ? undefined : './e2e/support/startServers.ts',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: addresses.previewUrl,
+    launchOptions: { executablePath: findChromium() },
+    viewport: PHONE.viewport,
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+    },
+  ],
+});

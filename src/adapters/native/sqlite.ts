@@ -1,0 +1,41 @@
+import { File, Paths } from 'expo-file-system';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { Sqlite, SqlValue } from '../Sqlite';
+
+const DATABASE_NAME = 'satchel.db';
+
+const OPEN_OPTIONS = {
+  useNewConnection: true,
+  // The default also finalises the statements that FTS5 owns, which FTS5 then frees a second time.
+  finalizeUnusedStatementsBeforeClosing: false,
+};
+
+async function queryRows(
+  database: SQLiteDatabase,
+  sql: string,
+  params: SqlValue[],
+): Promise<SqlValue[][]> {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+    return await result.getAllAsync();
+  } finally {
+    await statement.finalizeAsync();
+  }
+}
+
+export function createNativeSqlite(): Sqlite {
+  return {
+    // expo-sqlite's default directory on both platforms.
+    getUri: () => new File(Paths.document, 'SQLite', DATABASE_NAME).uri,
+    async open() {
+      const database = await openDatabaseAsync(DATABASE_NAME, OPEN_OPTIONS);
+      return {
+        query: (sql, params) => queryRows(database, sql, params),
+        execute: (script) => database.execAsync(script),
+        close: () => database.closeAsync(),
+      };
+    },
+  };
+}
