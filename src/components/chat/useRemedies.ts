@@ -27,9 +27,9 @@ export type RemedyName =
 /** The failures for which another attempt alone is unlikely to help. */
 export const FAILURE_REMEDIES: Partial<Record<ErrorCode, RemedyName>> = {
   attachment_exceeds_context: 'chooseModel',
-  attachments_unsupported: 'chooseModel',
+  description_required: 'chooseModel',
   message_too_long: 'chooseModel',
-  preset_exceeds_context: 'chooseModel',
+  context_too_small: 'chooseModel',
   vision_required: 'chooseModel',
   ollama_model_missing: 'chooseModel',
   reply_model_unknown: 'chooseModel',
@@ -43,7 +43,7 @@ export const FAILURE_REMEDIES: Partial<Record<ErrorCode, RemedyName>> = {
   reply_tokens_exhausted: 'buyTokens',
   openrouter_key_missing: 'addKey',
   openrouter_key_rejected: 'checkKey',
-  reply_signed_out: 'signIn',
+  session_expired: 'signIn',
 };
 
 interface RemedyHandlers {

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { ContextSizeControl } from '@/components/modelPicker/ContextSizeControl';
 import { Button } from '@/components/ui/Button';
-import { CardGroup } from '@/components/ui/Card';
+import { Card, CardGroup } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -172,7 +172,14 @@ export function ChatSettingsSheet({
         />
         <TemperatureSection {...sectionProps} />
         <ReplyLengthSection {...sectionProps} />
-        {model && <ContextSizeControl model={model} />}
+        {(model?.source === 'local' || model?.source === 'ollama') && (
+          <>
+            <SectionLabel>{model.name}</SectionLabel>
+            <Card>
+              <ContextSizeControl model={model} />
+            </Card>
+          </>
+        )}
       </View>
     </Sheet>
   );

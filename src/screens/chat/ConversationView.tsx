@@ -24,7 +24,7 @@ import { useDraft } from './composer/useDraft';
 import { MessageMenu } from './MessageMenu';
 import { TranscriptActionsContext } from './transcript/TranscriptActions';
 import { TranscriptList, type TranscriptListHandle } from './transcript/TranscriptList';
-import { useCompletionFeedback } from './useCompletionFeedback';
+import { useCompletionAnnouncement } from './useCompletionAnnouncement';
 import { useDefaultModel } from './useDefaultModel';
 import { useReplyActions } from './useReplyActions';
 import { ModelSetup, StarterPrompts } from './Welcome';
@@ -60,7 +60,7 @@ export function ConversationView({
   const inputRef = useRef<TextInput>(null);
   const listRef = useRef<TranscriptListHandle>(null);
   useDefaultModel(conversation);
-  useCompletionFeedback(messages[messages.length - 1]);
+  useCompletionAnnouncement(messages[messages.length - 1]);
 
   useEffect(() => {
     if (isReplying) listRef.current?.jumpToLatest();
