@@ -51,7 +51,7 @@ export interface ArtifactService {
   /** Returns the newest `limit` artifacts of the given kinds. */
   listArtifacts(kinds: readonly ArtifactKind[], limit: number): Promise<ListedArtifact[]>;
   getArtifact(artifactId: string): Promise<(ListedArtifact & ArtifactWithContent) | null>;
-  hasFile(artifact: Artifact): Promise<boolean>;
+  hasFile(artifact: Pick<Artifact, 'localPath'>): Promise<boolean>;
   getFileUri(artifact: Artifact): string;
   /** Throws `file_missing` if the file is gone. */
   shareArtifact(artifact: Artifact): Promise<void>;

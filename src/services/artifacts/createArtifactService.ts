@@ -39,7 +39,7 @@ export function createArtifactService(
     for (const listener of listeners) listener(messageId);
   }
 
-  async function hasFile(artifact: Artifact): Promise<boolean> {
+  async function hasFile(artifact: Pick<Artifact, 'localPath'>): Promise<boolean> {
     return (await files.getSize(artifact.localPath)) !== null;
   }
 

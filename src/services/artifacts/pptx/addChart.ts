@@ -1,7 +1,7 @@
 import type PptxGenJS from 'pptxgenjs';
 
 import { DOCUMENT_COLORS, DOCUMENT_FONT, getChartColor } from '../documentTheme';
-import { hasValueLabels } from './chartSchema';
+import { getChartTitle, hasValueLabels } from './chartSchema';
 import type { ChartLayout } from './SlideLayout';
 import { toPosition } from './slideMasters';
 
@@ -17,7 +17,7 @@ export function addChart(slide: PptxGenJS.Slide, { chart, frame }: ChartLayout):
   const { type, labels, series } = chart;
   const isPie = type === 'pie';
   const valueFormat = getValueFormat(series.flatMap(({ values }) => values));
-  const title = series.length === 1 ? (series[0]?.name ?? '') : '';
+  const title = getChartTitle(chart);
   // With one series, pptxgenjs gives each bar the next colour of the list.
   const colorCount = isPie ? labels.length : series.length;
 

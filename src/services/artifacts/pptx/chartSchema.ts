@@ -67,3 +67,8 @@ export function hasValueLabels({ type, labels, series }: ChartContent): boolean 
   if (type === 'line' && series.length > 1) return false;
   return labels.length * series.length <= MAX_LABELLED_POINT_COUNT;
 }
+
+/** A single series is named above the chart; several are named in the legend. */
+export function getChartTitle({ series }: ChartContent): string {
+  return series.length === 1 ? (series[0]?.name ?? '') : '';
+}

@@ -1,0 +1,91 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { KindTile } from '@/components/artifacts/KindTile';
+import { useArtifactActions } from '@/components/artifacts/useArtifactActions';
+import { useIsFileMissing } from '@/components/artifacts/useIsFileMissing';
+import type { MenuAction } from '@/components/ui/ActionMenu';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServices } from '@/hooks/useServices';
+import type { ListedArtifact } from '@/types/artifact';
+
+/** On a narrower screen the name needs the room, and Share is only in the menu. */
+const MIN_WIDTH_WITH_SHARE = 360;
+
+interface FileRowProps {
+  artifact: ListedArtifact;
+  /** Offered to screen readers in place of the long press. */
+  actions: MenuAction[];
+  onOpenMenu: () => void;
+}
+
+export function FileRow({ artifact, actions, onOpenMenu }: FileRowProps): ReactElement {
+  const { t } = useTranslation(['files', 'common']);
+  const { formatByteSize } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const { artifacts } = useServices();
+  const { openArtifact, shareArtifact, showArtifactScreen } = useArtifactActions();
+  const isMissing = useIsFileMissing(artifact);
+  const { fileName, kind, version } = artifact;
+  const subtitle = [
+    isMissing ? t('missing') : formatByteSize(artifact.bytes),
+    ...(version > 1 ? [t('shortVersion', { version })] : []),
+    artifact.conversationTitle || t('common:untitledConversation'),
+  ].join(' · ');
+
+  return (
+    <View testID="file-row" className="flex-row items-center pr-1">
+      <Touchable
+        label={`${fileName}, ${subtitle}`}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+        }
+        onPress={() => (isMissing ? showArtifactScreen(artifact) : openArtifact(artifact))}
+        onLongPress={onOpenMenu}
+        className="flex-1 flex-row items-center gap-3 py-3 pl-3.5"
+      >
+        <View className="overflow-hidden rounded-tile">
+          <KindTile kind={kind} />
+          {kind === 'image' && !isMissing && (
+            <Image
+              source={{ uri: artifacts.getFileUri(artifact) }}
+              recyclingKey={artifact.id}
+              alt=""
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold" numberOfLines={fontScale > 1 ? 2 : 1} ellipsizeMode="middle">
+            {fileName}
+          </Text>
+          <Text variant="caption" tone={isMissing ? 'warning' : 'secondary'} numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+      </Touchable>
+      {!isMissing && width / fontScale >= MIN_WIDTH_WITH_SHARE && (
+        <IconButton
+          icon="ios-share"
+          tone="secondary"
+          iconSize={20}
+          label={t('actions.shareFile', { fileName })}
+          onPress={() => shareArtifact(artifact)}
+        />
+      )}
+      <IconButton
+        icon="more-horiz"
+        tone="secondary"
+        iconSize={20}
+        label={t('actions.moreForFile', { fileName })}
+        onPress={onOpenMenu}
+      />
+    </View>
+  );
+}
