@@ -9,10 +9,15 @@ import bundledMigrations from './migrations/bundle.json';
 import { runTransaction } from './runTransaction';
 import { translateSqliteError } from './translateSqliteError';
 
+/** Drivers bind text as a C string, which would drop everything after a null character. */
+function replaceNullCharacters(value: SqlValue): SqlValue {
+  return typeof value === 'string' ? value.replaceAll('\0', '\uFFFD') : value;
+}
+
 function createSession(connection: SqliteConnection): Session {
   return drizzle(
     async (sql, params: SqlValue[], method) => {
-      const rows = await connection.query(sql, params);
+      const rows = await connection.query(sql, params.map(replaceNullCharacters));
       // For `get`, Drizzle expects the row itself, and undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },

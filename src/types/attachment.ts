@@ -18,3 +18,5 @@ export interface DocumentAttachment {
 }
 
 export type Attachment = ImageAttachment | DocumentAttachment;
+
+export const ATTACHMENT_DIRECTORY = 'attachments';

@@ -21,6 +21,10 @@ export interface Conversation {
   deletedAt: number | null;
 }
 
+export interface ConversationSummary extends Conversation {
+  artifactCount: number;
+}
+
 export type MessageRole = 'user' | 'assistant' | 'system';
 export type MessageStatus = 'pending' | 'streaming' | 'done' | 'error' | 'stopped';
 

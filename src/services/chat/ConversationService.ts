@@ -1,12 +1,15 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Failure } from '@/types/AppError';
-import type { Conversation, TranscriptMessage } from '@/types/conversation';
+import type {
+  Conversation,
+  ConversationSummary,
+  Message,
+  TranscriptMessage,
+} from '@/types/conversation';
 import type { Model } from '@/types/model';
 
-export interface ConversationSummary extends Conversation {
-  artifactCount: number;
-}
+export type { ConversationSummary };
 
 export interface ConversationListState {
   /** The loaded pages: pinned first, then by `updatedAt` descending. */
@@ -58,4 +61,16 @@ export interface ConversationService {
   shareConversation(conversationId: string, format: 'markdown' | 'pdf'): Promise<void>;
   getDraft(conversationId: string): string;
   saveDraft(conversationId: string, text: string): void;
+}
+
+/** For the services that write conversations themselves. */
+export interface ConversationUpdates {
+  /** Reloads the list, and the messages from `minSeq` on in open transcripts. Never rejects. */
+  refreshConversation(conversationId: string, minSeq?: number): Promise<void>;
+  /** Reloads the list, every open transcript and the artifacts. Never rejects. */
+  refreshAllConversations(): Promise<void>;
+  /** Messages that could not be written yet, by id. Transcripts show them instead of their rows. */
+  unsavedMessages: Map<string, Message>;
+  /** The listener runs before the conversations' rows and files are purged. */
+  subscribeToDeletion(listener: (conversationIds: string[]) => void): void;
 }

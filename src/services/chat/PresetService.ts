@@ -28,4 +28,6 @@ export interface PresetService {
   updatePreset(presetId: string, input: PresetInput): Promise<void>;
   /** Conversations that used the preset continue without one. */
   deletePreset(presetId: string): Promise<void>;
+  /** Reloads the presets after an import. */
+  refreshPresets(): Promise<void>;
 }

@@ -1,4 +1,7 @@
+import ISO6391 from 'iso-639-1';
+
 import { getFileInstructions } from '@/services/artifacts/fileTool';
+import { getBaseLanguage } from '@/services/voice/voices';
 
 export interface SystemPromptInput {
   supportsTools: boolean;
@@ -10,7 +13,8 @@ export interface SystemPromptInput {
 const DEFAULT_PROMPT = 'You are a helpful assistant in the Satchel app.';
 
 function formatSpokenInstruction(language: string): string {
-  return `Your reply is read aloud. Answer briefly, in plain sentences, in the language ${language}.`;
+  const name = ISO6391.getName(getBaseLanguage(language)) || 'this language';
+  return `Your reply is read aloud. Answer briefly in ${name} (${language}), in plain sentences.`;
 }
 
 /** Holds nothing that changes between turns, such as the time, so that the KV cache stays valid. */

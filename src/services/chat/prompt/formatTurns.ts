@@ -1,13 +1,14 @@
 import { FILE_TOOL, formatFileArguments } from '@/services/artifacts/fileTool';
 import type { ArtifactWithContent } from '@/types/artifact';
 import type { Attachment, ImageAttachment } from '@/types/attachment';
+import type { MessageRole } from '@/types/conversation';
 import type { Model } from '@/types/model';
 import type { PromptMessage } from '@/types/reply';
 
 import { formatCreatedResult, formatTextCalls, formatToolExchange } from './formatCallExchange';
 
 export interface HistoryMessage {
-  role: 'user' | 'assistant';
+  role: MessageRole;
   text: string;
   attachments?: Attachment[];
   files?: Pick<ArtifactWithContent, 'kind' | 'fileName' | 'content'>[];
@@ -53,6 +54,7 @@ export function formatTurns(history: HistoryMessage[], model: Model): Turn[] {
   const hasVision = model.capabilities.includes('vision');
   const turns: Turn[] = [];
   history.forEach((message, historyIndex) => {
+    if (message.role === 'system') return;
     if (message.role === 'assistant') {
       turns[turns.length - 1]?.replies.push(...formatReply(message, historyIndex, model));
       return;

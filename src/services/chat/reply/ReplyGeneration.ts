@@ -3,14 +3,16 @@ import { isMediaCall, type DocumentCall, type MediaCall } from '@/services/artif
 import { FILE_TOOL } from '@/services/artifacts/fileTool';
 import { parseFileCall, type FileCallResult } from '@/services/artifacts/parseFileCall';
 import { AppError } from '@/types/AppError';
+import type { MediaKind } from '@/types/artifact';
 import type { FinishReason, Provider, ReplyRequest } from '@/types/reply';
 
 import type { ReplyPhase } from '../ChatService';
 import { formatCreatedResult, type AnsweredCall } from '../prompt/formatCallExchange';
 import { buildRepairMessages } from './buildRepairMessages';
+import { createMediaRequest } from './createMediaRequest';
 import type { ParsedCall } from './decodeTextCall';
 import type { ParsedReply, ReplySnapshot } from './ReplyParser';
-import { ReplyRound, type RequestUsage } from './ReplyRound';
+import { getInitialPhase, ReplyRound, type RequestUsage } from './ReplyRound';
 
 export type GenerationRequest = Omit<ReplyRequest, 'requestId'>;
 
@@ -28,6 +30,8 @@ export interface GenerationHost {
 export interface GenerationSnapshot extends ReplySnapshot {
   phase: ReplyPhase;
   progress: number | null;
+  /** The media that the current request makes. */
+  mediaKind: MediaKind | null;
   reasoningDurationMs: number | null;
   finishReason: FinishReason | null;
   tokensPerSecond: number | null;
@@ -101,13 +105,15 @@ export class ReplyGeneration {
   getSnapshot(): GenerationSnapshot {
     const firstRound = this.rounds[0];
     const lastRound = this.rounds[this.rounds.length - 1];
+    const mediaKind = (lastRound ? lastRound.mediaKind : this.request.media?.kind) ?? null;
     // The text of later rounds answers the app's messages, which the user never sees.
     const { text = '', reasoning = '' } = firstRound?.parser.getSnapshot() ?? {};
     return {
       text,
       reasoning,
       partialCall: lastRound?.parser.getSnapshot().partialCall ?? null,
-      phase: lastRound?.phase ?? 'waiting',
+      mediaKind,
+      phase: lastRound?.phase ?? getInitialPhase(mediaKind),
       progress: lastRound?.progress ?? null,
       reasoningDurationMs: firstRound && reasoning ? firstRound.getReasoningDurationMs() : null,
       finishReason: lastRound?.finishReason ?? null,
@@ -118,7 +124,7 @@ export class ReplyGeneration {
 
   private async streamRound(request: GenerationRequest, fileName?: string): Promise<RoundResult> {
     const { host } = this;
-    const round = new ReplyRound(host.createUuid(), request.media ? 'makingMedia' : 'waiting');
+    const round = new ReplyRound(host.createUuid(), request.media?.kind ?? null);
     const prompt = request.messages[request.messages.length - 1]?.text ?? '';
     this.rounds.push(round);
     host.onChange();
@@ -191,10 +197,6 @@ export class ReplyGeneration {
       const message = 'A video request needs isVideoConfirmed';
       throw new AppError('video_confirmation_required', message, { params });
     }
-    const messages = [{ role: 'user' as const, text: content }];
-    await this.streamRound(
-      { conversationId, model, messages, tools: [], media: { kind } },
-      fileName,
-    );
+    await this.streamRound(createMediaRequest(conversationId, model, params), fileName);
   }
 }

@@ -1,3 +1,4 @@
+import type { MediaKind } from '@/types/artifact';
 import type { FinishReason, ProviderPhase, ReplyEvent } from '@/types/reply';
 
 import type { ReplyPhase } from '../ChatService';
@@ -17,9 +18,14 @@ const MIN_MEASURED_DURATION_MS = 250;
 
 const encoder = new TextEncoder();
 
+export function getInitialPhase(mediaKind: MediaKind | null): ProviderPhase {
+  return mediaKind ? 'makingMedia' : 'waiting';
+}
+
 /** The state of one upstream request. */
 export class ReplyRound {
   readonly requestId: string;
+  readonly mediaKind: MediaKind | null;
   readonly parser = new ReplyParser();
   phase: ReplyPhase;
   progress: number | null = null;
@@ -32,9 +38,10 @@ export class ReplyRound {
   private reasoningDurationMs = 0;
   private firstOutputAt: number | undefined;
 
-  constructor(requestId: string, initialPhase: ProviderPhase) {
+  constructor(requestId: string, mediaKind: MediaKind | null) {
     this.requestId = requestId;
-    this.phase = initialPhase;
+    this.mediaKind = mediaKind;
+    this.phase = getInitialPhase(mediaKind);
   }
 
   push(event: Exclude<ReplyEvent, { type: 'media' | 'mediaJob' }>): void {

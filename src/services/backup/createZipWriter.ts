@@ -1,0 +1,84 @@
+import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+
+import type { FileSystem } from '@/adapters/FileSystem';
+import { AppError } from '@/types/AppError';
+
+import { readChunks } from './readChunks';
+
+export interface ZipWriter {
+  addText(name: string, text: string): Promise<void>;
+  /** Returns false if `sourcePath` does not exist. */
+  addFile(name: string, sourcePath: string): Promise<boolean>;
+  finish(): Promise<void>;
+}
+
+const CHUNK_BYTES = 1_000_000;
+// The limits of a ZIP file without the ZIP64 extension, which fflate does not write.
+const MAX_ENTRY_COUNT = 65_534;
+const MAX_ARCHIVE_BYTES = 4_000_000_000;
+
+function concatenateChunks(chunks: Uint8Array[], byteCount: number): Uint8Array {
+  const bytes = new Uint8Array(byteCount);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Appends a ZIP file to `path`, holding about one chunk in memory. */
+export function createZipWriter(files: FileSystem, path: string): ZipWriter {
+  const pendingChunks: Uint8Array[] = [];
+  let pendingByteCount = 0;
+  let writtenByteCount = 0;
+  let entryCount = 0;
+
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    pendingChunks.push(chunk);
+    pendingByteCount += chunk.length;
+  });
+
+  async function flushChunks(minByteCount: number): Promise<void> {
+    if (entryCount > MAX_ENTRY_COUNT || writtenByteCount + pendingByteCount > MAX_ARCHIVE_BYTES) {
+      const message = `Archive needs ZIP64 at entryCount ${entryCount}, ${writtenByteCount} bytes`;
+      const params = { maxBytes: MAX_ARCHIVE_BYTES, maxEntryCount: MAX_ENTRY_COUNT };
+      throw new AppError('backup_too_large', message, { params });
+    }
+    if (pendingByteCount < minByteCount) return;
+    const bytes = concatenateChunks(pendingChunks.splice(0), pendingByteCount);
+    writtenByteCount += pendingByteCount;
+    pendingByteCount = 0;
+    await files.appendBytes(path, bytes);
+  }
+
+  function addEntry<Entry extends ZipPassThrough | ZipDeflate>(entry: Entry): Entry {
+    entryCount += 1;
+    zip.add(entry);
+    return entry;
+  }
+
+  return {
+    async addText(name, text) {
+      addEntry(new ZipDeflate(name)).push(strToU8(text), true);
+      await flushChunks(CHUNK_BYTES);
+    },
+    async addFile(name, sourcePath) {
+      const length = await files.getSize(sourcePath);
+      if (length === null) return false;
+      // Media and Office files are compressed already.
+      const entry = addEntry(new ZipPassThrough(name));
+      for await (const chunk of readChunks(files, sourcePath, { offset: 0, length }, CHUNK_BYTES)) {
+        entry.push(chunk);
+        await flushChunks(CHUNK_BYTES);
+      }
+      entry.push(new Uint8Array(), true);
+      return true;
+    },
+    async finish() {
+      zip.end();
+      await flushChunks(0);
+    },
+  };
+}

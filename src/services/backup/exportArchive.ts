@@ -1,0 +1,108 @@
+import { selectConversation, selectConversationIds } from '@/db/conversationRepository';
+import { selectAllMessages } from '@/db/messageRepository';
+import { selectPresets } from '@/db/presetRepository';
+import { addMessageContents, type MessageContents } from '@/db/transcriptRepository';
+import { sanitizeFileName } from '@/services/artifacts/fileNames';
+import { formatMarkdown, getDisplayTitle } from '@/services/chat/conversations/formatMarkdown';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { AppError } from '@/types/AppError';
+import type { Message } from '@/types/conversation';
+
+import {
+  ARCHIVE_FORMAT,
+  ARCHIVE_VERSION,
+  getConversationPath,
+  getFileDirectory,
+  MANIFEST_PATH,
+  type ArchivedConversation,
+  type ArchivedMessage,
+  type Manifest,
+} from './archiveFormat';
+import type { ExportSummary } from './BackupService';
+import { createZipWriter, type ZipWriter } from './createZipWriter';
+
+/** Adds the message's files to `zip`. `writtenImageIds` holds the images that versions share. */
+async function archiveMessage(
+  zip: ZipWriter,
+  message: Message & MessageContents,
+  writtenImageIds: Set<string>,
+): Promise<ArchivedMessage> {
+  const { conversationId, seq, jobId, status, files, attachments, ...fields } = message;
+  const archived: ArchivedMessage = {
+    ...fields,
+    status: status === 'pending' || status === 'streaming' ? 'stopped' : status,
+    artifacts: [],
+    attachments: [],
+  };
+  for (const { messageId, localPath, version, ...artifact } of files) {
+    const hasFile = await zip.addFile(getFileDirectory(artifact.id) + artifact.fileName, localPath);
+    archived.artifacts.push({ ...artifact, hasFile });
+  }
+  for (const attachment of attachments) {
+    if (attachment.kind === 'document') {
+      archived.attachments.push(attachment);
+      continue;
+    }
+    const { localPath, ...image } = attachment;
+    const entryName = getFileDirectory(image.id) + sanitizeFileName(image.fileName, 'jpg');
+    if (writtenImageIds.has(image.id) || (await zip.addFile(entryName, localPath))) {
+      writtenImageIds.add(image.id);
+      archived.attachments.push({ ...image, mimeType: 'image/jpeg' });
+    }
+  }
+  return archived;
+}
+
+/** Returns false if the conversation was deleted since the export began. */
+async function exportConversation(
+  { database, i18n }: ServiceContext,
+  zip: ZipWriter,
+  conversationId: string,
+  position: number,
+): Promise<boolean> {
+  const { conversation, rows } = await database.read(async (session) => ({
+    conversation: await selectConversation(session, conversationId),
+    rows: await addMessageContents(session, await selectAllMessages(session, conversationId)),
+  }));
+  if (!conversation) return false;
+
+  const { id, deletedAt, ...fields } = conversation;
+  const archived: ArchivedConversation = { ...fields, messages: [] };
+  const writtenImageIds = new Set<string>();
+  for (const row of rows) archived.messages.push(await archiveMessage(zip, row, writtenImageIds));
+  await zip.addText(getConversationPath(id), JSON.stringify(archived));
+
+  const title = getDisplayTitle(conversation, i18n);
+  const activeMessages = archived.messages.filter((message) => message.isActive);
+  const markdownPath = `markdown/${position} ${sanitizeFileName(title, 'md')}`;
+  await zip.addText(markdownPath, formatMarkdown(title, activeMessages, i18n));
+  return true;
+}
+
+/** Writes every conversation to a new ZIP file at `path`, one conversation at a time. */
+export async function exportArchive(
+  context: ServiceContext,
+  path: string,
+  onProgress: (progress: number) => void,
+): Promise<ExportSummary> {
+  const { adapters, database } = context;
+  const ids = await database.read((session) => selectConversationIds(session, 'visible'));
+  if (ids.length === 0) throw new AppError('backup_empty', 'There is no conversation to export');
+
+  const zip = createZipWriter(adapters.files, path);
+  const manifest: Manifest = {
+    format: ARCHIVE_FORMAT,
+    version: ARCHIVE_VERSION,
+    appVersion: adapters.device.appVersion,
+    exportedAt: Date.now(),
+    conversationIds: [],
+    presets: await database.read(selectPresets),
+  };
+  for (const [index, id] of ids.entries()) {
+    if (await exportConversation(context, zip, id, index + 1)) manifest.conversationIds.push(id);
+    onProgress((index + 1) / ids.length);
+  }
+  await zip.addText(MANIFEST_PATH, JSON.stringify(manifest, null, 2));
+  await zip.finish();
+  return { conversationCount: manifest.conversationIds.length };
+}

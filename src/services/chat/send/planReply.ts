@@ -1,0 +1,81 @@
+import { AppError } from '@/types/AppError';
+import type { Model } from '@/types/model';
+
+import type { ChatContext } from '../ChatDependencies';
+import type { BlockReason, ReplyOptions } from '../ChatService';
+import { buildPrompt, type HistoryMessage } from '../prompt/buildPrompt';
+import { createMediaRequest } from '../reply/createMediaRequest';
+import type { GenerationRequest } from '../reply/ReplyGeneration';
+import { findMediaOrder } from './findMediaOrder';
+import type { TurnInput } from './readTurn';
+
+export interface ReplyPlan {
+  type: 'plan';
+  request: GenerationRequest;
+  omittedMessageCount: number;
+}
+
+const CONTINUE_PROMPT =
+  'Your reply was cut off. Continue it from exactly where it stopped, without repeating anything.';
+
+function buildHistory({ action, path, input }: TurnInput): HistoryMessage[] {
+  if (input) return [...path, { role: 'user', ...input }];
+  return action.type === 'continue' ? [...path, { role: 'user', text: CONTINUE_PROMPT }] : path;
+}
+
+async function planChatReply(
+  context: ChatContext,
+  turn: TurnInput,
+  model: Model,
+  options: ReplyOptions,
+): Promise<ReplyPlan> {
+  const { conversation, path, input } = turn;
+  const hasNewImage = input?.attachments.some((attachment) => attachment.kind === 'image');
+  if (hasNewImage && !model.capabilities.includes('vision')) {
+    throw new AppError('vision_required', `Model ${model.id} lacks the capability vision`, {
+      params: { modelName: model.name },
+    });
+  }
+  const previousReply = path.filter((message) => message.role === 'assistant').pop();
+  const { omittedMessageCount, ...prompt } = await buildPrompt({
+    model,
+    history: buildHistory(turn),
+    presetPrompt: context.presets.getPreset(conversation.presetId)?.systemPrompt,
+    spokenLanguage: options.spokenLanguage,
+    maxOutputTokens: conversation.maxOutputTokens ?? undefined,
+    previousOmittedCount: previousReply?.omittedMessageCount,
+    countTokens: (candidate) => context.models.countPromptTokens(model, candidate),
+    readImage: (image) => context.attachments.readPromptImage(image),
+  });
+  const temperature = conversation.temperature ?? undefined;
+  const request = { conversationId: conversation.id, model, temperature, ...prompt };
+  return { type: 'plan', request, omittedMessageCount };
+}
+
+/** Checks access and builds the request. It saves nothing and sends nothing. */
+export async function planReply(
+  context: ChatContext,
+  turn: TurnInput,
+  options: ReplyOptions,
+): Promise<ReplyPlan | BlockReason> {
+  const { id: conversationId, modelId } = turn.conversation;
+  if (modelId === null) return { type: 'noModel' };
+
+  const availability = context.models.getAvailability(modelId);
+  if (!availability.isAvailable) return { type: 'unavailable', reason: availability.reason };
+  const model = context.models.getModel(modelId);
+  if (!model) return { type: 'unavailable', reason: 'model_missing' };
+
+  const { hasAcceptedOpenRouterNotice } = context.preferences.getState();
+  if (model.source === 'openrouter' && !hasAcceptedOpenRouterNotice) {
+    return { type: 'openRouterNotice' };
+  }
+
+  const order = findMediaOrder(turn, model);
+  if (!order) return planChatReply(context, turn, model, options);
+  if (order.kind === 'video' && !order.jobId && !options.isVideoConfirmed) {
+    return { type: 'videoConfirmation' };
+  }
+  const request = createMediaRequest(conversationId, model, order);
+  return { type: 'plan', request, omittedMessageCount: 0 };
+}
