@@ -67,12 +67,12 @@ export function requestSocketReply(request: SocketRequest): Promise<FinalFrame> 
     socket.onmessage = ({ data }) => {
       try {
         const serverFrame = parseJson(serverFrameSchema, String(data));
-        if (serverFrame.type === 'delta') request.onDelta(serverFrame);
-        else resolve(serverFrame);
+        if (serverFrame.type === 'delta') return request.onDelta(serverFrame);
+        resolve(serverFrame);
       } catch (error) {
-        socket.onmessage = null;
         reject(error);
       }
+      socket.onmessage = null;
     };
     // A close event follows every error event, and `ws` throws an error that has no listener.
     socket.onerror = () => {};

@@ -59,8 +59,9 @@ function toChatBody(request: ReplyRequest): object {
     messages: request.messages.map(toOllamaMessage),
     tools: toOpenAiTools(request.tools),
     stream: true,
-    // Ollama drops the oldest messages silently unless truncate is false.
-    truncate: false,
+    // Prompt sizes are estimates. If one is too low, Ollama may drop the oldest turns, but a message
+    // that does not fit on its own must fail instead of being cut silently.
+    truncate: request.messages.filter((message) => message.role === 'user').length > 1,
     options: {
       num_ctx: request.model.contextTokens,
       num_predict: request.maxOutputTokens,

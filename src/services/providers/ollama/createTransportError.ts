@@ -8,8 +8,8 @@ const MAX_CAUSE_DEPTH = 4;
  */
 const CODE_BY_PATTERN: [pattern: RegExp, code: ErrorCode][] = [
   [/cleartext|App Transport Security/i, 'ollama_insecure_blocked'],
-  [/SSL|TLS|certificate|CERT_|trust anchor|secure connection/i, 'ollama_tls'],
   [/ENOTFOUND|EAI_AGAIN|resolve host|hostname could not be found/i, 'ollama_host_unknown'],
+  [/SSL|TLS|certificate|CERT_|trust anchor|secure connection/i, 'ollama_tls'],
   [/time[d ]*out|after \d+ms$/im, 'ollama_timeout'],
   [/refused|failed to connect|could not connect/i, 'ollama_refused'],
 ];

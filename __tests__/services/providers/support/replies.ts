@@ -1,0 +1,103 @@
+import type { Failure } from '@/types/AppError';
+import { AppError } from '@/types/AppError';
+import { getModelSource, type Model } from '@/types/model';
+import type { Provider, ReplyEvent, ReplyRequest, ToolDefinition } from '@/types/reply';
+
+import { registerCleanup } from '../../../support/cleanup';
+
+export const TEST_TOOL: ToolDefinition = {
+  name: 'create_file',
+  description: 'Creates a file.',
+  parameters: { type: 'object' },
+};
+
+export function createModel(id: string, overrides: Partial<Model> = {}): Model {
+  return {
+    id,
+    source: getModelSource(id) ?? 'hosted',
+    name: id,
+    capabilities: [],
+    access: 'free',
+    contextTokens: 4096,
+    canChat: true,
+    downloadState: 'none',
+    ...overrides,
+  };
+}
+
+export function createRequest(model: Model, overrides: Partial<ReplyRequest> = {}): ReplyRequest {
+  return {
+    requestId: '00000000-0000-4000-8000-000000000001',
+    conversationId: 'conversation',
+    model,
+    messages: [{ role: 'user', text: 'Hello' }],
+    tools: [],
+    ...overrides,
+  };
+}
+
+/** A reply that is being read in the background. */
+export interface RecordedReply {
+  events: ReplyEvent[];
+  failure: Failure | null;
+  hasEnded: boolean;
+  /** Rejects if the stream throws anything but an AppError. */
+  completion: Promise<RecordedReply>;
+  stop(): void;
+}
+
+export function recordEvents(
+  openStream: (signal: AbortSignal) => AsyncIterable<ReplyEvent>,
+): RecordedReply {
+  const controller = new AbortController();
+  const stop = (): void => controller.abort();
+  const reply = { events: [], failure: null, hasEnded: false, stop } as unknown as RecordedReply;
+
+  async function readStream(): Promise<RecordedReply> {
+    try {
+      for await (const event of openStream(controller.signal)) reply.events.push(event);
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      reply.failure = { code: error.code, params: error.params };
+    }
+    reply.hasEnded = true;
+    return reply;
+  }
+
+  registerCleanup(stop);
+  reply.completion = readStream();
+  return reply;
+}
+
+export function startReply(provider: Provider, request: ReplyRequest): RecordedReply {
+  return recordEvents((signal) => provider.streamReply(request, signal));
+}
+
+export function readReply(provider: Provider, request: ReplyRequest): Promise<RecordedReply> {
+  return startReply(provider, request).completion;
+}
+
+export function getEvents<Type extends ReplyEvent['type']>(
+  reply: RecordedReply,
+  type: Type,
+): Extract<ReplyEvent, { type: Type }>[] {
+  return reply.events.filter(
+    (event): event is Extract<ReplyEvent, { type: Type }> => event.type === type,
+  );
+}
+
+export function getText(reply: RecordedReply, type: 'text' | 'reasoning' = 'text'): string {
+  return getEvents(reply, type)
+    .map((event) => event.text)
+    .join('');
+}
+
+export function getPhase(reply: RecordedReply): string | undefined {
+  return getEvents(reply, 'phase').at(-1)?.phase;
+}
+
+/** Fakes the clock of the code under test for the current test. Sockets keep working. */
+export function installFakeClock(): void {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  registerCleanup(() => jest.useRealTimers());
+}
