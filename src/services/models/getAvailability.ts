@@ -1,4 +1,5 @@
 import { hasPaidPlan, hasReplyTokens } from '@/services/account/balance';
+import { isFreeOnOpenRouter } from '@/services/providers/openrouter/isFreeOnOpenRouter';
 import type { Account } from '@/types/account';
 import type { Availability, Model, UnavailableReason } from '@/types/model';
 
@@ -39,9 +40,10 @@ function getHostedReason({ account }: AccessState): UnavailableReason | null {
 }
 
 function getOpenRouterReason(model: Model, access: AccessState): UnavailableReason | null {
-  if (access.hasOpenRouterKey) return null;
-  if (model.access === 'byok') return 'needs_key';
-  return access.account === null ? 'needs_sign_in' : null;
+  if (model.access === 'byok') return access.hasOpenRouterKey ? null : 'needs_key';
+  // A free model that the operator pays for would bill the user's key, so it needs the server.
+  const canCallDirectly = access.hasOpenRouterKey && isFreeOnOpenRouter(model);
+  return access.account !== null || canCallDirectly ? null : 'needs_sign_in';
 }
 
 function getUnavailableReason(model: Model, access: AccessState): UnavailableReason | null {

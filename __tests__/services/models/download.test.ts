@@ -1,0 +1,176 @@
+import { AppError } from '@/types/AppError';
+
+import { waitUntil } from '../../support/waitUntil';
+import { createModelFixture } from './support/createModelFixture';
+import { computeSha256, createGgufFixture, createProjectorFixture } from './support/ggufFixtures';
+import { startFileServer } from './support/startFileServer';
+
+const MODEL_FILE = createGgufFixture({ fileSize: 320_000 });
+
+describe('inspecting a URL', () => {
+  test('returns the name and size of the file', async () => {
+    const { localModels } = await createModelFixture();
+    const { url } = await startFileServer(MODEL_FILE);
+
+    const source = await localModels.inspectUrl(` ${url}?download=true\n`);
+
+    expect(source).toMatchObject({ name: 'model', url: `${url}?download=true`, bytes: 320_000 });
+  });
+
+  test.each(['', 'model.gguf', 'https://', 'file:///model.gguf', 'ftp://127.0.0.1/model.gguf'])(
+    'rejects %j without a request',
+    async (input) => {
+      const { localModels, adapters } = await createModelFixture();
+
+      await expect(localModels.inspectUrl(input)).rejects.toMatchObject({
+        code: 'download_url_invalid',
+      });
+      expect(adapters.network.requests).toEqual([]);
+    },
+  );
+
+  test('rejects a web page', async () => {
+    const { localModels } = await createModelFixture();
+    const { url } = await startFileServer(Buffer.from('<!doctype html>'));
+
+    await expect(localModels.inspectUrl(url)).rejects.toMatchObject({ code: 'gguf_web_page' });
+  });
+});
+
+describe('downloading a model', () => {
+  test('ends in an available model that is named by its metadata', async () => {
+    const { startDownload, waitForOutcome, catalog } = await createModelFixture();
+    const modelId = startDownload((await startFileServer(MODEL_FILE)).url);
+
+    await waitForOutcome(modelId);
+
+    expect(catalog.getAvailability(modelId)).toEqual({ isAvailable: true });
+    expect(catalog.getModel(modelId)).toMatchObject({ name: 'Compact 3B', fileSize: 320_000 });
+  });
+
+  test('is unavailable and has no file at its final path while it is partial', async () => {
+    const { startDownload, getRecord, catalog, adapters } = await createModelFixture();
+    const server = await startFileServer(MODEL_FILE, { stallOffset: 128_000 });
+    const modelId = startDownload(server.url);
+    await waitUntil(() => getRecord(modelId).weights.bytes);
+
+    await catalog.refreshModels();
+
+    expect(catalog.getAvailability(modelId)).toMatchObject({ reason: 'not_downloaded' });
+    expect(await adapters.files.getSize(getRecord(modelId).weights.path)).toBeNull();
+  });
+
+  test.each([
+    ['gguf_web_page', Buffer.from('<html>Not found</html>')],
+    ['gguf_truncated', MODEL_FILE.subarray(0, 200_000)],
+    ['gguf_projector_only', createProjectorFixture()],
+  ])('fails with %s and keeps no file', async (code, content) => {
+    const { startDownload, waitForOutcome, adapters } = await createModelFixture();
+
+    const status = await waitForOutcome(startDownload((await startFileServer(content)).url));
+
+    expect(status).toMatchObject({ state: 'failed', failure: { code } });
+    expect(await adapters.files.listDirectory('models')).toEqual([]);
+  });
+
+  test('fails when the SHA-256 differs from the listed one', async () => {
+    const { startDownload, waitForOutcome } = await createModelFixture();
+    const { url } = await startFileServer(MODEL_FILE);
+    const sha256 = computeSha256(createGgufFixture());
+
+    expect(await waitForOutcome(startDownload(url, { sha256 }))).toMatchObject({
+      failure: { code: 'gguf_checksum_mismatch' },
+    });
+  });
+
+  test.each([
+    [403, 'download_denied'],
+    [404, 'download_not_found'],
+    [500, 'download_failed'],
+  ])('fails on status %i with %s', async (status, code) => {
+    const { startDownload, waitForOutcome } = await createModelFixture();
+    const { url } = await startFileServer(MODEL_FILE, { status });
+
+    expect(await waitForOutcome(startDownload(url))).toMatchObject({ failure: { code } });
+  });
+
+  test('keeps the second of two files with the same name when the first is deleted', async () => {
+    const { startDownload, waitForOutcome, readWeights, localModels } = await createModelFixture();
+    const secondFile = createGgufFixture({ seed: 1 });
+    const firstId = startDownload((await startFileServer(createGgufFixture())).url);
+    const secondId = startDownload((await startFileServer(secondFile)).url);
+    await Promise.all([firstId, secondId].map(waitForOutcome));
+
+    await localModels.deleteFile(firstId, 'weights');
+
+    expect((await readWeights(secondId)).equals(secondFile)).toBe(true);
+  });
+
+  test('leaves no record and no file after a cancel', async () => {
+    const { startDownload, localModels, adapters } = await createModelFixture();
+    const server = await startFileServer(MODEL_FILE, { stallOffset: 128_000 });
+    const modelId = startDownload(server.url);
+    await waitUntil(async () => (await adapters.files.listDirectory('models')).length);
+
+    await localModels.deleteFile(modelId, 'weights');
+
+    expect(localModels.store.getState().models).toEqual([]);
+    expect(await adapters.files.listDirectory('models')).toEqual([]);
+  });
+
+  test('excludes the model directory from backups', async () => {
+    const { startDownload, waitForOutcome, adapters } = await createModelFixture();
+
+    await waitForOutcome(startDownload((await startFileServer(MODEL_FILE)).url));
+
+    expect(adapters.files.backupExcludedPaths).toEqual(['models']);
+  });
+
+  test('holds background work only while it runs', async () => {
+    const { startDownload, localModels, adapters } = await createModelFixture();
+    const modelId = startDownload((await startFileServer(MODEL_FILE, { stallOffset: 0 })).url);
+    const runningCount = adapters.lifecycle.getBackgroundWorkCount();
+
+    await localModels.pauseDownload(modelId, 'weights');
+
+    expect([runningCount, adapters.lifecycle.getBackgroundWorkCount()]).toEqual([1, 0]);
+  });
+});
+
+describe('running out of space', () => {
+  const expectedStatus = {
+    state: 'failed',
+    failure: { code: 'not_enough_space', params: { totalBytes: 320_000 } },
+  };
+
+  test('fails before it writes a file that cannot fit', async () => {
+    const { startDownload, waitForOutcome, adapters } = await createModelFixture();
+    adapters.files.setFreeBytes(319_999);
+
+    const status = await waitForOutcome(startDownload((await startFileServer(MODEL_FILE)).url));
+
+    expect(status).toEqual(expectedStatus);
+    expect(await adapters.files.listDirectory('models')).toEqual([]);
+  });
+
+  test('fails when the disk fills during the download', async () => {
+    const { startDownload, waitForOutcome, adapters } = await createModelFixture();
+    jest.spyOn(adapters.files, 'appendBytes').mockRejectedValue(new AppError('disk_full', 'full'));
+
+    const status = await waitForOutcome(startDownload((await startFileServer(MODEL_FILE)).url));
+
+    expect(status).toEqual(expectedStatus);
+  });
+
+  test('succeeds on retry once space is free', async () => {
+    const { startDownload, waitForOutcome, localModels, adapters } = await createModelFixture();
+    adapters.files.setFreeBytes(0);
+    const modelId = startDownload((await startFileServer(MODEL_FILE)).url);
+    await waitForOutcome(modelId);
+    adapters.files.setFreeBytes(null);
+
+    localModels.resumeDownload(modelId, 'weights');
+
+    expect(await waitForOutcome(modelId)).toEqual({ state: 'ready' });
+  });
+});

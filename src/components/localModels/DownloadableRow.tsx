@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ModelCaption } from '@/components/modelPicker/ModelCaption';
+import { ModelTile } from '@/components/modelPicker/ModelTile';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useMemoryFit } from '@/hooks/useMemoryFit';
+import { useServices } from '@/hooks/useServices';
+import type { Model } from '@/types/model';
+
+import { MemoryFitTag } from './MemoryFitTag';
+import { useDownloadConfirmation } from './useDownloadConfirmation';
+
+/** A GGUF file that the server lists and this device does not have. */
+export function DownloadableRow({ model }: { model: Model }): ReactElement {
+  const { t } = useTranslation('models');
+  const { formatByteSize } = useFormatters();
+  const { models, localModels, networkState } = useServices();
+  const isOnline = useStore(networkState, (state) => state.isOnline);
+  const source = useStore(models.store, ({ downloadSources }) =>
+    downloadSources.find(({ modelId }) => modelId === model.id),
+  );
+  const fit = useMemoryFit(model);
+  const { name, capabilities, fileSize = null } = model;
+  const { requestDownload, dialogProps } = useDownloadConfirmation(
+    { name, bytes: fileSize, fit },
+    () => source && localModels.downloadModel(source),
+  );
+  const caption = [t('sources.local'), fileSize !== null && formatByteSize(fileSize)];
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 px-3.5 py-3">
+      <View className="min-w-44 flex-1 flex-row items-center gap-3">
+        <ModelTile source="local" />
+        <View className="flex-1 items-start gap-0.5">
+          <Text weight="semibold" numberOfLines={2}>
+            {name}
+          </Text>
+          <ModelCaption text={caption.filter(Boolean).join(' · ')} capabilities={capabilities} />
+          <MemoryFitTag fit={fit} />
+        </View>
+      </View>
+      {isOnline ? (
+        <Button
+          variant="tinted"
+          size="small"
+          icon="download"
+          label={t('download.action')}
+          accessibilityLabel={t('download.actionFor', { name })}
+          onPress={requestDownload}
+        />
+      ) : (
+        <Tag icon="cloud-off" label={t('reasons.offline')} />
+      )}
+      <Dialog {...dialogProps} />
+    </View>
+  );
+}

@@ -1,0 +1,137 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile, type IconTileProps } from '@/components/ui/IconTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useLocalModel } from '@/hooks/useLocalModel';
+import { useReportError } from '@/hooks/useReportError';
+import { useServices } from '@/hooks/useServices';
+import type { ModelFile, ModelFileRole, ModelFileStatus } from '@/types/localModel';
+
+import { useDownloadConfirmation } from './useDownloadConfirmation';
+import { useTransferText } from './useTransferText';
+
+const TILES: Record<ModelFileStatus['state'], IconTileProps> = {
+  downloading: { icon: 'download', tone: 'accent' },
+  paused: { icon: 'download', tone: 'neutral' },
+  failed: { icon: 'error-outline', tone: 'danger' },
+  ready: { icon: 'check', tone: 'success' },
+};
+
+interface TransferRowProps {
+  modelId: string;
+  fileRole: ModelFileRole;
+}
+
+interface FileProps extends TransferRowProps {
+  name: string;
+  file: ModelFile;
+}
+
+function TransferControls(props: FileProps & { receivedBytes: number }): ReactElement {
+  const { modelId, fileRole, name, file, receivedBytes } = props;
+  const { t } = useTranslation('models');
+  const { localModels } = useServices();
+  const reportError = useReportError();
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const { requestDownload, dialogProps } = useDownloadConfirmation(
+    { name, bytes: file.bytes === null ? null : file.bytes - receivedBytes, fit: null },
+    () => localModels.resumeDownload(modelId, fileRole),
+  );
+  const { state } = file.status;
+  const hasFailed = state === 'failed';
+  const deleteFile = (): void => void localModels.deleteFile(modelId, fileRole).catch(reportError);
+
+  return (
+    <View className="-mr-1 flex-row">
+      {file.url !== null && state === 'downloading' && (
+        <IconButton
+          variant="inset"
+          icon="pause"
+          label={t('transfer.pause', { name })}
+          onPress={() => void localModels.pauseDownload(modelId, fileRole)}
+        />
+      )}
+      {file.url !== null && state !== 'downloading' && (
+        <IconButton
+          variant="inset"
+          icon={hasFailed ? 'refresh' : 'play-arrow'}
+          label={t(hasFailed ? 'transfer.retry' : 'transfer.resume', { name })}
+          onPress={requestDownload}
+        />
+      )}
+      <IconButton
+        variant="inset"
+        icon="close"
+        label={t(hasFailed ? 'transfer.remove' : 'transfer.cancel', { name })}
+        onPress={receivedBytes > 0 ? () => setIsConfirmingCancel(true) : deleteFile}
+      />
+      <Dialog {...dialogProps} />
+      <Dialog
+        isOpen={isConfirmingCancel}
+        title={t('transfer.cancelTitle')}
+        message={t('transfer.cancelMessage', { name })}
+        cancelLabel={t('transfer.keep')}
+        action={{ label: t('transfer.discard'), variant: 'destructive', onPress: deleteFile }}
+        onClose={() => setIsConfirmingCancel(false)}
+      />
+    </View>
+  );
+}
+
+function FileTransfer(props: FileProps): ReactElement {
+  const { name, file } = props;
+  const { t } = useTranslation('models');
+  const { localModels } = useServices();
+  const progress = useStore(localModels.transferStore, (state) => state[file.path]);
+  const text = useTransferText(file, progress);
+  const { state } = file.status;
+  const receivedBytes = progress?.receivedBytes ?? 0;
+  const isMeasurable = file.url !== null && progress?.phase !== 'verifying';
+  const fraction = isMeasurable && file.bytes ? receivedBytes / file.bytes : null;
+  const hasBar = state === 'downloading' || (state === 'paused' && fraction !== null);
+
+  return (
+    <View className="gap-2.5 px-3.5 py-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile {...TILES[state]} />
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text
+            role={state === 'failed' ? 'alert' : undefined}
+            variant="caption"
+            tone={state === 'failed' ? 'danger' : 'secondary'}
+            isTabular={state === 'downloading'}
+          >
+            {text}
+          </Text>
+        </View>
+        <TransferControls {...props} receivedBytes={receivedBytes} />
+      </View>
+      {hasBar && (
+        <ProgressBar
+          label={t('transfer.progress', { name })}
+          progress={fraction}
+          tone={state === 'paused' ? 'outline' : 'primary'}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A model file that is being downloaded or imported, is paused, or has failed. */
+export function TransferRow({ modelId, fileRole }: TransferRowProps): ReactElement | null {
+  const { t } = useTranslation('models');
+  const model = useLocalModel(modelId);
+  const file = model?.[fileRole];
+  if (!model || !file) return null;
+  const name = fileRole === 'weights' ? model.name : t('projector.name');
+  return <FileTransfer modelId={modelId} fileRole={fileRole} name={name} file={file} />;
+}

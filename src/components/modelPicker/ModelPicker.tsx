@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { useServices } from '@/hooks/useServices';
+import {
+  listPickerItems,
+  type ModelFilter,
+  type PickerItem,
+} from '@/services/models/listPickerItems';
+import type { Capability, Model, UnavailableReason } from '@/types/model';
+
+import { PickerEmptyState } from './PickerEmptyState';
+import { PickerFilters } from './PickerFilters';
+import { PickerList } from './PickerList';
+
+interface ModelPickerProps {
+  isOpen: boolean;
+  selectedModelId: string | null;
+  /** The capability filter that is set when the picker opens. */
+  initialCapability?: Capability | null;
+  /** `onClose` follows it. */
+  onSelect: (model: Model) => void;
+  onClose: () => void;
+}
+
+/** Mounted while the sheet is on screen, so the filters reset each time it opens. */
+function PickerContent({
+  selectedModelId,
+  initialCapability,
+  onSelect,
+  onClose,
+}: ModelPickerProps): ReactElement {
+  const { models: catalog, adapters } = useServices();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const models = useStore(catalog.store, (state) => state.models);
+  const recentModelIds = useStore(catalog.store, (state) => state.recentModelIds);
+  const access = useStore(catalog.store, (state) => state.access);
+  const [filter, setFilter] = useState<ModelFilter>({
+    source: 'all',
+    capabilities: initialCapability ? [initialCapability] : [],
+    query: '',
+  });
+  const listFilter = useDeferredValue(filter);
+  const items = listPickerItems({ models, recentModelIds, access }, listFilter);
+
+  useEffect(() => void catalog.refreshModels(), [catalog]);
+
+  const unlockActions: Partial<Record<UnavailableReason, () => void>> = {
+    needs_plan: () => openTab('Plan'),
+    needs_key: () => navigation.navigate('OpenRouterKey'),
+    ollama_unreachable: () => openTab('Models'),
+  };
+
+  function handlePressItem({ model, availability }: PickerItem): void {
+    const unlock = availability.isAvailable ? undefined : unlockActions[availability.reason];
+    if (unlock) {
+      unlock();
+    } else {
+      adapters.device.playHaptic('selection');
+      onSelect(model);
+    }
+    onClose();
+  }
+
+  return (
+    <>
+      <PickerFilters
+        filter={filter}
+        modelCount={models.length}
+        leadingCapability={initialCapability}
+        onChange={setFilter}
+      />
+      {items.length > 0 ? (
+        <PickerList
+          items={items}
+          filter={listFilter}
+          selectedModelId={selectedModelId}
+          onPressItem={handlePressItem}
+        />
+      ) : (
+        <PickerEmptyState
+          source={listFilter.source}
+          onClearFilters={() => setFilter({ source: 'all', capabilities: [], query: '' })}
+          onOpenModels={() => {
+            openTab('Models');
+            onClose();
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function ModelPicker(props: ModelPickerProps): ReactElement {
+  const { t } = useTranslation('models');
+  return (
+    <Sheet isFullHeight isOpen={props.isOpen} title={t('picker.title')} onClose={props.onClose}>
+      <PickerContent {...props} />
+    </Sheet>
+  );
+}

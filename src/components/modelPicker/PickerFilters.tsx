@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { ModelFilter } from '@/services/models/listPickerItems';
+import { CAPABILITIES, type Capability, MODEL_SOURCES } from '@/types/model';
+
+import { CAPABILITY_ICONS } from './modelStyles';
+
+const SOURCE_TABS = ['all', ...MODEL_SOURCES] as const;
+
+interface PickerFiltersProps {
+  filter: ModelFilter;
+  modelCount: number;
+  /** Its chip comes first, so that a filter that the user did not set is never out of view. */
+  leadingCapability?: Capability | null;
+  onChange: (filter: ModelFilter) => void;
+}
+
+export function PickerFilters({
+  filter,
+  modelCount,
+  leadingCapability,
+  onChange,
+}: PickerFiltersProps): ReactElement {
+  const { t } = useTranslation('models');
+  const chipCapabilities = leadingCapability
+    ? [leadingCapability, ...CAPABILITIES.filter((other) => other !== leadingCapability)]
+    : CAPABILITIES;
+
+  function toggleCapability(capability: Capability): void {
+    const capabilities = filter.capabilities.includes(capability)
+      ? filter.capabilities.filter((other) => other !== capability)
+      : [...filter.capabilities, capability];
+    onChange({ ...filter, capabilities });
+  }
+
+  return (
+    <View className="gap-1">
+      <View className="gap-2 px-4">
+        <SearchField
+          label={modelCount > 1 ? t('picker.search', { count: modelCount }) : t('picker.searchAny')}
+          value={filter.query}
+          onChangeText={(query) => onChange({ ...filter, query })}
+        />
+        <SegmentedControl
+          label={t('picker.sourceTabs')}
+          options={SOURCE_TABS.map((value) => ({ value, label: t(`sources.${value}`) }))}
+          value={filter.source}
+          onChange={(source) => onChange({ ...filter, source })}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {chipCapabilities.map((capability) => (
+          <Chip
+            key={capability}
+            label={t(`capabilities.${capability}`)}
+            icon={CAPABILITY_ICONS[capability]}
+            isSelected={filter.capabilities.includes(capability)}
+            onPress={() => toggleCapability(capability)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+import { getMemoryFit, type MemoryFit, type MemoryProfile } from '@/services/models/memoryFit';
+
+import { useServices } from './useServices';
+
+/** Returns how a model fits this device's memory, or null if that is unknown. */
+export function useMemoryFit(profile: MemoryProfile | undefined): MemoryFit | null {
+  const { device } = useServices().adapters;
+  return profile ? getMemoryFit(profile, device.totalMemoryBytes) : null;
+}
