@@ -8,8 +8,15 @@ import { PHONE } from './e2e/support/screenProfiles';
 
 if (existsSync('.env')) process.loadEnvFile();
 
+const WEB_SERVER = {
+  command: 'node --import tsx e2e/support/startServers.ts',
+  url: addresses.previewUrl,
+  timeout: 600_000,
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+} as const;
+
 export default defineConfig({
-  globalSetup: isPreviewReused ? undefined : './e2e/support/startServers.ts',
+  webServer: isPreviewReused ? undefined : WEB_SERVER,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   workers: 2,

@@ -5,7 +5,7 @@ import { Hono, type Context } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 
 import type { components } from '@/api/schema';
-import type { Account, DeviceToken, Purchase } from '@/types/account';
+import type { Account, DeviceToken, PlanList, Purchase } from '@/types/account';
 
 import { createTestAccount, HOSTED_MODEL, PLAN_LIST } from './accountFixtures';
 import { startHttpServer } from './startHttpServer';
@@ -28,8 +28,10 @@ type Fault = 'lostResponse' | 'stall' | 'serverError';
 export interface MockAccountServer {
   url: string;
   account: Account;
+  planList: PlanList;
   /** The only token that the server accepts. */
   sessionToken: string;
+  signOutCount: number;
   usageBatches: Schemas['UsageEvent'][][];
   purchases: Purchase[];
   devices: DeviceToken[];
@@ -43,7 +45,7 @@ function createError(c: Context, status: ContentfulStatusCode, code: Schemas['Er
 
 function addPublicRoutes(app: MockApp, mock: MockAccountServer): void {
   const getSession = () => ({ sessionToken: mock.sessionToken, account: mock.account });
-  app.get('/plans', (c) => c.json(PLAN_LIST));
+  app.get('/plans', (c) => c.json(mock.planList));
   app.get('/models', (c) => c.json({ models: [HOSTED_MODEL] }));
   app.post('/auth/magic-link', (c) => c.json({ expiresAt: new Date().toISOString() }, 202));
   app.post('/auth/verify', async (c) => {
@@ -60,8 +62,9 @@ function addPublicRoutes(app: MockApp, mock: MockAccountServer): void {
 function addAccountRoutes(app: MockApp, mock: MockAccountServer): void {
   app.get('/account', (c) => c.json(mock.account));
   app.put('/account/password', (c) => c.body(null, 204));
-  app.on(['DELETE', 'POST'], ['/account', '/auth/sign-out'], (c) => {
-    mock.sessionToken = randomUUID();
+  app.delete('/account', (c) => c.body(null, 204));
+  app.post('/auth/sign-out', (c) => {
+    mock.signOutCount += 1;
     return c.body(null, 204);
   });
 }
@@ -153,7 +156,9 @@ export async function startMockAccountServer(
   const mock: MockAccountServer = {
     url,
     account: createTestAccount(accountOverrides),
+    planList: PLAN_LIST,
     sessionToken: randomUUID(),
+    signOutCount: 0,
     usageBatches: [],
     purchases: [],
     devices: [],

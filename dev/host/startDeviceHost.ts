@@ -5,7 +5,7 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-import { serve } from '@hono/node-server';
+import { serve, type HttpBindings } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { newWebSocketRpcSession } from 'capnweb';
 import { Hono } from 'hono';
@@ -29,12 +29,14 @@ export interface DeviceHost {
   close(): void;
 }
 
+type HostEnvironment = { Bindings: HttpBindings };
+
 const DEVICE_NAME = '[\\w-]+';
 const DEVICE_SOCKET_PATH = new RegExp(`^/devices/(${DEVICE_NAME})$`);
 const POLICY_VIOLATION_CODE = 1008;
 
-function createHttpApp({ rootDirectory, previewOrigin }: DeviceHostOptions): Hono {
-  const app = new Hono();
+function createHttpApp({ rootDirectory, previewOrigin }: DeviceHostOptions): Hono<HostEnvironment> {
+  const app = new Hono<HostEnvironment>();
   app.get('/scripted.gguf', serveStatic({ root: rootDirectory }));
 
   app.use('/devices/*', cors({ origin: previewOrigin }), async (context, next) => {
@@ -47,7 +49,7 @@ function createHttpApp({ rootDirectory, previewOrigin }: DeviceHostOptions): Hon
     const relativePath = `${context.req.path}/${randomUUID()}`;
     const filePath = path.join(rootDirectory, relativePath);
     await mkdir(path.dirname(filePath), { recursive: true });
-    await writeFile(filePath, (context.req.raw.body ?? '') as AsyncIterable<Uint8Array>);
+    await writeFile(filePath, context.env.incoming);
     return context.text(new URL(relativePath, context.req.url).href);
   });
   app.get('/devices/*', serveStatic({ root: rootDirectory }));

@@ -16,7 +16,9 @@ function createIpcTransport(peer: ChildProcess | NodeJS.Process): RpcTransport {
   return {
     send: (message) =>
       new Promise((resolve, reject) => {
-        peer.send?.(message, (error: Error | null) => (error ? reject(error) : resolve()));
+        peer.send?.(message, undefined, undefined, (error: Error | null) =>
+          error ? reject(error) : resolve(),
+        );
       }),
     async receive() {
       const { done, value } = await messages.next();
