@@ -1,14 +1,13 @@
 import type { ServiceContext } from '@/services/ServiceContext';
-import { AppError } from '@/types/AppError';
 import type { NewArtifact } from '@/types/artifact';
 
 import type { ArtifactService } from './ArtifactService';
 import type { DocumentSource } from './FileCall';
-import { createFileName, getArtifactPath, sanitizeFileName } from './fileNames';
-import { DEFAULT_FILE_TYPES, findFileType } from './fileTypes';
-import { assertMediaSize } from './limits';
+import { getArtifactPath } from './fileNames';
+import { DEFAULT_FILE_TYPES } from './fileTypes';
 import { renderDocument } from './renderDocument';
 import type { RenderedDocument } from './RenderedDocument';
+import { resolveMediaFile } from './resolveMediaFile';
 import { formatStoredContent } from './storedContent';
 
 export interface ArtifactWriter extends Pick<ArtifactService, 'writeDocument' | 'writeMedia'> {
@@ -68,17 +67,13 @@ export function createArtifactWriter({
 
     async writeMedia(messageId, media) {
       const { kind, bytes, prompt } = media;
-      assertMediaSize(bytes.length);
-      const fileType = findFileType(media.mimeType);
-      if (fileType?.kind !== kind || bytes.length === 0) {
-        const message = `${bytes.length} bytes of mimeType ${media.mimeType} are not a supported ${kind}`;
-        throw new AppError('file_media_unsupported', message);
-      }
-      const { extension, mimeType } = fileType;
-      const fileName = media.fileName
-        ? sanitizeFileName(media.fileName, extension)
-        : createFileName(prompt, extension);
-      const fields = { messageId, kind, fileName, mimeType, preview: null, content: prompt };
+      const fields = {
+        messageId,
+        kind,
+        ...resolveMediaFile(media),
+        preview: null,
+        content: prompt,
+      };
       return writeArtifact(fields, bytes);
     },
   };

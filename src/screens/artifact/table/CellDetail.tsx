@@ -19,7 +19,7 @@ interface CellDetailProps {
 /** The whole text and the formula of the selected cell. */
 export function CellDetail({ table, position, onClose }: CellDetailProps): ReactElement {
   const { t } = useTranslation(['files', 'common']);
-  const copyText = useCopyText();
+  const { isCopied, copyText } = useCopyText();
   const { rowIndex, columnIndex } = position;
   const text = table.getText(rowIndex, columnIndex);
   const formula = table.getFormula(rowIndex, columnIndex);
@@ -41,10 +41,10 @@ export function CellDetail({ table, position, onClose }: CellDetailProps): React
         </View>
       </ScrollView>
       <IconButton
-        icon="content-copy"
+        icon={isCopied ? 'check' : 'content-copy'}
         iconSize={18}
         tone="secondary"
-        label={t('table.copyCell')}
+        label={isCopied ? t('common:copied') : t('table.copyCell')}
         isDisabled={text === ''}
         onPress={() => copyText(text)}
       />
