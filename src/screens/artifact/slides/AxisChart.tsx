@@ -11,6 +11,7 @@ import { ChartLabel, LABEL_FONT_SIZE, LegendEntry, SWATCH_SPACE } from './ChartL
 
 const LABEL_ROW_HEIGHT = 32;
 const MIN_LABEL_WIDTH = 48;
+const VALUE_LABEL_OFFSET = 16;
 /** The share of a category's width that its bars fill. */
 const BAR_FILL_RATIO = 0.64;
 
@@ -45,7 +46,8 @@ export function AxisChart({ chart, width, height }: AxisChartProps): ReactElemen
   const { locale } = useFormatters();
   const { type, labels, series } = chart;
   const formatValue = (value: number) => value.toLocaleString(locale, { maximumFractionDigits: 2 });
-  const ticks = createTicks(series.flatMap(({ values }) => values));
+  const allValues = series.flatMap(({ values }) => values);
+  const ticks = createTicks(type === 'bar' ? [0, ...allValues] : allValues);
   const [min = 0, max = 1] = [ticks[0], ticks.at(-1)];
   const hasLegend = series.length > 1;
 
@@ -87,7 +89,7 @@ export function AxisChart({ chart, width, height }: AxisChartProps): ReactElemen
               <ChartLabel
                 text={formatValue(value)}
                 x={x}
-                y={Math.min(y, getY(0)) - 16}
+                y={(type === 'bar' ? Math.min(y, getY(0)) : y) - VALUE_LABEL_OFFSET}
                 color={DOCUMENT_COLORS.ink}
               />
             )}

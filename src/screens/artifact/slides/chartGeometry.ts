@@ -1,10 +1,11 @@
 const TARGET_TICK_COUNT = 4;
 const STEP_MULTIPLES = [1, 2, 2.5, 5, 10];
 
-/** Returns round axis values, in ascending order, that enclose `values` and zero. */
+/** Returns round axis values, in ascending order, that enclose `values`. */
 export function createTicks(values: number[]): number[] {
-  const min = Math.min(0, ...values);
-  const max = Math.max(0, ...values);
+  const min = Math.min(...values);
+  const highest = Math.max(...values);
+  const max = highest === min ? min + Math.max(1, Math.abs(min)) : highest;
   const roughStep = max / TARGET_TICK_COUNT - min / TARGET_TICK_COUNT;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = STEP_MULTIPLES.map((multiple) => multiple * magnitude).find(

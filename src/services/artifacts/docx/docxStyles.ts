@@ -15,13 +15,21 @@ export const TWIPS_PER_POINT = 20;
 export const TABLE_FONT_POINTS = 9.5;
 
 const LIST_INDENT_TWIPS = 360;
+/** With no East Asian font named, the reader's app picks one that has the glyphs. */
+const FONT = { ascii: DOCUMENT_FONT, hAnsi: DOCUMENT_FONT, cs: DOCUMENT_FONT };
+const CODE_PADDING = {
+  style: BorderStyle.SINGLE,
+  size: 4,
+  color: DOCUMENT_COLORS.stripe,
+  space: 6,
+};
 const BULLET_GLYPHS = ['•', '–', '·'];
 
 function createHeadingStyle(level: number, points: number, color: string, spaceBefore: number) {
   return {
-    run: { font: DOCUMENT_FONT, size: points * 2, bold: true, color },
+    run: { font: FONT, size: points * 2, bold: true, color },
     paragraph: {
-      spacing: { before: spaceBefore, after: 100, line: 240 },
+      spacing: { before: spaceBefore, after: 140, line: 240 },
       keepNext: true,
       outlineLevel: level - 1,
     },
@@ -34,11 +42,11 @@ export function createStyles(locale: string): IStylesOptions {
   return {
     default: {
       document: {
-        run: { font: DOCUMENT_FONT, size: 21, color: ink, language: { value: locale } },
+        run: { font: FONT, size: 21, color: ink, language: { value: locale } },
         paragraph: { spacing: { after: 140, line: 288 } },
       },
       title: {
-        run: { font: DOCUMENT_FONT, size: 50, bold: true, color: navy },
+        run: { font: FONT, size: 50, bold: true, color: navy },
         paragraph: {
           spacing: { after: 320, line: 240 },
           border: { bottom: { style: BorderStyle.SINGLE, size: 12, color: accent, space: 10 } },
@@ -67,7 +75,16 @@ export function createStyles(locale: string): IStylesOptions {
         name: 'Code',
         basedOn: 'Normal',
         run: { font: CODE_FONT, size: 18, noProof: true },
-        paragraph: { shading: { type: ShadingType.CLEAR, fill: stripe } },
+        paragraph: {
+          shading: { type: ShadingType.CLEAR, fill: stripe },
+          indent: { left: 120, right: 120 },
+          border: {
+            top: CODE_PADDING,
+            right: CODE_PADDING,
+            bottom: CODE_PADDING,
+            left: CODE_PADDING,
+          },
+        },
       },
       {
         id: 'TableText',

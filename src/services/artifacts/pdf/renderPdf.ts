@@ -14,17 +14,27 @@ const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 /** Elements whose content is not text for the reader. */
 const HIDDEN_TAG = /^(script|style|title|template|noscript|svg|iframe|object)$/;
 const TEXT_BLOCK_TAG = /^(h[1-6]|p|ul|ol|blockquote|table)$/;
-const EXCERPT_ELEMENT_COUNT = 8;
+const EXCERPT_NODE_COUNT = 40;
+
+type HtmlDocument = ReturnType<typeof parseDocument>;
+type HtmlNode = Parameters<typeof DomUtils.isText>[0];
 
 function getText(element: HtmlElement | undefined): string {
   if (!element) return '';
   return DomUtils.filter(DomUtils.isText, element).map(DomUtils.textContent).join(' ').trim();
 }
 
-function createExcerpt(elements: HtmlElement[]): string {
-  const textElements = elements.filter((element) => /^(p|li|tr|pre)$/.test(element.name));
-  const text = textElements.slice(0, EXCERPT_ELEMENT_COUNT).map(getText).join(' ');
-  return text.replace(/\s+([.,;:])/g, '$1');
+/** Returns the first text of the page outside its headings. */
+function createExcerpt(tree: HtmlDocument): string {
+  const isBodyText = (node: HtmlNode) =>
+    DomUtils.isText(node) &&
+    node.data.trim() !== '' &&
+    !(node.parent && DomUtils.isTag(node.parent) && /^h\d$/.test(node.parent.name));
+  const nodes = DomUtils.filter(isBodyText, tree, true, EXCERPT_NODE_COUNT);
+  return nodes
+    .map(DomUtils.textContent)
+    .join(' ')
+    .replace(/\s+([.,;:])/g, '$1');
 }
 
 export async function renderPdf(
@@ -60,6 +70,6 @@ export async function renderPdf(
 </html>`;
   return {
     bytes: await printHtml(page, pageSize),
-    preview: createTextPreview(title, createExcerpt(elements)),
+    preview: createTextPreview(title, createExcerpt(tree)),
   };
 }

@@ -5,7 +5,7 @@ import { getChartTitle, hasValueLabels } from './chartSchema';
 import type { ChartLayout } from './SlideLayout';
 import { toPosition } from './slideMasters';
 
-const LABEL_FONT_SIZE = 13;
+const LABEL_FONT_SIZE = 15;
 
 function getValueFormat(values: number[]): string {
   return values.every(Number.isInteger) ? '#,##0' : '#,##0.0#';
@@ -16,7 +16,8 @@ export function addChart(slide: PptxGenJS.Slide, { chart, frame }: ChartLayout):
   const { border, ink, muted, paper } = DOCUMENT_COLORS;
   const { type, labels, series } = chart;
   const isPie = type === 'pie';
-  const valueFormat = getValueFormat(series.flatMap(({ values }) => values));
+  const allValues = series.flatMap(({ values }) => values);
+  const valueFormat = getValueFormat(allValues);
   const title = getChartTitle(chart);
   // With one series, pptxgenjs gives each bar the next colour of the list.
   const colorCount = isPie ? labels.length : series.length;
@@ -52,7 +53,8 @@ export function addChart(slide: PptxGenJS.Slide, { chart, frame }: ChartLayout):
     valAxisLabelFontSize: LABEL_FONT_SIZE - 1,
     valAxisLabelFormatCode: valueFormat,
     valAxisLineShow: false,
-    valAxisMinVal: series.some(({ values }) => values.some((value) => value < 0)) ? undefined : 0,
+    // A bar's length is its value, so its axis must include zero.
+    valAxisMinVal: type === 'bar' && allValues.every((value) => value >= 0) ? 0 : undefined,
     valGridLine: { color: border, size: 0.75 },
   };
   slide.addChart(

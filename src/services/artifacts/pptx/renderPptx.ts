@@ -8,6 +8,7 @@ import { parseInlineText } from '../markdown/parseInlineText';
 import type { RenderedDocument, RenderOptions } from '../RenderedDocument';
 import { addChart } from './addChart';
 import type { DeckContent } from './deckSchema';
+import { finishPackage } from './finishPackage';
 import { layoutDeck } from './layoutDeck';
 import {
   BULLET_GAP,
@@ -28,17 +29,20 @@ const toInches = (points: number) => points / POINTS_PER_INCH;
 function createBulletRuns({ items, fontSize }: BulletsLayout, lang: string): PptxGenJS.TextProps[] {
   return items.flatMap(({ text, level }) => {
     const spans = parseInlineText(text.replace(/\s*\n\s*/g, ' '));
+    const isRtl = isRightToLeft(text);
     const paragraph: PptxGenJS.TextPropsOptions = {
       bullet: { indent: BULLET_INDENT, characterCode: level === 0 ? '2022' : '2013' },
       indentLevel: level,
       paraSpaceAfter: BULLET_GAP * fontSize,
-      rtlMode: isRightToLeft(text),
+      rtlMode: isRtl,
     };
     return spans.map((span, index) => ({
       text: span.text,
       options: {
-        // A run with `bullet` starts a paragraph.
         ...(index === 0 ? paragraph : {}),
+        // A change of `align` also starts a paragraph, so each run repeats it.
+        align: isRtl ? 'right' : 'left',
+        breakLine: index === spans.length - 1,
         lang,
         fontSize,
         color: level === 0 ? DOCUMENT_COLORS.ink : DOCUMENT_COLORS.muted,
@@ -116,7 +120,7 @@ export async function renderPptx(
 
   const bytes = await presentation.write({ outputType: 'uint8array' });
   return {
-    bytes: bytes as Uint8Array,
+    bytes: finishPackage(bytes as Uint8Array),
     preview: { type: 'slides', title, slideCount: slides.length },
   };
 }

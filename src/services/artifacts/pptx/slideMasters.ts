@@ -28,8 +28,9 @@ function createPlaceholder(
   frame: Frame,
   style: PptxGenJS.TextBaseProps,
 ): MasterObject {
-  const options = { name, type: name, ...toPosition(frame), margin: 0, align: 'left' } as const;
-  return { placeholder: { options: { ...options, ...style }, text: '' } };
+  const options = { name, type: name, ...toPosition(frame), margin: 0 };
+  const align = name === 'title' ? 'left' : undefined;
+  return { placeholder: { options: { ...options, align, ...style }, text: '' } };
 }
 
 function createContentMaster(

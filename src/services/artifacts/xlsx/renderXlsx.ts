@@ -2,6 +2,7 @@ import type { Borders, CellValue, Fill, Style, Workbook, Worksheet } from 'excel
 import ExcelJS from 'exceljs/dist/exceljs.bare.min.js';
 
 import { getRowRole, measureColumn, type RowRole } from '../content/TableData';
+import { measureText, wrapText } from '../content/textMetrics';
 import { createTimeSlicer } from '../createTimeSlicer';
 import { DOCUMENT_COLORS, DOCUMENT_FONT, TABLE_ROW_FILLS } from '../documentTheme';
 import { getPageSize, LETTER } from '../getPageSize';
@@ -19,6 +20,8 @@ const MIN_COLUMN_WIDTH = 10;
 const MAX_COLUMN_WIDTH = 60;
 const MAX_PORTRAIT_WIDTH = 90;
 const ROW_HEIGHTS = { header: 26, body: 20, total: 22 };
+const LINE_HEIGHT = 13;
+const MAX_ROW_HEIGHT = 409;
 const A4_PAPER_CODE = 9;
 
 const toColor = (hex: string) => ({ argb: `FF${hex}` });
@@ -48,13 +51,13 @@ const ROW_STYLES: Record<RowRole, Partial<Style>> = {
 /** exceljs serialises each distinct style object once, so equal styles must share one object. */
 function createStyleCache() {
   const styles = new Map<string, Partial<Style>>();
-  return (role: RowRole, isNumeric: boolean, wrapText: boolean, numFmt?: string) => {
-    const key = [role, isNumeric, wrapText, numFmt].join();
+  return (role: RowRole, isNumeric: boolean, isWrapped: boolean, numFmt?: string) => {
+    const key = [role, isNumeric, isWrapped, numFmt].join();
     const horizontal = isNumeric ? 'right' : 'left';
     const style = styles.get(key) ?? {
       ...ROW_STYLES[role],
       numFmt,
-      alignment: { horizontal, vertical: 'middle', indent: 1, wrapText },
+      alignment: { horizontal, vertical: 'middle', indent: 1, wrapText: isWrapped },
     };
     styles.set(key, style);
     return style;
@@ -66,6 +69,12 @@ function toExcelValue({ value, formula }: Cell): CellValue {
   // Excel decodes `_x000A_` in text as a character, unless its underscore is itself encoded.
   if (typeof value === 'string') return value.replace(/_(?=x[\dA-F]{4}_)/gi, '_x005F_');
   return value as CellValue;
+}
+
+function countLines(text: string, columnWidth: number): number {
+  const maxEms = (columnWidth - COLUMN_PADDING) / DIGITS_PER_EM;
+  const isOneLine = !text.includes('\n') && measureText(text) <= maxEms;
+  return isOneLine ? 1 : wrapText(text, maxEms).length;
 }
 
 function addWorksheet(
@@ -103,18 +112,18 @@ async function writeSheet(workbook: Workbook, sheet: Sheet, locale: string): Pro
   for (const [rowIndex, cells] of sheet.rows.entries()) {
     const role = getRowRole(table, rowIndex);
     const row = worksheet.getRow(rowIndex + 1);
-    let hasWrappedText = false;
+    let lineCount = 1;
     for (const [columnIndex, isNumeric] of table.numericColumns.entries()) {
       const cell = cells[columnIndex] ?? { value: null };
       const text = typeof cell.value === 'string' ? cell.value : '';
-      const isWrapped = text.includes('\n') || text.length > (widths[columnIndex] ?? 0);
+      const cellLineCount = countLines(text, widths[columnIndex] ?? MAX_COLUMN_WIDTH);
       const target = row.getCell(columnIndex + 1);
       target.value = toExcelValue(cell);
-      target.style = getStyle(role, isNumeric, isWrapped, cell.numberFormat);
-      hasWrappedText ||= isWrapped;
+      target.style = getStyle(role, isNumeric, cellLineCount > 1, cell.numberFormat);
+      lineCount = Math.max(lineCount, cellLineCount);
     }
-    // Excel fits a row to its wrapped text only while the row has no height of its own.
-    if (!hasWrappedText) row.height = ROW_HEIGHTS[role];
+    // Phone viewers do not fit a row to its wrapped text.
+    row.height = Math.min(MAX_ROW_HEIGHT, ROW_HEIGHTS[role] + (lineCount - 1) * LINE_HEIGHT);
     await yieldIfDue();
   }
 }
