@@ -62,6 +62,7 @@ describe('downloading a model', () => {
 
   test.each([
     ['gguf_web_page', Buffer.from('<html>Not found</html>')],
+    ['gguf_wrong_format', Buffer.alloc(0)],
     ['gguf_truncated', MODEL_FILE.subarray(0, 200_000)],
     ['gguf_projector_only', createProjectorFixture()],
   ])('fails with %s and keeps no file', async (code, content) => {
@@ -108,8 +109,8 @@ describe('downloading a model', () => {
 
   test('leaves no record and no file after a cancel', async () => {
     const { startDownload, localModels, adapters } = await createModelFixture();
-    const server = await startFileServer(MODEL_FILE, { stallOffset: 128_000 });
-    const modelId = startDownload(server.url);
+    const content = createGgufFixture({ fileSize: 3_200_000 });
+    const modelId = startDownload((await startFileServer(content, { stallOffset: 2e6 })).url);
     await waitUntil(async () => (await adapters.files.listDirectory('models')).length);
 
     await localModels.deleteFile(modelId, 'weights');

@@ -39,7 +39,7 @@ export function DownloadableRow({ model }: { model: Model }): ReactElement {
       <View className="min-w-44 flex-1 flex-row items-center gap-3">
         <ModelTile source="local" />
         <View className="flex-1 items-start gap-0.5">
-          <Text weight="semibold" numberOfLines={2}>
+          <Text testID="model-name" weight="semibold" numberOfLines={2}>
             {name}
           </Text>
           <ModelCaption text={caption.filter(Boolean).join(' · ')} capabilities={capabilities} />

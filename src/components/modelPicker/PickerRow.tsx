@@ -96,6 +96,7 @@ export function PickerRow({ item, isSelected, onPress }: PickerRowProps): ReactE
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text
+            testID="model-name"
             weight="semibold"
             tone={canSelect ? 'ink' : 'secondary'}
             numberOfLines={2}

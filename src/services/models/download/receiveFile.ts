@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters/Adapters';
+import type { FileSystem } from '@/adapters/FileSystem';
 import { AppError } from '@/types/AppError';
 import type { ModelFile, TransferProgress } from '@/types/localModel';
 
@@ -10,6 +11,8 @@ import { type Download, openDownload } from './openDownload';
 /** Network chunks are a few KB, and each append opens the file. */
 const WRITE_BUFFER_BYTES = 2 ** 20;
 
+type AppendBytes = (bytes: Uint8Array) => Promise<void>;
+
 interface ReceiveOptions {
   url: string;
   signal: AbortSignal;
@@ -17,10 +20,20 @@ interface ReceiveOptions {
   onProgress(progress: TransferProgress): void;
 }
 
+function createAppender(files: FileSystem, path: string): AppendBytes {
+  let isExcludedFromBackup = false;
+  return async (bytes) => {
+    await files.appendBytes(path, bytes);
+    // The directory may not exist before the first write.
+    if (!isExcludedFromBackup) await files.excludeFromBackup(MODELS_DIRECTORY);
+    isExcludedFromBackup = true;
+  };
+}
+
 /** Appends the body in large blocks. Bytes that arrived before a failure are written too. */
 async function copyBody(
   download: Download,
-  appendBytes: (bytes: Uint8Array) => Promise<void>,
+  appendBytes: AppendBytes,
   onProgress: ReceiveOptions['onProgress'],
 ): Promise<void> {
   const reportProgress = createProgressReporter(download.offset, onProgress);
@@ -76,11 +89,9 @@ export async function receiveFile(
     }
     const { totalBytes } = download;
     const requiredBytes = totalBytes === null ? 0 : totalBytes - download.offset;
-    await writeWithSpaceCheck(files, { requiredBytes, totalBytes }, async () => {
-      await files.appendBytes(partialPath, new Uint8Array(0));
-      await files.excludeFromBackup(MODELS_DIRECTORY);
-      await copyBody(download, (bytes) => files.appendBytes(partialPath, bytes), onProgress);
-    });
+    await writeWithSpaceCheck(files, { requiredBytes, totalBytes }, () =>
+      copyBody(download, createAppender(files, partialPath), onProgress),
+    );
   } finally {
     download.close();
   }

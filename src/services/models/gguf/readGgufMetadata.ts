@@ -17,6 +17,7 @@ export async function readGgufMetadata(
   fileSize: number,
   readPrefix: (byteCount: number) => Promise<Uint8Array>,
 ): Promise<GgufMetadata> {
+  if (fileSize === 0) throw new AppError('gguf_wrong_format', 'fileSize is 0');
   for (const byteCount of PREFIX_BYTE_COUNTS) {
     const prefix = await readPrefix(Math.min(byteCount, fileSize));
     try {

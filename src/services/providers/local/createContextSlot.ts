@@ -4,9 +4,15 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { LlamaContext } from '@/adapters/Llama';
 
-import type { ContextConfig } from './loadContext';
+/** A release goes ahead of the tasks that are waiting, whose priority is 0. */
+const RELEASE_PRIORITY = 1;
 
-type SlotKey = Pick<ContextConfig, 'modelId'>;
+/** Keys are compared shallowly, with any further properties that they have. */
+interface SlotKey {
+  modelId: string;
+}
+
+type AcquireContext = (key: SlotKey, load: () => Promise<LlamaContext>) => Promise<LlamaContext>;
 
 export interface SlotState {
   loadedModel: { id: string; isOnGpu: boolean } | null;
@@ -15,41 +21,41 @@ export interface SlotState {
 /** Holds at most one llama.cpp context and serialises all access to it. */
 export interface ContextSlot {
   store: StoreApi<SlotState>;
-  /** `task` gets a function that returns the context for `key`, and calls `load` if it has none. */
-  runExclusive<T>(task: (acquire: AcquireContext) => Promise<T>): Promise<T>;
-  /** Waits for the running task, then releases the context if it holds `modelId`, or any if omitted. */
+  /** `acquireContext` returns the held context if its key is equal, and otherwise replaces it. */
+  runExclusive<T>(task: (acquireContext: AcquireContext) => Promise<T>): Promise<T>;
+  /** Releases the context after the running task. With `modelId`, only a context of that model. */
   releaseContext(modelId?: string): Promise<void>;
 }
-
-type AcquireContext = (key: SlotKey, load: () => Promise<LlamaContext>) => Promise<LlamaContext>;
 
 export function createContextSlot(): ContextSlot {
   const mutex = new Mutex();
   const store = createStore<SlotState>(() => ({ loadedModel: null }));
-  let current: { key: SlotKey; context: LlamaContext } | null = null;
+  /** The key of the context that is held or being loaded. */
+  let currentKey: SlotKey | null = null;
+  let currentContext: LlamaContext | null = null;
 
-  async function releaseCurrent(): Promise<void> {
-    const context = current?.context;
-    current = null;
+  async function releaseCurrentContext(): Promise<void> {
+    const context = currentContext;
+    currentContext = null;
     store.setState({ loadedModel: null });
     await context?.release();
   }
 
   const acquireContext: AcquireContext = async (key, load) => {
-    if (current && shallow(current.key, key)) return current.context;
-    await releaseCurrent();
-    const context = await load();
-    current = { key, context };
-    store.setState({ loadedModel: { id: key.modelId, isOnGpu: context.gpu } });
-    return context;
+    if (currentContext && shallow(currentKey, key)) return currentContext;
+    currentKey = key;
+    await releaseCurrentContext();
+    currentContext = await load();
+    store.setState({ loadedModel: { id: key.modelId, isOnGpu: currentContext.gpu } });
+    return currentContext;
   };
 
   return {
     store,
     runExclusive: (task) => mutex.runExclusive(() => task(acquireContext)),
-    releaseContext: (modelId) =>
-      mutex.runExclusive(async () => {
-        if (modelId === undefined || current?.key.modelId === modelId) await releaseCurrent();
-      }),
+    async releaseContext(modelId) {
+      if (modelId !== undefined && modelId !== currentKey?.modelId) return;
+      await mutex.runExclusive(releaseCurrentContext, RELEASE_PRIORITY);
+    },
   };
 }

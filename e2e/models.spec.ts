@@ -1,0 +1,60 @@
+import { createGgufFixture } from '../__tests__/services/models/support/ggufFixtures';
+import { startFileServer } from '../__tests__/services/models/support/startFileServer';
+import { runCleanups } from '../__tests__/support/cleanup';
+import { SCRIPTED_MODEL_NAME } from '../dev/gguf/scriptedReplies';
+import { expect, test } from './support/fixtures';
+import { openPicker, submitModelUrl } from './support/models';
+
+test.afterEach(runCleanups);
+
+test('acceptance 5: the video filter lists only models that make video', async ({ app }) => {
+  await app.continueOffline();
+  const picker = await openPicker(app);
+  await expect(picker.getByText('Scripted Chat', { exact: true })).toBeVisible();
+
+  await picker.getByRole('checkbox', { name: 'Video' }).click();
+
+  await expect(picker.getByTestId('model-name')).toHaveText(['Scripted Video']);
+});
+
+test('acceptance 6: without a key, paid OpenRouter models are locked and free ones are selectable', async ({
+  app,
+}) => {
+  await app.continueOffline();
+  const picker = await openPicker(app);
+  await picker.getByRole('tab', { name: 'OpenRouter' }).click();
+
+  const paidRow = picker.getByRole('button', { name: /^Scripted Coder,/ });
+  await expect(paidRow).toContainText('Add OpenRouter key');
+  await picker.getByRole('radio', { name: /^Scripted Chat,/ }).click();
+
+  await expect(app.getButton('Model: Scripted Chat')).toBeVisible();
+});
+
+test('a listed model downloads inside the picker and can then be chosen', async ({ app }) => {
+  await app.continueOffline();
+  const picker = await openPicker(app);
+
+  await app.getButton(`Download ${SCRIPTED_MODEL_NAME}`).click();
+  await picker.getByRole('radio', { name: SCRIPTED_MODEL_NAME }).click();
+
+  await expect(app.getButton(`Model: ${SCRIPTED_MODEL_NAME}`)).toBeVisible();
+});
+
+test('a download resumes from its partial file after a restart', async ({ app, page }) => {
+  const content = createGgufFixture({ fileSize: 3_200_000 });
+  const server = await startFileServer(content, { stallOffset: 2_000_000 });
+  await app.continueOffline();
+  await app.openTab('Models');
+  await submitModelUrl(app, server.url);
+  await app.getButton('Download').click();
+  await page.waitForFunction(() => window.simulator.adapters.files.backupExcludedPaths.length > 0);
+
+  await app.launch();
+  server.stallOffset = null;
+  await app.openTab('Models');
+  await app.getButton('Resume model').click();
+
+  await expect(app.getButton('Details of Compact 3B')).toBeVisible();
+  expect(server.requests.at(-1)?.range).toMatch(/^bytes=[1-9]\d+-$/);
+});
