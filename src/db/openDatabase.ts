@@ -21,6 +21,8 @@ function createSession(connection: SqliteConnection): Session {
       // For `get`, Drizzle expects the row itself, and undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // This driver reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }
