@@ -1,0 +1,57 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+
+import { NavigationContainer } from '@react-navigation/native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+
+import { createI18n } from '@/i18n/createI18n';
+import { ScreenErrorBoundary } from '@/navigation/ScreenErrorBoundary';
+
+import { createTestAdapters } from '../support/createTestAdapters';
+import { renderApp } from '../support/renderApp';
+
+const CORRUPT_CONTENT = 'not a database'.repeat(1000);
+
+async function renderWithCorruptDatabase() {
+  const adapters = createTestAdapters();
+  writeFileSync(adapters.sqlite.filePath, CORRUPT_CONTENT);
+  await renderApp({ adapters });
+  await screen.findByText('Satchel can’t open your chats');
+  return adapters;
+}
+
+test('leaves a corrupt database untouched', async () => {
+  const { sqlite } = await renderWithCorruptDatabase();
+  expect(readFileSync(sqlite.filePath, 'utf8')).toBe(CORRUPT_CONTENT);
+});
+
+test('shares a copy of a database that cannot be opened', async () => {
+  const { sharing } = await renderWithCorruptDatabase();
+  fireEvent.press(screen.getByRole('button', { name: 'Save a copy of your data' }));
+  await waitFor(() => expect(sharing.sharedFiles).toMatchObject([{ fileName: 'satchel.db' }]));
+});
+
+test('launches on Try again once the cause has gone', async () => {
+  const { sqlite } = await renderWithCorruptDatabase();
+  rmSync(sqlite.filePath);
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(await screen.findByText('Continue offline')).toBeOnTheScreen();
+});
+
+test('replaces a screen that throws with an explanation', () => {
+  function ThrowingScreen() {
+    throw new Error('render failed');
+  }
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  render(
+    <I18nextProvider i18n={createI18n('en')}>
+      <NavigationContainer>
+        <ScreenErrorBoundary>
+          <ThrowingScreen />
+        </ScreenErrorBoundary>
+      </NavigationContainer>
+    </I18nextProvider>,
+  );
+  consoleError.mockRestore();
+  expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+});
