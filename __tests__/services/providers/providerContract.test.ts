@@ -17,6 +17,7 @@ import {
   type ReplyScript,
   type ScriptedBackend,
 } from './support/scriptedBackends';
+import { startLocalBackend } from './support/startLocalBackend';
 
 const TEXT_FRAGMENTS = ['Voilà', ' un café', ' 日本語', ' 🎉\n', 'data: {"done":true}'];
 const TEXT = TEXT_FRAGMENTS.join('');
@@ -31,6 +32,7 @@ const DEFAULT_SCRIPT: ReplyScript = {
 };
 
 describe.each([
+  ['local', startLocalBackend],
   ['Ollama', startOllamaBackend],
   ['OpenRouter', startOpenRouterBackend],
   ['server', startServerBackend],

@@ -1,3 +1,5 @@
+import type { RequestListener, Server } from 'node:http';
+
 import WebSocket, { WebSocketServer } from 'ws';
 
 import type { Socket } from '@/adapters/Network';
@@ -12,6 +14,7 @@ export const REPLY_IDS = { conversationId: 'conversation', requestId: 'request' 
 
 export interface SocketServer {
   url: string;
+  httpServer: Server;
   /** The frames received on all connections, in order. */
   frames: ClientFrame[];
   connections: WebSocket[];
@@ -28,8 +31,9 @@ export function sendFrames(socket: WebSocket, frames: object[]): void {
 /** Starts a loopback server with a socket at `/ws`. */
 export async function startSocketServer(
   handlers: Partial<Record<ClientFrame['type'], (socket: WebSocket) => void>>,
+  listener?: RequestListener,
 ): Promise<SocketServer> {
-  const { url, server } = await startHttpServer();
+  const { url, server } = await startHttpServer(listener);
   const frames: ClientFrame[] = [];
   const connections: WebSocket[] = [];
   new WebSocketServer({ server, path: '/ws' }).on('connection', (socket) => {
@@ -41,5 +45,5 @@ export async function startSocketServer(
     });
   });
   registerCleanup(() => connections.forEach((socket) => socket.terminate()));
-  return { url, frames, connections };
+  return { url, httpServer: server, frames, connections };
 }

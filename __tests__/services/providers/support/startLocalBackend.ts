@@ -1,0 +1,42 @@
+import type { FakeCompletion } from '../../models/support/createFakeLlama';
+import { createFakeLlamaFixture } from '../../models/support/createFakeLlamaFixture';
+import { getCatalogModel } from '../../models/support/startReply';
+import type { ReplyScript, ScriptedBackend } from './scriptedBackends';
+import { splitBytes } from './wire';
+
+/** Returns the growing values that llama.rn reports. It withholds an incomplete character. */
+function getCumulativeValues(fragments: string[], chunkLengths: number[]): string[] {
+  const decoder = new TextDecoder();
+  let value = '';
+  return splitBytes(fragments.join(''), chunkLengths).map(
+    (chunk) => (value += decoder.decode(chunk, { stream: true })),
+  );
+}
+
+function playScript(script: ReplyScript, completion: FakeCompletion): void {
+  const { chunkLengths, ending } = script;
+  const reasoning_content = script.reasoning.join('');
+  for (const value of getCumulativeValues(script.reasoning, chunkLengths)) {
+    completion.emit({ reasoning_content: value });
+  }
+  for (const content of getCumulativeValues(script.text, chunkLengths)) {
+    completion.emit({ reasoning_content, content });
+  }
+  for (const value of getCumulativeValues(script.callArguments, chunkLengths)) {
+    completion.emit({ tool_calls: [{ function: { name: 'create_file', arguments: value } }] });
+  }
+  if (ending === 'error') completion.fail(new Error('crash'));
+  else if (ending !== 'silence') {
+    completion.finish({ tokens_predicted: script.outputTokens, stopped_eos: ending === 'stop' });
+  }
+}
+
+export async function startLocalBackend(script: ReplyScript): Promise<ScriptedBackend> {
+  const fixture = await createFakeLlamaFixture();
+  fixture.llama.onCompletion = (completion) => playScript(script, completion);
+  return {
+    provider: fixture.localModels.provider,
+    model: getCatalogModel(fixture, fixture.modelId),
+    isCancelled: () => fixture.llama.completions.some((completion) => completion.stopCount > 0),
+  };
+}
