@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './dev/node/findChromium';
+import { findChromium } from './cli/findChromium';
 import { addresses, isPreviewReused } from './e2e/support/addresses';
 import { PHONE } from './e2e/support/screenProfiles';
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from 'playwright-core';
 
-import { findChromium } from './node/findChromium';
+import { findChromium } from '../cli/findChromium';
 
 const SIZE_PIXELS = 1024;
 const BACKGROUND = 'svg > rect:first-child';

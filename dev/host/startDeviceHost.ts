@@ -7,13 +7,14 @@ import path from 'node:path';
 
 import { serve, type HttpBindings } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
-import { newWebSocketRpcSession } from 'capnweb';
+import { RpcSession } from 'capnweb';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
-import { WebSocketServer, type WebSocket as NodeWebSocket } from 'ws';
+import { WebSocketServer, type WebSocket } from 'ws';
 
 import { DEVICE_LAYOUT } from '../deviceLayout';
 import { generateScriptedGguf } from '../gguf/generateScriptedGguf';
+import { createRpcTransport } from '../node/createRpcTransport';
 import { RPC_OPTIONS } from '../rpcOptions';
 import { openDevice } from './openDevice';
 
@@ -59,7 +60,7 @@ function createHttpApp({ rootDirectory, previewOrigin }: DeviceHostOptions): Hon
 function serveDevices(server: Server, options: DeviceHostOptions): WebSocketServer {
   const disconnectByName = new Map<string, () => void>();
 
-  function connectDevice(socket: NodeWebSocket, name: string): void {
+  function connectDevice(socket: WebSocket, name: string): void {
     // A device runs one copy of the app, so a new page ends the previous one.
     disconnectByName.get(name)?.();
     const lifetime = new AbortController();
@@ -69,7 +70,10 @@ function serveDevices(server: Server, options: DeviceHostOptions): WebSocketServ
       socket.terminate();
     });
     const device = openDevice(path.join(options.rootDirectory, 'devices', name), lifetime.signal);
-    newWebSocketRpcSession(socket as unknown as WebSocket, () => device, RPC_OPTIONS);
+    const transport = createRpcTransport(socket, 'close', (message, callback) =>
+      socket.send(message, callback),
+    );
+    new RpcSession(transport, () => device, RPC_OPTIONS);
   }
 
   return new WebSocketServer({

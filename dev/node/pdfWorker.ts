@@ -4,7 +4,7 @@ import type { Browser } from 'playwright-core';
 
 import type { PageSize } from '@/adapters/Pdf';
 
-import { findChromium } from './findChromium';
+import { findChromium } from '../../cli/findChromium';
 import { exposeWorkerApi } from './workerProcess';
 
 const POINTS_PER_INCH = 72;

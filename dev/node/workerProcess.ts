@@ -1,9 +1,9 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { on } from 'node:events';
 
 import { RpcSession, type RpcTransport } from 'capnweb';
 
 import { RPC_OPTIONS } from '../rpcOptions';
+import { createRpcTransport } from './createRpcTransport';
 
 export interface WorkerProcess<Api> {
   /** Starts the process on first use, and again after it has exited. */
@@ -12,20 +12,9 @@ export interface WorkerProcess<Api> {
 }
 
 function createIpcTransport(peer: ChildProcess | NodeJS.Process): RpcTransport {
-  const messages = on(peer, 'message', { close: ['disconnect'] });
-  return {
-    send: (message) =>
-      new Promise((resolve, reject) => {
-        peer.send?.(message, undefined, undefined, (error: Error | null) =>
-          error ? reject(error) : resolve(),
-        );
-      }),
-    async receive() {
-      const { done, value } = await messages.next();
-      if (done) throw new Error('The worker process exited');
-      return value[0];
-    },
-  };
+  return createRpcTransport(peer, 'disconnect', (message, callback) =>
+    peer.send?.(message, undefined, undefined, callback),
+  );
 }
 
 /** Runs a TypeScript module that calls `exposeWorkerApi` in a child process. */

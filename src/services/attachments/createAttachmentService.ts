@@ -2,6 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 
 import type { Adapters } from '@/adapters/Adapters';
 import { AppError } from '@/types/AppError';
+import { ATTACHMENT_DIRECTORY } from '@/types/attachment';
 
 import type { AttachmentService } from './AttachmentService';
 import { MAX_IMAGE_DIMENSION_PIXELS } from './limits';
@@ -18,7 +19,7 @@ export function createAttachmentService(context: {
       });
       if (!image) return null;
       const id = device.createUuid();
-      const localPath = `attachments/${id}.jpg`;
+      const localPath = `${ATTACHMENT_DIRECTORY}/${id}.jpg`;
       await files.importFile(image.uri, localPath);
       const fileName = image.fileName.replace(/(\.\w+)?$/, '.jpg');
       return { kind: 'image', id, fileName, mimeType: 'image/jpeg', localPath, bytes: image.bytes };

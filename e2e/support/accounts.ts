@@ -1,0 +1,104 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
+
+import { addresses } from './addresses';
+import type { AppDriver } from './AppDriver';
+import { listMail, requestDevServer, type MailMessage } from './devServer';
+
+/** `lostResponse` sends the request and then fails. `stall` answers only by aborting. */
+type RequestFault = 'lostResponse' | 'stall' | 'refused';
+
+export function createEmailAddress(): string {
+  return `${randomUUID().slice(0, 8)}@satchel.test`;
+}
+
+/** Returns a number in the range that is reserved for fiction, in the US national format. */
+export function createPhoneNumber(): { text: string; e164: string } {
+  const areaCode = randomInt(201, 210);
+  const lineNumber = `0${randomInt(101, 200)}`;
+  return { text: `(${areaCode}) 555-${lineNumber}`, e164: `+1${areaCode}555${lineNumber}` };
+}
+
+/** Asks for a sign-in link from the Sign-in screen and returns the mail. */
+export async function requestSignInMail(app: AppDriver, email: string): Promise<MailMessage> {
+  await app.page.getByLabel('E-mail address', { exact: true }).fill(email);
+  await app.getButton('Send me a sign-in link').click();
+  await expect(app.page.getByText('Check your e-mail')).toBeVisible();
+  const [mail] = await listMail(email);
+  if (!mail) throw new Error(`The inbox has no mail for ${email}`);
+  return mail;
+}
+
+export async function submitSignInCode(app: AppDriver, code: string): Promise<void> {
+  await app.page.getByLabel('8-digit code').fill(code);
+  await app.getButton('Sign in').click();
+}
+
+/** Launches the app with the path and query of `satchel://sign-in?token=…`. */
+export async function openSignInLink(app: AppDriver, token: string): Promise<void> {
+  await app.page.goto(`/sign-in?token=${token}`);
+}
+
+/** Claims the pairing code that the Devices screen shows, as the CLI does. */
+export async function claimPairingCode(app: AppDriver, label: string): Promise<string> {
+  const code = await app.page.getByText(/^\w{4}-\w{4}$/).textContent();
+  const { deviceToken } = await requestDevServer<{ deviceToken: string }>(
+    'POST',
+    '/devices/claim',
+    { body: { code, label } },
+  );
+  return deviceToken;
+}
+
+/** Makes the app's requests to `path` fail, until the returned function is called. */
+export async function injectRequestFault(
+  app: AppDriver,
+  path: string,
+  fault: RequestFault,
+): Promise<() => Promise<void>> {
+  const handle = await app.page.evaluateHandle(
+    (options) => {
+      const { network } = window.simulator.adapters;
+      const { fetch } = network;
+      network.fetch = async (input, init) => {
+        if ((input as Request).url !== options.url) return fetch(input, init);
+        if (options.fault === 'lostResponse') await fetch(input, init);
+        if (options.fault === 'stall') {
+          await new Promise((resolve) => init?.signal?.addEventListener('abort', resolve));
+        }
+        throw new TypeError(`Network request failed: ${options.fault}`);
+      };
+      return () => void (network.fetch = fetch);
+    },
+    { url: addresses.serverUrl + path, fault },
+  );
+  return () => handle.evaluate((removeFault) => removeFault());
+}
+
+/** Uploads usage for the account as another device would. `daysAgo` counts from today. */
+export async function uploadUsage(
+  sessionToken: string,
+  entries: { modelId: string; outputTokens: number; daysAgo: number }[],
+): Promise<void> {
+  const events = entries.map(({ daysAgo, ...event }) => ({
+    ...event,
+    id: randomUUID(),
+    occurredAt: subDays(Date.now(), daysAgo).toISOString(),
+  }));
+  await requestDevServer('POST', '/usage', { body: { events }, sessionToken });
+}
+
+/** Starts a conversation from the list and selects a model in the picker. */
+export async function startChatWithModel(app: AppDriver, modelName: string): Promise<void> {
+  await app.getButton(/^New( chat)?$/).click();
+  await app.getButton(/^(Model: |Choose a model)/).click();
+  await app.page.getByRole('dialog').getByText(modelName, { exact: true }).first().click();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+}
+
+export async function sendMessage(app: AppDriver, text: string): Promise<void> {
+  await app.page.getByRole('textbox', { name: 'Message', exact: true }).fill(text);
+  await app.getButton('Send').click();
+}
