@@ -11,9 +11,9 @@ import { SidewaysScroll } from './SidewaysScroll';
 
 const CHARACTER_WIDTH = 8;
 const CELL_PADDING = 12;
-const MAX_COLUMN_CHARACTER_COUNT = 28;
+const MAX_COLUMN_CHARACTER_COUNT = 27;
 /** Widths move in steps, so that a column does not shift with every streamed character. */
-const CHARACTER_COUNT_STEP = 4;
+const CHARACTER_COUNT_STEP = 3;
 const ALIGNMENTS: Partial<Record<string, TextStyle>> = {
   'text-align:center': { textAlign: 'center' },
   'text-align:right': { textAlign: 'right' },

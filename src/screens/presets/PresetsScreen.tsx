@@ -13,13 +13,14 @@ import { useServices } from '@/hooks/useServices';
 
 import { PresetEditor, type EditedPreset } from './PresetEditor';
 
-const MAX_EXCERPT_LENGTH = 90;
+const MAX_EXCERPT_LENGTH = 64;
 const NEW_PRESET: EditedPreset = { id: null, name: '', systemPrompt: '' };
 
 function getExcerpt(systemPrompt: string): string {
   const characters = [...systemPrompt.replace(/\s+/g, ' ')];
   if (characters.length <= MAX_EXCERPT_LENGTH) return characters.join('');
-  return `${characters.slice(0, MAX_EXCERPT_LENGTH).join('').trimEnd()}…`;
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  return `${excerpt.replace(/[,.]? \S*$/, '')}…`;
 }
 
 export function PresetsScreen(): ReactElement {
