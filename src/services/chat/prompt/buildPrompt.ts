@@ -22,8 +22,8 @@ export interface PromptInput {
   previousOmittedCount?: number;
   /** Counts with the model's own tokeniser. Without it, or on null, the count is estimated. */
   countTokens?: (prompt: Prompt) => Promise<number | null>;
-  /** Without it, no image is sent. */
-  readImage?: (image: ImageAttachment) => Promise<PromptImage>;
+  /** Without it, or on null, the image is not sent. */
+  readImage?: (image: ImageAttachment) => Promise<PromptImage | null>;
 }
 
 export interface BuiltPrompt extends Prompt {
@@ -119,7 +119,12 @@ export async function buildPrompt(input: PromptInput): Promise<BuiltPrompt> {
   const turnMessages: PromptMessage[] = [];
   for (const turn of sentTurns) {
     const images = readImage ? await Promise.all(turn.images.map(readImage)) : [];
-    turnMessages.push(...getTurnMessages(turn, images));
+    turnMessages.push(
+      ...getTurnMessages(
+        turn,
+        images.filter((image) => image !== null),
+      ),
+    );
   }
   const prompt: BuiltPrompt = {
     ...assemblePrompt(input, turnMessages),

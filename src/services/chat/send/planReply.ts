@@ -1,5 +1,7 @@
 import { AppError } from '@/types/AppError';
+import type { ImageAttachment } from '@/types/attachment';
 import type { Model } from '@/types/model';
+import type { PromptImage } from '@/types/reply';
 
 import type { ChatContext } from '../ChatDependencies';
 import type { BlockReason, ReplyOptions } from '../ChatService';
@@ -7,7 +9,7 @@ import { buildPrompt, type HistoryMessage } from '../prompt/buildPrompt';
 import { createMediaRequest } from '../reply/createMediaRequest';
 import type { GenerationRequest } from '../reply/ReplyGeneration';
 import { findMediaOrder } from './findMediaOrder';
-import type { TurnInput } from './readTurn';
+import type { TurnInput, UserInput } from './readTurn';
 
 export interface ReplyPlan {
   type: 'plan';
@@ -21,6 +23,17 @@ const CONTINUE_PROMPT =
 function buildHistory({ action, path, input }: TurnInput): HistoryMessage[] {
   if (input) return [...path, { role: 'user', ...input }];
   return action.type === 'continue' ? [...path, { role: 'user', text: CONTINUE_PROMPT }] : path;
+}
+
+/** An earlier image whose file is gone is skipped, or it would block the conversation for good. */
+async function readImage(
+  { adapters, attachments }: ChatContext,
+  image: ImageAttachment,
+  input: UserInput | null,
+): Promise<PromptImage | null> {
+  const isNew = input?.attachments.includes(image);
+  if (!isNew && (await adapters.files.getSize(image.localPath)) === null) return null;
+  return attachments.readPromptImage(image);
 }
 
 async function planChatReply(
@@ -45,7 +58,7 @@ async function planChatReply(
     maxOutputTokens: conversation.maxOutputTokens ?? undefined,
     previousOmittedCount: previousReply?.omittedMessageCount,
     countTokens: (candidate) => context.models.countPromptTokens(model, candidate),
-    readImage: (image) => context.attachments.readPromptImage(image),
+    readImage: (image) => readImage(context, image, input),
   });
   const temperature = conversation.temperature ?? undefined;
   const request = { conversationId: conversation.id, model, temperature, ...prompt };

@@ -1,0 +1,133 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+
+import type { Database } from '@/db/Database';
+import migrations from '@/db/migrations/bundle.json';
+import { openDatabase } from '@/db/openDatabase';
+import { insertPreset, selectPresets } from '@/db/presetRepository';
+
+import { seedConversation } from '../services/chat/support/seedConversation';
+import { createTestAdapters } from '../support/createTestAdapters';
+
+const PRESET = { id: 'poet', name: 'Poet', systemPrompt: 'Rhyme.' };
+
+function readMessageOrder(database: Database): Promise<unknown[]> {
+  return database.read((session) =>
+    session.values(sql`SELECT id, seq FROM messages ORDER BY conversation_id, seq`),
+  );
+}
+
+/** Returns a closed database whose conversations have two messages each. */
+async function createStoredDatabase(conversationCount = 1) {
+  const { sqlite } = createTestAdapters();
+  const database = await openDatabase(sqlite);
+  await database.transaction(async (session) => {
+    for (let index = 0; index < conversationCount; index += 1) {
+      await seedConversation(session, ['Question', 'Answer']);
+    }
+  });
+  const messageOrder = await readMessageOrder(database);
+  await database.close();
+  return { sqlite, messageOrder };
+}
+
+describe('access', () => {
+  test('reports a database as new only at its first launch', async () => {
+    const { sqlite } = createTestAdapters();
+
+    const launches = [await openDatabase(sqlite), await openDatabase(sqlite)];
+
+    expect(launches.map((database) => database.isNew)).toEqual([true, false]);
+  });
+
+  test('keeps a concurrent write out of a transaction that rolls back', async () => {
+    const database = await openDatabase(createTestAdapters().sqlite);
+
+    await Promise.allSettled([
+      database.transaction(async (session) => {
+        await insertPreset(session, { ...PRESET, id: 'rolledBack' });
+        throw new Error('Callback failed');
+      }),
+      database.transaction((session) => insertPreset(session, PRESET)),
+    ]);
+
+    expect(await database.read(selectPresets)).toEqual([PRESET]);
+  });
+
+  test("leaves a statement's parameters out of its error", async () => {
+    const database = await openDatabase(createTestAdapters().sqlite);
+
+    const query = database.read((session) => session.run(sql`SELECT ${'secret'} FROM missing`));
+
+    await expect(query).rejects.toMatchObject({ message: 'no such table: missing' });
+  });
+});
+
+describe('migrations', () => {
+  test('are bundled as they were generated', () => {
+    const generated = readMigrationFiles({ migrationsFolder: 'src/db/migrations' });
+
+    expect(migrations).toEqual(generated.map((file) => file.sql.map((text) => text.trim())));
+  });
+
+  test('keep child rows when a parent table is copied and dropped', async () => {
+    const { sqlite, messageOrder } = await createStoredDatabase();
+    const rebuild = [
+      'CREATE TABLE rebuilt (id text PRIMARY KEY);',
+      'INSERT INTO rebuilt SELECT id FROM conversations;',
+      'DROP TABLE conversations;',
+      'ALTER TABLE rebuilt RENAME TO conversations;',
+    ];
+
+    const database = await openDatabase(sqlite, [...migrations, rebuild]);
+
+    expect(await readMessageOrder(database)).toEqual(messageOrder);
+  });
+
+  test.each([
+    ['fails midway', 2000, ['DELETE FROM messages WHERE seq = 1;', 'SELECT * FROM missing;']],
+    ['breaks a foreign key', 1, ['DELETE FROM conversations;']],
+  ])('change nothing when one %s', async (_, conversationCount, statements) => {
+    const { sqlite, messageOrder } = await createStoredDatabase(conversationCount);
+
+    await expect(openDatabase(sqlite, [...migrations, statements])).rejects.toMatchObject({
+      code: 'database_migration_failed',
+    });
+
+    expect(await readMessageOrder(await openDatabase(sqlite))).toEqual(messageOrder);
+  });
+
+  test('report a full disk as such', async () => {
+    const { sqlite } = await createStoredDatabase();
+    const growth = ['PRAGMA max_page_count = 1;', 'CREATE TABLE big AS SELECT zeroblob(1e6) AS a;'];
+
+    await expect(openDatabase(sqlite, [...migrations, growth])).rejects.toMatchObject({
+      code: 'disk_full',
+    });
+  });
+});
+
+describe('a file that cannot be used', () => {
+  const SCHEMA_VERSION_OFFSET = 60;
+
+  test.each([
+    ['database_corrupt', 'a damaged header', (bytes: Buffer) => bytes.fill(0x41, 0, 16)],
+    ['database_corrupt', 'a damaged schema', (bytes: Buffer) => bytes.fill(0xff, 100, 4096)],
+    [
+      'database_too_new',
+      'a newer schema',
+      (bytes: Buffer) => bytes.writeUInt32BE(99, SCHEMA_VERSION_OFFSET),
+    ],
+  ])('throws %s for %s and stays unchanged', async (code, _, changeBytes) => {
+    const { sqlite } = await createStoredDatabase();
+    const bytes = readFileSync(sqlite.filePath);
+    changeBytes(bytes);
+    writeFileSync(sqlite.filePath, bytes);
+
+    await expect(openDatabase(sqlite)).rejects.toMatchObject({ code });
+
+    expect(readFileSync(sqlite.filePath).equals(bytes)).toBe(true);
+  });
+});
