@@ -1,8 +1,8 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/jest';
-/** Packages that ship only ES modules. */
-const ESM_PACKAGES = ['@exodus/bytes', 'nanoid', '@clack', 'remend'];
+/** Packages that ship only ES modules, or that call `import()`. */
+const ESM_PACKAGES = ['pptxgenjs', '@exodus/bytes', 'nanoid', '@clack', 'remend'];
 /** Packages outside the `expo*` and `react-native*` patterns that ship untranspiled sources. */
 const REACT_NATIVE_PACKAGES = ['@shopify/flash-list', 'nativewind', 'llama.rn'];
 
@@ -51,6 +51,7 @@ function createPhoneProject(platform, { watchPlugins, ...preset }) {
     transformIgnorePatterns: [
       `/node_modules/(?!(.*/node_modules/)?(${transformedPackages.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-mathjax-svg/mathjax/',
     ],
     moduleNameMapper: {
       '\\.css$': `${SUPPORT_DIRECTORY}/emptyModule.js`,
