@@ -100,7 +100,7 @@ export function VoiceOrb({ phase, size }: { phase: VoicePhase; size: number }): 
   const spread = useRingSpread(phase);
   const { icon, iconTone, gradient } = APPEARANCES[phase];
   const [lightColor, mainColor] = [colors[gradient[0]], colors[gradient[1]]];
-  const buttonSize = size * BUTTON_SIZE_RATIO;
+  const buttonSize = Math.round(size * BUTTON_SIZE_RATIO);
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
       <Ring spread={spread} color={mainColor} restScale={0.84} maxScale={1} />

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,7 @@ import { VoiceStatus } from './VoiceStatus';
 import { VoiceTranscript } from './VoiceTranscript';
 
 const MAX_ORB_SIZE = 250;
+const COMPACT_ORB_SIZE = 130;
 const ORB_HEIGHT_RATIO = 0.29;
 
 /** Dark in both themes, like a call screen. */
@@ -44,7 +45,19 @@ export function VoiceScreen({
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasCard = useStore(
+    voice.store,
+    (state) => state.notice !== null || state.artifacts.length > 0,
+  );
+  const orbSize = Math.min(hasCard ? COMPACT_ORB_SIZE : MAX_ORB_SIZE, height * ORB_HEIGHT_RATIO);
+  const scrollView = useRef<ScrollView>(null);
   useVoiceSession(conversationId);
+
+  // A notice and an answer are read from the top. The words being dictated come last.
+  function revealLatest(): void {
+    if (phase === 'listening') scrollView.current?.scrollToEnd();
+    else if (phase === 'thinking' || phase === 'idle') scrollView.current?.scrollTo({ y: 0 });
+  }
 
   return (
     <ThemeScope scheme="dark">
@@ -52,7 +65,7 @@ export function VoiceScreen({
       <Screen>
         <VoiceGlow />
         <VoiceHeader conversation={conversation} />
-        <ScrollView tabIndex={0} className="flex-1">
+        <ScrollView ref={scrollView} onContentSizeChange={revealLatest} className="flex-1">
           <ContentColumn className="gap-4 py-5">
             <VoiceNoticeCard />
             <VoiceBlockCard
@@ -64,7 +77,7 @@ export function VoiceScreen({
           </ContentColumn>
         </ScrollView>
         <ContentColumn className="items-center" style={{ paddingBottom: bottom + GUTTER }}>
-          <VoiceOrb phase={phase} size={Math.min(MAX_ORB_SIZE, height * ORB_HEIGHT_RATIO)} />
+          <VoiceOrb phase={phase} size={orbSize} />
           <VoiceStatus phase={phase} />
           <VoiceSelectors />
         </ContentColumn>
