@@ -7,6 +7,8 @@ import { createTestAdapters, snapshotDevice, type TestAdapters } from './createT
 import { createTestServices, installScriptedModel, type TestServices } from './createTestServices';
 import { waitUntil } from './waitUntil';
 
+const ACT_ENVIRONMENT_FLAG = 'IS_REACT_ACT_ENVIRONMENT';
+
 export interface RenderAppOptions {
   adapters?: TestAdapters;
   /** Starts with the local profile instead of the Sign-in screen. */
@@ -21,6 +23,13 @@ export interface RenderedApp {
   adapters: TestAdapters;
   /** Kills the app and launches it on the files as they were at that instant. */
   relaunch(): Promise<RenderedApp>;
+}
+
+/** Real I/O updates the app at any time, as on a phone, so React must not expect `act` around updates. */
+function disableActWarnings(): void {
+  const previousValue = Reflect.get(globalThis, ACT_ENVIRONMENT_FLAG);
+  Reflect.set(globalThis, ACT_ENVIRONMENT_FLAG, false);
+  registerCleanup(() => Reflect.set(globalThis, ACT_ENVIRONMENT_FLAG, previousValue));
 }
 
 async function prepareDevice(adapters: TestAdapters, options: RenderAppOptions): Promise<void> {
@@ -38,6 +47,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   const adapters = options.adapters ?? createTestAdapters();
   await prepareDevice(adapters, options);
 
+  disableActWarnings();
   const view = render(<App adapters={adapters} />);
   async function closeApp(): Promise<void> {
     view.unmount();

@@ -17,8 +17,20 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// There is no layout in Jest. The package's own setup file sets these sizes too, but with a window
-// that holds only nine rows.
+// jest-expo has no mocks of the native media players.
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(async () => {}) };
+  return {
+    setAudioModeAsync: async () => {},
+    useAudioPlayer: () => player,
+    useAudioPlayerStatus: () => ({ isLoaded: true, playing: false, currentTime: 0, duration: 1 }),
+  };
+});
+jest.mock('expo-video', () => {
+  const player = { status: 'readyToPlay', addListener: () => ({ remove() {} }) };
+  return { useVideoPlayer: () => player, VideoView: 'VideoView' };
+});
+// There is no layout in Jest. With the sizes in FlashList's own setup file, only nine rows render.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureWindow = () => ({ x: 0, y: 0, width: 400, height: 900 });
   return {
