@@ -1,8 +1,9 @@
-import { and, asc, count, eq, gte, inArray, isNull, sql, sum, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, gte, isNull, sql, sum, type SQL } from 'drizzle-orm';
 
 import type { UsageEvent } from '@/types/usage';
 
 import type { Session } from './Database';
+import { isInList } from './isInList';
 import { usageEvents } from './schema/usageEvents';
 
 export interface DailyModelTotal {
@@ -49,7 +50,7 @@ export async function selectPendingEvents(
 }
 
 export async function markEventsSynced(session: Session, eventIds: string[]): Promise<void> {
-  await session.update(usageEvents).set({ synced: true }).where(inArray(usageEvents.id, eventIds));
+  await session.update(usageEvents).set({ synced: true }).where(isInList(usageEvents.id, eventIds));
 }
 
 export async function deleteAccountEvents(session: Session, accountId: string): Promise<void> {

@@ -19,11 +19,11 @@ function formatCountdown(seconds: number): string {
 /** Shows a code and its command, and polls the device list while the code can be claimed. */
 export function PairingCodeView({ code, expiresAt }: PairingCode): ReactElement {
   const { t } = useTranslation(['account', 'common']);
-  const { devices } = useServices();
+  const { devices, adapters } = useServices();
   const { isCopied, copyText } = useCopyText();
   const remainingSeconds = useCountdown(expiresAt);
   const isExpired = remainingSeconds === 0;
-  const command = `satchel login ${code}`;
+  const command = `satchel login ${code} --server ${adapters.serverUrl}`;
 
   useEffect(() => {
     if (isExpired) return;

@@ -8,7 +8,7 @@ import { CardGroup } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useModel } from '@/hooks/useModel';
 import { useServices } from '@/hooks/useServices';
-import { getLanguageName } from '@/services/voice/voices';
+import { useVoices } from '@/hooks/useVoices';
 import type { Model } from '@/types/model';
 
 import { SettingsRow } from './SettingsRow';
@@ -18,7 +18,7 @@ export function ModelSection(): ReactElement {
   const navigation = useNavigation();
   const { preferences, openRouterKey } = useServices();
   const defaultModelId = useStore(preferences, (state) => state.defaultModelId);
-  const voiceLanguage = useStore(preferences, (state) => state.language);
+  const { currentVoice, getVoiceName } = useVoices();
   const keySuffix = useStore(openRouterKey.store, (state) => state.keySuffix);
   const defaultModel = useModel(defaultModelId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -50,7 +50,7 @@ export function ModelSection(): ReactElement {
           icon="record-voice-over"
           tone="violet"
           title={t('voice')}
-          value={getLanguageName(voiceLanguage)}
+          value={currentVoice && getVoiceName(currentVoice)}
           onPress={() => navigation.navigate('VoiceSettings')}
         />
         <SettingsRow
