@@ -34,7 +34,9 @@ function chooseDelimiter(text: string): string {
     const { data: rows, errors } = parseRows(text, delimiter, SAMPLE_ROW_COUNT);
     const columnCount = findHeader(rows)?.length ?? 0;
     const matchCount = rows.filter((row) => row.length === columnCount).length;
-    return { delimiter, columnCount, score: matchCount - errors.length };
+    // Below the first row, one split row is a field of a one-column list, not a header under a title.
+    const isPlausible = matchCount > 1 || rows[0]?.length === columnCount;
+    return { delimiter, columnCount, score: isPlausible ? matchCount - errors.length : 0 };
   });
   candidates.sort((a, b) => b.score - a.score || b.columnCount - a.columnCount);
   const [best] = candidates;
@@ -76,4 +78,10 @@ function parseCsvInput(value: unknown, context: z.RefinementCtx): unknown {
 }
 
 /** Rows from delimited text, a Markdown table, an array of rows or a list of records. */
-export const csvSchema = z.preprocess(parseCsvInput, textTableSchema);
+export const csvSchema = z.preprocess(
+  parseCsvInput,
+  textTableSchema.refine(
+    (rows) => rows.some((row) => row.some(Boolean)),
+    'must have a cell that is not empty',
+  ),
+);

@@ -85,9 +85,9 @@ export class FormulaEvaluator {
     const expression = formula.replace(/([\d)])(=|<>)""(?!")/g, '$1&""$2""');
     try {
       return convertResult(this.parser.parse(expression, position));
-    } catch (error) {
-      if (error instanceof FormulaError) return undefined;
-      throw error;
+    } catch {
+      // Malformed input makes the parser throw a FormulaError, or a RangeError while it describes one.
+      return undefined;
     }
   }
 

@@ -34,7 +34,7 @@ declare module 'fast-formula-parser' {
       onCell(reference: CellReference): unknown;
       onRange(reference: RangeReference): unknown[][];
     });
-    /** Throws a FormulaError for a syntax error. */
+    /** Throws for a syntax error. */
     parse(formula: string, position: CellReference): unknown;
   }
 }

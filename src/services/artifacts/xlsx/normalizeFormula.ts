@@ -1,7 +1,9 @@
-import { ALLOWED_FUNCTION_NAMES } from './formulaFunctions';
+import { FUNCTION_ARITIES } from './functionArities';
 
 /** Excel's own limit. */
 const MAX_FORMULA_LENGTH = 8192;
+/** Parentheses that only group. */
+const GROUP_ARITY = { minCount: 1, maxCount: 1 };
 
 const CELL = String.raw`\$?[A-Za-z]{1,2}\$?[1-9]\d{0,5}`;
 const RANGE = String.raw`${CELL}:${CELL}|\$?[A-Za-z]{1,2}:\$?[A-Za-z]{1,2}`;
@@ -53,7 +55,6 @@ function formatToken(token: Token, sheetNames: ReadonlyMap<string, string>): str
     return token.text ?? token.operator ?? token.other?.toUpperCase().replace(';', ',') ?? null;
   }
   const name = token.call.toUpperCase();
-  if (!ALLOWED_FUNCTION_NAMES.has(name)) return null;
   return `${PREFIXED_FUNCTION_NAMES.has(name) ? '_xlfn.' : ''}${name}(`;
 }
 
@@ -63,6 +64,24 @@ function isPlacementValid(token: Token, index: number, tokens: Token[]): boolean
   if (token.range) return !!previous && !previous.operator && !!next && !next.operator;
   const isOperand = (candidate?: Token) => !!candidate?.cell || /\w/.test(candidate?.other ?? '');
   return !(isOperand(token) && isOperand(next));
+}
+
+/** Whether every call is to an allowed function with a valid number of arguments. */
+function areCallsValid(tokens: Token[]): boolean {
+  const openCalls: { name?: string; separatorCount: number }[] = [];
+  for (const [index, { call, other }] of tokens.entries()) {
+    const current = openCalls.at(-1);
+    if (call !== undefined || other === '(') openCalls.push({ name: call, separatorCount: 0 });
+    if (current && (other === ',' || other === ';')) current.separatorCount += 1;
+    if (other !== ')') continue;
+
+    openCalls.pop();
+    const arity = current?.name ? FUNCTION_ARITIES.get(current.name.toUpperCase()) : GROUP_ARITY;
+    const argumentCount = tokens[index - 1]?.call ? 0 : (current?.separatorCount ?? 0) + 1;
+    if (!current || !arity || argumentCount < arity.minCount || argumentCount > arity.maxCount)
+      return false;
+  }
+  return openCalls.length === 0;
 }
 
 /**
@@ -82,7 +101,7 @@ export function normalizeFormula(
   // Beside semicolons, a comma is a decimal separator.
   const separators = new Set(tokens.map((token) => token.other));
   if (separators.has(';') && separators.has(',')) return null;
-  if (tokens.length === 0 || !tokens.every(isPlacementValid)) return null;
+  if (tokens.length === 0 || !tokens.every(isPlacementValid) || !areCallsValid(tokens)) return null;
 
   const parts = tokens.map((token) => formatToken(token, sheetNames));
   return parts.includes(null) ? null : parts.join('');

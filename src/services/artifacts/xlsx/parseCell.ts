@@ -5,8 +5,8 @@ export const DATE_FORMAT = 'yyyy-mm-dd';
 
 /** Excel keeps 15 significant digits, so a longer number is an identifier. */
 const MAX_DIGIT_COUNT = 15;
-const MS_PER_DAY = 86_400_000;
-const UNIX_EPOCH_SERIAL = 25_569;
+export const MS_PER_DAY = 86_400_000;
+export const UNIX_EPOCH_SERIAL = 25_569;
 
 const ISO_DATE = /^(19[1-9]\d|2\d{3})-\d{2}-\d{2}$/;
 /** A leading zero, as in `007`, does not match. */

@@ -1,0 +1,137 @@
+import { getTexts, readPackage, type OfficePackage } from './support/readPackage';
+import { createCall, renderContent } from './support/renderContent';
+import { REPORT } from './support/sampleContent';
+
+const BODY_PATH = 'word/document.xml';
+
+async function renderPackage(content: unknown, locale = 'en-GB'): Promise<OfficePackage> {
+  return readPackage((await renderContent('docx', content, { locale })).bytes);
+}
+
+function getValues(file: OfficePackage, name: string): (string | undefined)[] {
+  return file.findElements(BODY_PATH, name).map(({ attributes }) => attributes['w:val']);
+}
+
+test('preserves markup characters and removes control characters and empty bullets', async () => {
+  const file = await renderPackage({
+    title: 'R&D <2027>',
+    blocks: [{ type: 'bullets', items: ['a\u000Bb', ''] }],
+  });
+  expect(getTexts(file.findElements(BODY_PATH, 'w:p'))).toEqual(['R&D <2027>', 'ab']);
+});
+
+test('uses only styles that the document defines', async () => {
+  const file = await renderPackage(REPORT);
+  const styleIds = file
+    .findElements('word/styles.xml', 'w:style')
+    .map(({ attributes }) => attributes['w:styleId']);
+  expect(styleIds).toEqual(expect.arrayContaining(getValues(file, 'w:pStyle')));
+});
+
+test("gives the title and headings Word's own styles", async () => {
+  const file = await renderPackage('# A\n## B\n### C');
+  expect(getValues(file, 'w:pStyle')).toEqual(['Title', 'Heading1', 'Heading2']);
+});
+
+test('turns inline marks into bold and italic runs', async () => {
+  const file = await renderPackage({ blocks: ['a **b** *c*'] });
+  const runs = file
+    .findElements(BODY_PATH, 'w:r')
+    .map(({ text, children }) => [text, children[0]?.children[0]?.name]);
+  expect(runs).toEqual([
+    ['a ', undefined],
+    ['b', 'w:b'],
+    [' ', undefined],
+    ['c', 'w:i'],
+  ]);
+});
+
+test('restarts the numbers of each numbered list', async () => {
+  const list = { type: 'numbered', items: ['a', 'b'] };
+  const [first, second, third] = getValues(
+    await renderPackage({ blocks: [list, list] }),
+    'w:numId',
+  );
+  expect([second === first, third === first]).toEqual([true, false]);
+});
+
+test('puts a page number field in the footer', async () => {
+  const file = await renderPackage(REPORT);
+  expect(getTexts(file.findElements('word/footer1.xml', 'w:instrText'))).toEqual([
+    'PAGE',
+    'NUMPAGES',
+  ]);
+});
+
+test('repeats only the header row of a table on each page', async () => {
+  expect((await renderPackage(REPORT)).findElements(BODY_PATH, 'w:tblHeader')).toHaveLength(1);
+});
+
+test('links only to web and mail addresses', async () => {
+  const file = await renderPackage({ blocks: ['[a](https://example.com) [b](file:///notes.txt)'] });
+  const links = file
+    .findElements(/rels$/, 'Relationship')
+    .filter(({ attributes }) => attributes.TargetMode);
+  expect(links.map(({ attributes }) => attributes.Target)).toEqual(['https://example.com']);
+});
+
+test('lays out an Arabic paragraph from right to left', async () => {
+  const file = await renderPackage({ blocks: ['Hello', 'مرحبا'] });
+  expect(file.findElements(BODY_PATH, 'w:bidi')).toHaveLength(1);
+});
+
+test.each([
+  ['en-US', '12240'],
+  ['fr-FR', '11906'],
+])('uses the paper size of %s', async (locale, widthTwips) => {
+  const [size] = (await renderPackage(REPORT, locale)).findElements(BODY_PATH, 'w:pgSz');
+  expect(size?.attributes['w:w']).toBe(widthTwips);
+});
+
+test.each([
+  [
+    'a heading tag as the type',
+    { type: 'h2', content: 'A' },
+    { type: 'heading', text: 'A', level: 2 },
+  ],
+  ['the type as a field name', { heading: 'A' }, { type: 'heading', text: 'A', level: 1 }],
+  [
+    'typed bullet markers',
+    { type: 'bullet_list', text: '- a\n  - b' },
+    { type: 'bullets', items: ['a', '  b'] },
+  ],
+  ['typed numbers', { numbered: ['1. a', '2) b'] }, { type: 'numbered', items: ['a', 'b'] }],
+  [
+    'nested items',
+    { type: 'list', items: [{ text: 'a', items: ['b'] }] },
+    { type: 'bullets', items: ['a', '  b'] },
+  ],
+  [
+    'table headers and ragged rows',
+    { type: 'table', headers: ['a', 'b'], rows: [[1]] },
+    {
+      type: 'table',
+      rows: [
+        ['a', 'b'],
+        ['1', ''],
+      ],
+    },
+  ],
+])('accepts %s', (_name, block, expected) => {
+  expect(createCall('docx', { blocks: [block] }).content.blocks).toEqual([expected]);
+});
+
+test('converts Markdown, and continues a list after a code block', () => {
+  const markdown =
+    '# Plan\n\n1. One\n   - Inner\n\n   ```\n   run()\n   ```\n2. Two\n\n> Note\n\n| a |\n|---|\n| 1 |';
+  expect(createCall('docx', markdown).content).toEqual({
+    title: 'Plan',
+    blocks: [
+      { type: 'numbered', items: ['One', '  Inner'], start: 1 },
+      { type: 'code', text: 'run()' },
+      { type: 'numbered', items: ['Two'], start: 2 },
+      { type: 'quote', text: 'Note' },
+      { type: 'table', rows: [['a'], ['1']] },
+    ],
+  });
+});
