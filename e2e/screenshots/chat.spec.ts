@@ -68,7 +68,7 @@ test('a chat on a local model', async ({ app, page }) => {
   await app.captureScreen('preset-editor');
 });
 
-test('a local model that is loading or too large', async ({ app, page }) => {
+test('a local model that is loading, and was killed during the load', async ({ app, page }) => {
   const chat = new ChatDriver(app);
   await app.continueOffline();
   await app.installScriptedModel();
@@ -83,7 +83,6 @@ test('a local model that is loading or too large', async ({ app, page }) => {
   await expect(page.getByText('Loading model')).toBeVisible();
   await app.captureScreen('chat-loading-model');
 
-  await app.updateDevice({ totalMemoryBytes: 100_000_000 });
   await app.launch();
   await app.getButton(/^hi/i).click();
   await app.captureScreen('chat-load-warning');
@@ -130,7 +129,7 @@ test('the states and actions of a reply', async ({ app, page }) => {
   await chat.completeTurn('Write until the length limit');
   await app.captureScreen('chat-cut-off');
 
-  await chat.sendMessage('Answer slowly');
+  await chat.sendMessage('Never stop');
   await expect(page.getByText('●')).toBeVisible();
   await app.captureScreen('chat-streaming', { profiles: [PHONE] });
   await app.getButton('Stop').click();
@@ -143,6 +142,7 @@ test('blocked messages on a plan', async ({ app, page }) => {
   await chat.startChat('Satchel Pro');
   await chat.completeTurn('What is 2+2?');
   await app.pickFile(app.getButton('Attach a document'), 'quarterly-costs-2027.csv', 'a;b\n1;2');
+  await expect(app.getButton(/^Remove/)).toBeVisible();
   await app.pickFile(app.getButton('Attach an image'), 'icon.png', readFileSync('assets/icon.png'));
   await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(2);
   await chat.composer.fill('Compare these two');

@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { Image, ScrollView } from 'react-native';
 
 import { Markdown } from '@/components/markdown/Markdown';
+import { toPlainText } from '@/components/markdown/toPlainText';
 import { ToastProvider } from '@/components/ui/Toast';
 import { ServicesContext } from '@/hooks/useServices';
 import { COLORS } from '@/theme/colors';
@@ -113,4 +114,10 @@ test.each(['$\\unknowncommand x$', '$\\frac{1$'])('shows the source of %s', asyn
   await screen.findByRole('img', { name: 'y' });
 
   expect(screen.getByText(source)).toBeOnTheScreen();
+});
+
+test('converts Markdown to the plain text that can be selected', () => {
+  const markdown = '# Plan\n\n2. **Pack** `bags`\n   - Socks\n\n| A | B |\n|-|-|\n| 1 | 2 |';
+
+  expect(toPlainText(markdown)).toBe('Plan\n\n2. Pack bags\n    • Socks\n\nA\tB\n1\t2');
 });

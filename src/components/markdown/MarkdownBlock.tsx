@@ -7,7 +7,7 @@ import { CodeBlock } from './code/CodeBlock';
 import { InlineContent } from './InlineContent';
 import { ListItem } from './ListItem';
 import { DisplayFormula } from './math/Formula';
-import type { MarkdownNode } from './parser/MarkdownNode';
+import { getItemNumber, type MarkdownNode } from './parser/MarkdownNode';
 import { Table } from './Table';
 
 const styles = StyleSheet.create({
@@ -21,14 +21,13 @@ function renderChildBlocks(node: MarkdownNode): ReactElement[] {
 }
 
 function renderList(list: MarkdownNode): ReactElement {
-  const firstNumber = list.type === 'ordered_list' ? Number(list.attributes.start ?? 1) : null;
   return (
     <View role="list" className="gap-1.5">
       {list.children.map((item) => (
         <ListItem
           key={item.key}
           node={item}
-          itemNumber={firstNumber === null ? null : firstNumber + item.index}
+          itemNumber={getItemNumber(list, item)}
           renderContent={renderChildBlocks}
         />
       ))}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { toPlainText } from '@/components/markdown/toPlainText';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -39,7 +40,7 @@ export function MessageMenu({ message, onEdit, onClose }: MessageMenuProps): Rea
   const reportError = useReportError();
   const [selectableText, setSelectableText] = useState<string | null>(null);
 
-  function getTextActions({ text }: TranscriptMessage): MenuAction[] {
+  function getTextActions({ role, text }: TranscriptMessage): MenuAction[] {
     const confirmCopy = (): void => showToast({ text: t('common:copied') });
     return [
       {
@@ -50,7 +51,7 @@ export function MessageMenu({ message, onEdit, onClose }: MessageMenuProps): Rea
       {
         label: t('actions.selectText'),
         icon: 'text-fields',
-        onPress: () => setSelectableText(text),
+        onPress: () => setSelectableText(role === 'user' ? text : toPlainText(text)),
       },
       {
         label: t('common:share'),

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { TranscriptMessage } from '@/types/conversation';
 
 import { useActiveReply } from './useActiveReply';
+import { StopFollowingContext } from './useFollowLatest';
 
 const MS_PER_SECOND = 1000;
 
@@ -32,6 +33,7 @@ function ReasoningText({
 /** The model's reasoning, collapsed to its duration. A reply without any shows nothing. */
 export function Reasoning({ message }: ReasoningProps): ReactElement | null {
   const { t } = useTranslation('chat');
+  const stopFollowing = use(StopFollowingContext);
   const [isExpanded, setIsExpanded] = useState(false);
   const isThinking = useActiveReply(message, (reply) => reply.phase === 'reasoning') ?? false;
   const hasReasoning =
@@ -50,7 +52,10 @@ export function Reasoning({ message }: ReasoningProps): ReactElement | null {
       <Touchable
         label={label}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => {
+          if (!isExpanded && !isThinking) stopFollowing();
+          setIsExpanded(!isExpanded);
+        }}
         className="min-h-11 max-w-full flex-row items-center gap-1.5 self-start pr-3"
       >
         {isThinking ? <Spinner label={label} /> : <Icon name="psychology" size={18} />}

@@ -13,7 +13,7 @@ import type { Conversation, TranscriptMessage } from '@/types/conversation';
 import { AssistantMessage } from './AssistantMessage';
 import { buildTranscriptRows, type TranscriptRow } from './buildTranscriptRows';
 import { ModelChangeMarker } from './Markers';
-import { useFollowLatest } from './useFollowLatest';
+import { StopFollowingContext, useFollowLatest } from './useFollowLatest';
 import { UserMessage } from './UserMessage';
 
 const CONTENT_STYLE = { paddingVertical: 8 };
@@ -58,50 +58,49 @@ export const TranscriptList = memo(function TranscriptList({
   const [focusedIndex] = useState(() => rows.findIndex((row) => row.key === focusedMessageId));
   const [initialIndex] = useState(focusedIndex === -1 ? rows.length - 1 : focusedIndex);
   const listRef = useRef<FlashListRef<TranscriptRow>>(null);
-  const { isFollowing, jumpToLatest, scrollIfFollowing, handleScroll } = useFollowLatest(
-    listRef,
-    focusedIndex === -1,
-  );
-  useImperativeHandle(ref, () => ({ jumpToLatest }));
+  const follow = useFollowLatest(listRef, focusedIndex === -1);
+  useImperativeHandle(ref, () => ({ jumpToLatest: follow.jumpToLatest }));
 
   return (
-    <View className="flex-1" onLayout={scrollIfFollowing}>
-      <FlashList
-        ref={listRef}
-        testID="transcript"
-        data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={({ item }) => (
-          <View className={clsx(item.key === focusedMessageId && 'bg-warning-tint')}>
-            <ContentColumn className="py-1.5">{renderRowContent(item)}</ContentColumn>
-          </View>
-        )}
-        initialScrollIndex={initialIndex}
-        contentContainerStyle={CONTENT_STYLE}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        onScroll={handleScroll}
-        onLoad={scrollIfFollowing}
-        onContentSizeChange={scrollIfFollowing}
-        onStartReached={hasEarlier ? () => loadEarlier().catch(reportError) : undefined}
-        onStartReachedThreshold={1}
-        ListHeaderComponent={
-          hasEarlier ? (
-            <View className="py-3">
-              <Spinner label={t('transcript.loadingEarlier')} />
+    <View className="flex-1" onLayout={follow.handleLayout}>
+      <StopFollowingContext value={follow.stopFollowing}>
+        <FlashList
+          ref={listRef}
+          testID="transcript"
+          data={rows}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.type}
+          renderItem={({ item }) => (
+            <View className={clsx(item.key === focusedMessageId && 'bg-warning-tint')}>
+              <ContentColumn className="py-1.5">{renderRowContent(item)}</ContentColumn>
             </View>
-          ) : null
-        }
-      />
-      {!isFollowing && (
+          )}
+          initialScrollIndex={initialIndex}
+          contentContainerStyle={CONTENT_STYLE}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          onScroll={follow.handleScroll}
+          onLoad={follow.handleLoad}
+          onContentSizeChange={follow.handleContentSizeChange}
+          onStartReached={hasEarlier ? () => loadEarlier().catch(reportError) : undefined}
+          onStartReachedThreshold={1}
+          ListHeaderComponent={
+            hasEarlier ? (
+              <View className="py-3">
+                <Spinner label={t('transcript.loadingEarlier')} />
+              </View>
+            ) : null
+          }
+        />
+      </StopFollowingContext>
+      {follow.isAwayFromLatest && (
         <View className="absolute bottom-2 self-center">
           <IconButton
             icon="arrow-downward"
             variant="outline"
             iconSize={20}
             label={t('transcript.jumpToLatest')}
-            onPress={jumpToLatest}
+            onPress={follow.jumpToLatest}
           />
         </View>
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,11 +8,14 @@ import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
 import type { TranscriptMessage } from '@/types/conversation';
 
+import { StopFollowingContext } from './useFollowLatest';
+
 /** Steps through the versions of a turn. A turn with one version shows nothing. */
 export function VersionSwitcher({ message }: { message: TranscriptMessage }): ReactElement | null {
   const { t } = useTranslation('chat');
   const { conversations, adapters } = useServices();
   const reportError = useReportError();
+  const stopFollowing = use(StopFollowingContext);
   const { versionIds } = message;
   if (versionIds.length < 2) return null;
 
@@ -29,6 +32,8 @@ export function VersionSwitcher({ message }: { message: TranscriptMessage }): Re
         isDisabled={versionId === undefined}
         onPress={() => {
           if (versionId === undefined) return;
+          // A reply's switcher is at its end, which following keeps in view; a question's is not.
+          if (message.role === 'user') stopFollowing();
           adapters.device.playHaptic('selection');
           conversations.selectVersion(versionId).catch(reportError);
         }}

@@ -1,18 +1,24 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { createContext, useCallback, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 /** Scrolling up by less than this, from the end, counts as rounding. */
 const DETACH_DISTANCE = 4;
 /** Scrolling down to within this distance of the end follows the transcript again. */
 const ATTACH_DISTANCE = 48;
 
+/** A row calls this before a press changes its height, so that the pressed control stays in place. */
+export const StopFollowingContext = createContext<() => void>(() => {});
+
 export interface FollowLatest {
-  isFollowing: boolean;
+  /** True while the list does not follow its end and the end is out of view. */
+  isAwayFromLatest: boolean;
   jumpToLatest: () => void;
-  /** Call it when the content or the viewport changes size. */
-  scrollIfFollowing: () => void;
+  stopFollowing: () => void;
+  handleLayout: (event: LayoutChangeEvent) => void;
+  handleContentSizeChange: (width: number, height: number) => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  handleLoad: () => void;
 }
 
 /** Keeps the end of a list in view until the user scrolls up. */
@@ -20,44 +26,58 @@ export function useFollowLatest<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   isInitiallyFollowing: boolean,
 ): FollowLatest {
-  const [isFollowing, setIsFollowing] = useState(isInitiallyFollowing);
-  // A size change can arrive between a scroll event and the render that it causes.
-  const isFollowingRef = useRef(isInitiallyFollowing);
-  const previousScroll = useRef({ offset: 0, maxOffset: 0 });
+  const [isAwayFromLatest, setIsAwayFromLatest] = useState(false);
+  const isFollowing = useRef(isInitiallyFollowing);
+  const size = useRef({ contentHeight: 0, viewportHeight: 0 });
+  const lastScroll = useRef({ offset: 0, maxOffset: 0 });
 
-  function setFollowing(value: boolean): void {
-    isFollowingRef.current = value;
-    setIsFollowing(value);
+  function updateJumpButton(): void {
+    const { contentHeight, viewportHeight } = size.current;
+    const endDistance = contentHeight - viewportHeight - lastScroll.current.offset;
+    setIsAwayFromLatest(!isFollowing.current && endDistance > ATTACH_DISTANCE);
   }
 
-  function scrollIfFollowing(): void {
-    if (isFollowingRef.current)
+  function followEnd(): void {
+    if (isFollowing.current)
       listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    updateJumpButton();
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
     const maxOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
-    const previous = previousScroll.current;
-    previousScroll.current = { offset, maxOffset };
+    const previous = lastScroll.current;
+    lastScroll.current = { offset, maxOffset };
 
     // Shrinking content lowers the offset too, by at most the height that it lost.
     const shrinkDistance = Math.max(0, previous.maxOffset - maxOffset);
-    const isScrollingUp = offset < previous.offset - shrinkDistance;
     const endDistance = maxOffset - offset;
-    if (isScrollingUp && endDistance > DETACH_DISTANCE) setFollowing(false);
-    else if (!isScrollingUp && offset !== previous.offset && endDistance < ATTACH_DISTANCE) {
-      setFollowing(true);
+    if (offset < previous.offset - shrinkDistance && endDistance > DETACH_DISTANCE) {
+      isFollowing.current = false;
+    } else if (offset > previous.offset && endDistance < ATTACH_DISTANCE) {
+      isFollowing.current = true;
     }
+    updateJumpButton();
   }
 
   return {
-    isFollowing,
-    scrollIfFollowing,
-    handleScroll,
+    isAwayFromLatest,
     jumpToLatest: () => {
-      setFollowing(true);
-      scrollIfFollowing();
+      isFollowing.current = true;
+      followEnd();
     },
+    stopFollowing: useCallback(() => {
+      isFollowing.current = false;
+    }, []),
+    handleLayout: ({ nativeEvent }) => {
+      size.current.viewportHeight = nativeEvent.layout.height;
+      followEnd();
+    },
+    handleContentSizeChange: (_width, height) => {
+      size.current.contentHeight = height;
+      followEnd();
+    },
+    handleScroll,
+    handleLoad: followEnd,
   };
 }
