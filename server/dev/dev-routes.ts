@@ -5,6 +5,8 @@ import { formatIssues, type AppEnv } from '../src/http/router.js';
 import { createInboxRoutes } from './inbox/inbox-routes.js';
 import type { MailInbox } from './inbox/mail-inbox.js';
 import { previewCors } from './preview-cors.js';
+import type { SmsCenter } from './sms/sms-center.js';
+import { createSmsRoutes } from './sms/sms-routes.js';
 import {
   accountStateSchema,
   createTestAccount,
@@ -18,10 +20,11 @@ async function readAccountState(c: Context<AppEnv>): Promise<AccountState> {
   return result.data;
 }
 
-export function createDevRoutes(inbox: MailInbox): Hono<AppEnv> {
+export function createDevRoutes(inbox: MailInbox, smsCenter: SmsCenter): Hono<AppEnv> {
   return new Hono<AppEnv>()
     .use(previewCors)
     .route('/dev/inbox', createInboxRoutes(inbox))
+    .route('/dev/sms', createSmsRoutes(smsCenter))
     .post('/dev/accounts', async (c) => {
       return c.json(await createTestAccount(c.var.context, await readAccountState(c)));
     })

@@ -8,6 +8,7 @@ import { createFakeVerifiers } from './fake-verifier.js';
 import { startMailInbox } from './inbox/mail-inbox.js';
 import { prepareDatabase } from './prepare-database.js';
 import { serveApp } from './serve-app.js';
+import { BRIDGE_NUMBER, startSmsCenter } from './sms/sms-center.js';
 import { createTestLogins, TEST_LOGINS, TEST_PASSWORD } from './test-accounts.js';
 import {
   createScriptedUpstream,
@@ -23,6 +24,7 @@ function printSummary({ PUBLIC_URL, HOSTED_BASE_URL, OPENROUTER_BASE_URL }: Conf
   console.log(`
 Satchel server  ${PUBLIC_URL}
 Mail inbox      ${PUBLIC_URL}/dev/inbox
+SMS center      ${PUBLIC_URL}/dev/sms
 Hosted engine   ${HOSTED_BASE_URL}
 OpenRouter      ${OPENROUTER_BASE_URL}
 Test logins     ${TEST_LOGINS.map(({ email }) => email).join(', ')}
@@ -37,6 +39,7 @@ await runCommand(async () => {
   const upstreamApp = createScriptedUpstream(CHUNK_DELAY_MS);
   const upstream = await serveApp(upstreamApp.fetch, environment.HOST, upstreamPort);
   const inbox = await startMailInbox();
+  const smsCenter = await startSmsCenter();
 
   const scriptedOpenRouter = {
     OPENROUTER_BASE_URL: upstream.url + OPENROUTER_PATH,
@@ -48,6 +51,8 @@ await runCommand(async () => {
     LOG_LEVEL: 'warn',
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'Satchel <sign-in@satchel.test>',
+    SMPP_URL: smsCenter.smppUrl,
+    SMS_NUMBER: BRIDGE_NUMBER,
     HOSTED_BASE_URL: upstream.url + HOSTED_PATH,
     // Every end-to-end test comes from one address and shares one image budget.
     IP_LIMIT_MULTIPLIER: '100000',
@@ -61,13 +66,13 @@ await runCommand(async () => {
   const server = await startServer(config, {
     modelsFile: createDevModelsFile(environment, config.MODELS_FILE),
     storeVerifiers: createFakeVerifiers(),
-    extension: createDevRoutes(inbox),
+    extension: createDevRoutes(inbox, smsCenter),
   });
   await createTestLogins(server.context);
 
   closeOnSignal(async () => {
     await server.close();
-    await Promise.all([upstream.close(), inbox.close()]);
+    await Promise.all([upstream.close(), inbox.close(), smsCenter.close()]);
   });
   printSummary(config);
 });

@@ -43,6 +43,7 @@ const variablesSchema = z.object({
 
   SMPP_URL: z.url({ protocol: /^s?smpp$/, error: 'must be an smpp or ssmpp URL' }).optional(),
   SMS_NUMBER: z.e164('must be a phone number in E.164 format').optional(),
+  SMS_DAILY_MESSAGE_LIMIT: count.default(50),
 });
 
 export type Config = z.infer<typeof variablesSchema>;

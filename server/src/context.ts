@@ -6,6 +6,7 @@ import type { Mailer } from './mail/mailer.js';
 import type { ModelCatalog } from './models/model-catalog.js';
 import type { StoreVerifiers } from './purchases/store-verifier.js';
 import type { RateLimiter } from './rate-limits/rate-limiter.js';
+import type { SmppClient } from './sms/smpp-client.js';
 import type { Timeouts } from './timeouts.js';
 
 /** The dependencies of one server instance. Services take it as their first parameter. */
@@ -21,6 +22,8 @@ export interface ServerContext {
   catalog: ModelCatalog;
   /** Undefined when SMTP_URL is unset. */
   mailer: Mailer | undefined;
+  /** Undefined when SMPP_URL is unset. */
+  smppClient: SmppClient | undefined;
   storeVerifiers: StoreVerifiers;
 }
 

@@ -2,11 +2,20 @@ import { subDays } from 'date-fns';
 import { lte } from 'drizzle-orm';
 import { loadAccount } from './account/accounts.js';
 import type { ServerContext } from './context.js';
-import { accessTokens, accounts, pairingCodes, signInRequests } from './db/schema.js';
+import {
+  accessTokens,
+  accounts,
+  pairingCodes,
+  signInRequests,
+  smsDeliveries,
+  smsParts,
+  smsVerifications,
+} from './db/schema.js';
 import { pollRefunds, pollRenewals } from './purchases/google-play/poll.js';
 
 const PLAN_REVIEW_BATCH_SIZE = 500;
 const REVOKED_TOKEN_RETENTION_DAYS = 30;
+const EXPIRING_TABLES = [signInRequests, pairingCodes, smsVerifications, smsParts, smsDeliveries];
 
 /** Reading an account applies its expiry too. This closes the sockets of one that nobody reads. */
 async function reviewDuePlans(context: ServerContext): Promise<void> {
@@ -20,8 +29,7 @@ async function reviewDuePlans(context: ServerContext): Promise<void> {
 
 async function deleteExpiredRows({ db, getNow }: ServerContext): Promise<void> {
   const now = getNow();
-  await db.delete(signInRequests).where(lte(signInRequests.expiresAt, now));
-  await db.delete(pairingCodes).where(lte(pairingCodes.expiresAt, now));
+  for (const table of EXPIRING_TABLES) await db.delete(table).where(lte(table.expiresAt, now));
   await db
     .delete(accessTokens)
     .where(lte(accessTokens.revokedAt, subDays(now, REVOKED_TOKEN_RETENTION_DAYS)));

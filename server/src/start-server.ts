@@ -21,6 +21,8 @@ import { createStoreVerifiers } from './purchases/create-store-verifiers.js';
 import type { StoreVerifiers } from './purchases/store-verifier.js';
 import { createRateLimiter } from './rate-limits/rate-limiter.js';
 import { createRateLimitRules } from './rate-limits/rules.js';
+import { startSmsBridge } from './sms/bridge.js';
+import { createSmppClient } from './sms/smpp-client.js';
 import { DEFAULT_TIMEOUTS, type Timeouts } from './timeouts.js';
 
 /** Replacements for what the server otherwise derives from its configuration. */
@@ -42,6 +44,7 @@ export interface RunningServer {
 
 function createContext(config: Config, overrides: ServerOverrides): ServerContext {
   const { logger = createLogger(config.LOG_LEVEL), getNow = () => new Date() } = overrides;
+  const timeouts = { ...DEFAULT_TIMEOUTS, ...overrides.timeouts };
   const modelsFile = overrides.modelsFile ?? readModelsFile(config.MODELS_FILE);
   const storeVerifiers = overrides.storeVerifiers ?? createStoreVerifiers(config, getNow);
   const db = createDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
@@ -50,7 +53,7 @@ function createContext(config: Config, overrides: ServerOverrides): ServerContex
 
   return {
     config,
-    timeouts: { ...DEFAULT_TIMEOUTS, ...overrides.timeouts },
+    timeouts,
     logger,
     getNow,
     db,
@@ -58,6 +61,7 @@ function createContext(config: Config, overrides: ServerOverrides): ServerContex
     dispatcher,
     catalog: createModelCatalog({ config, dispatcher, logger, getNow }, modelsFile),
     mailer: createMailer(config),
+    smppClient: createSmppClient({ config, logger, timeouts }),
     storeVerifiers,
   };
 }
@@ -76,11 +80,12 @@ export async function startServer(
   }) as Server;
   const port = await listen(httpServer, config.HOST, config.PORT);
   const stopMaintenance = scheduleMaintenance(context);
+  const stopSmsBridge = startSmsBridge(context);
 
   async function close(): Promise<void> {
     const httpClosed = new Promise((resolve) => httpServer.close(resolve));
     await Promise.race([
-      Promise.all([socketHub.close(), stopMaintenance(), httpClosed]),
+      Promise.all([socketHub.close(), stopSmsBridge(), stopMaintenance(), httpClosed]),
       delay(context.timeouts.shutdownMs, undefined, { ref: false }),
     ]);
     for (const socket of socketServer.clients) socket.terminate();

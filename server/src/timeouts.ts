@@ -11,6 +11,10 @@ export const DEFAULT_TIMEOUTS = {
   reservationLifetimeMs: 90_000,
   reservationRenewalIntervalMs: 30_000,
   databaseRetryDelayMs: 1000,
+  smppResponseMs: 5000,
+  smppEnquireIntervalMs: 30_000,
+  /** The first delay before a reconnection or a repeated submission. Later ones double. */
+  smppRetryDelayMs: 500,
   maintenanceIntervalMs: 60_000,
   /** How long a shutdown waits for replies to settle and connections to close. */
   shutdownMs: 10_000,

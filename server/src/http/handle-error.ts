@@ -11,15 +11,21 @@ export function toApiError(error: Error): ApiError {
   return new ApiError('internal_error', 'Internal server error', { cause: error });
 }
 
-export function handleError(error: Error, c: Context<AppEnv>): Response {
-  const { code, message, resetAt, cause } = toApiError(error);
-  const status = STATUS_BY_ERROR_CODE[code];
-  if (cause) c.var.logger[status >= 500 ? 'error' : 'warn']({ err: cause, code }, message);
+/** Logs the underlying error, if there is one. The client never sees it. */
+export function logFailure({ code, message, cause }: ApiError, c: Context<AppEnv>): void {
+  const level = STATUS_BY_ERROR_CODE[code] >= 500 ? 'error' : 'warn';
+  if (cause) c.var.logger[level]({ err: cause, code }, message);
+}
 
+export function handleError(error: Error, c: Context<AppEnv>): Response {
+  const apiError = toApiError(error);
+  logFailure(apiError, c);
+
+  const { code, message, resetAt } = apiError;
   if (resetAt) {
     const delayMs = resetAt.getTime() - c.var.context.getNow().getTime();
     c.header('Retry-After', String(Math.ceil(delayMs / 1000)));
   }
   const body: ErrorBody = { error: { code, message, resetAt: resetAt?.toISOString() } };
-  return c.json(body, status);
+  return c.json(body, STATUS_BY_ERROR_CODE[code]);
 }

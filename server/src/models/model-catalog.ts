@@ -19,6 +19,7 @@ export interface RemoteModel {
 }
 
 export interface ModelCatalog {
+  readonly hostedModels: Model[];
   listModels(): Promise<Model[]>;
   findRemoteModel(modelId: string): Promise<RemoteModel | undefined>;
 }
@@ -91,6 +92,7 @@ export function createModelCatalog(context: CatalogContext, modelsFile: ModelsFi
   }
 
   return {
+    hostedModels: hostedModels.map(({ model }) => model),
     async listModels() {
       const remoteModels = [...hostedModels, ...(await getOpenRouterModels())];
       return [...downloadModels, ...remoteModels.map(({ model }) => model)];

@@ -13,7 +13,7 @@ const plans = PLAN_IDS.map((id) => ({
 }));
 
 export const plansRouter = createRouter().openapi(listPlansRoute, (c) => {
-  const { config, mailer, storeVerifiers } = c.var.context;
+  const { config, mailer, smppClient, storeVerifiers } = c.var.context;
   const freeQuota = {
     dailyRequestCount: config.FREE_DAILY_REQUEST_LIMIT,
     dailyImageCount: config.FREE_DAILY_IMAGE_LIMIT,
@@ -24,7 +24,7 @@ export const plansRouter = createRouter().openapi(listPlansRoute, (c) => {
     freeModels: config.OPENROUTER_API_KEY !== undefined,
     appStore: storeVerifiers.app_store !== undefined,
     googlePlay: storeVerifiers.google_play !== undefined,
-    sms: config.SMPP_URL !== undefined,
+    sms: smppClient !== undefined,
   };
   return c.json({ currency: CURRENCY, plans, tokenPack: TOKEN_PACK, freeQuota, features }, 200);
 });

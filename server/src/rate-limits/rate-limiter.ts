@@ -24,6 +24,8 @@ export interface RateLimiter {
    * call inside a transaction can deadlock.
    */
   consume(name: RateLimitName, subject: string): Promise<RateLimitPermit>;
+  /** Like `consume`, but returns false in place of throwing a RateLimitError. */
+  tryConsume(name: RateLimitName, subject: string): Promise<boolean>;
 }
 
 export function createRateLimiter(
@@ -56,5 +58,15 @@ export function createRateLimiter(
     throw new RateLimitError(name, rule, new Date((windowIndex + 1) * windowMs));
   }
 
-  return { consume };
+  async function tryConsume(name: RateLimitName, subject: string): Promise<boolean> {
+    try {
+      await consume(name, subject);
+      return true;
+    } catch (error) {
+      if (error instanceof RateLimitError) return false;
+      throw error;
+    }
+  }
+
+  return { consume, tryConsume };
 }

@@ -26,6 +26,12 @@ export function createRateLimitRules(config: Config) {
     freeRequestsPerAccount: { limit: config.FREE_DAILY_REQUEST_LIMIT, windowSeconds: DAY_SECONDS },
     freeImagesPerAccount: { limit: config.FREE_DAILY_IMAGE_LIMIT, windowSeconds: DAY_SECONDS },
     freeImagesInTotal: { limit: config.FREE_DAILY_IMAGE_TOTAL_LIMIT, windowSeconds: DAY_SECONDS },
+    smsCodesPerAccount: { limit: 10, windowSeconds: DAY_SECONDS },
+    smsCodesPerNumber: { limit: 5, windowSeconds: HOUR_SECONDS },
+    smsCodesPerIp: { limit: 20 * multiplier, windowSeconds: HOUR_SECONDS },
+    smsAnswersPerAccount: { limit: config.SMS_DAILY_MESSAGE_LIMIT, windowSeconds: DAY_SECONDS },
+    smsNoticesPerNumber: { limit: 5, windowSeconds: DAY_SECONDS },
+    smsNoticesToUnknownInTotal: { limit: 200, windowSeconds: DAY_SECONDS },
     refundPollsInTotal: { limit: 1, windowSeconds: HOUR_SECONDS },
   } satisfies Record<string, RateLimitRule>;
 }

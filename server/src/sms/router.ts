@@ -1,11 +1,18 @@
-import { ApiError } from '../http/errors.js';
+import { getClientIp } from '../http/client-ip.js';
+import { requireSession } from '../http/require-principal.js';
 import { createRouter } from '../http/router.js';
 import { confirmSmsVerificationRoute, requestSmsVerificationRoute } from './routes.js';
-
-function rejectUnconfigured(): never {
-  throw new ApiError('feature_unavailable', 'SMPP_URL is not configured');
-}
+import { confirmVerificationCode, sendVerificationCode } from './verification.js';
 
 export const smsRouter = createRouter()
-  .openapi(requestSmsVerificationRoute, rejectUnconfigured)
-  .openapi(confirmSmsVerificationRoute, rejectUnconfigured);
+  .openapi(requestSmsVerificationRoute, async (c) => {
+    const { accountId } = await requireSession(c);
+    const request = { accountId, input: c.req.valid('json').phoneNumber, clientIp: getClientIp(c) };
+    const { phoneNumber, expiresAt } = await sendVerificationCode(c.var.context, request);
+    return c.json({ phoneNumber, expiresAt: expiresAt.toISOString() }, 202);
+  })
+  .openapi(confirmSmsVerificationRoute, async (c) => {
+    const { accountId } = await requireSession(c);
+    const { code } = c.req.valid('json');
+    return c.json(await confirmVerificationCode(c.var.context, accountId, code), 200);
+  });

@@ -3,7 +3,7 @@ import { saveAccount, withAccountLock } from '../../account/accounts.js';
 import { updatePlan } from '../../account/update-plan.js';
 import type { ServerContext } from '../../context.js';
 import { purchases, type PurchaseRow } from '../../db/schema.js';
-import { GLOBAL_SUBJECT, RateLimitError } from '../../rate-limits/rate-limiter.js';
+import { GLOBAL_SUBJECT } from '../../rate-limits/rate-limiter.js';
 import { applyPurchase, refundPurchase } from '../apply-purchase.js';
 import { InvalidReceiptError, type StoreVerifier } from '../store-verifier.js';
 
@@ -55,12 +55,7 @@ export async function pollRenewals(context: ServerContext): Promise<void> {
 export async function pollRefunds(context: ServerContext): Promise<void> {
   const verifier = context.storeVerifiers.google_play;
   if (!verifier?.listRefundedTransactionIds) return;
-  try {
-    await context.rateLimiter.consume('refundPollsInTotal', GLOBAL_SUBJECT);
-  } catch (error) {
-    if (error instanceof RateLimitError) return;
-    throw error;
-  }
+  if (!(await context.rateLimiter.tryConsume('refundPollsInTotal', GLOBAL_SUBJECT))) return;
 
   const transactionIds = await verifier.listRefundedTransactionIds();
   const isRefunded = sql`${purchases.transactionId} = any(${sql.param(transactionIds)})`;
