@@ -34,6 +34,7 @@ export function OllamaFields({ form, hasSavedToken }: OllamaFieldsProps): ReactE
 
   return (
     <>
+      {/* The field takes the spare width, until the button wraps and fills its own line. */}
       <View className="flex-row flex-wrap items-start gap-2">
         <TextField
           {...inputProps}
@@ -44,7 +45,7 @@ export function OllamaFields({ form, hasSavedToken }: OllamaFieldsProps): ReactE
           value={form.url}
           error={urlError}
           onChangeText={form.changeUrl}
-          className="min-w-[60%] flex-1"
+          className="grow-[99] basis-[200px]"
         />
         <Button
           variant="tinted"
@@ -52,6 +53,7 @@ export function OllamaFields({ form, hasSavedToken }: OllamaFieldsProps): ReactE
           accessibilityLabel={t('ollama.testLabel')}
           isLoading={isTesting}
           onPress={form.testServer}
+          className="grow"
         />
       </View>
       {form.token !== null && (
