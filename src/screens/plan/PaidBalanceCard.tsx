@@ -9,9 +9,15 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { hasReplyTokens, isAllowanceLow } from '@/services/account/balance';
+import type { ColorRole } from '@/theme/colors';
 import type { Account } from '@/types/account';
 
 import { TokenFigure } from './TokenFigure';
+
+function getBarTone(account: Account): ColorRole {
+  if (!hasReplyTokens(account)) return 'danger';
+  return isAllowanceLow(account) ? 'warning' : 'primary';
+}
 
 function BalanceNotice({ account }: { account: Account }): ReactElement | null {
   const { t } = useTranslation('plan');
@@ -56,7 +62,7 @@ export function PaidBalanceCard({ account, onBuyTokens }: PaidBalanceCardProps):
         <ProgressBar
           label={usedText}
           progress={allowanceUsedTokens / allowanceTokens}
-          tone={isAllowanceLow(account) ? 'warning' : 'primary'}
+          tone={getBarTone(account)}
         />
         <Text variant="caption" tone="secondary" isTabular>
           {usedText}

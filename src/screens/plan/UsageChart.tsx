@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,11 +37,14 @@ export function UsageChart({ days }: { days: DailyUsage[] }): ReactElement {
       <Text variant="caption" tone="secondary" isTabular>
         {peakText}
       </Text>
-      <View className="flex-row items-end gap-[3px]" style={{ height: CHART_HEIGHT }}>
+      <View className="mt-1 flex-row items-end gap-[3px]" style={{ height: CHART_HEIGHT }}>
         {days.map((day) => (
           <View
             key={day.date}
-            className="flex-1 flex-col-reverse overflow-hidden rounded-sm bg-inset"
+            className={clsx(
+              'flex-1 flex-col-reverse gap-px overflow-hidden rounded-sm',
+              sumDayTokens(day) === 0 && 'bg-border',
+            )}
             style={{
               height: Math.max(MIN_BAR_HEIGHT, (CHART_HEIGHT * sumDayTokens(day)) / peakTokens),
             }}
