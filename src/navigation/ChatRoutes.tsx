@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useServices } from '@/hooks/useServices';
 import { ChatView } from '@/screens/chat/ChatView';
@@ -26,6 +27,7 @@ function SplitView({ conversationId, messageId, onCloseChat }: SplitViewProps): 
   const { conversations } = useServices();
   const hasConversations = useStore(conversations.store, (state) => state.conversations.length > 0);
   const isSplit = isTablet && (hasConversations || conversationId !== undefined);
+  useHardwareBack(conversationId !== undefined, onCloseChat);
   return (
     <View className="flex-1 flex-row bg-canvas">
       {(isSplit || !conversationId) && (

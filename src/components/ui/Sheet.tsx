@@ -44,7 +44,11 @@ function SheetPanel({ title, onClose, isFullHeight, children }: SheetProps): Rea
 
   return (
     <Animated.View
-      style={[styles.panel, { marginTop: top + GUTTER, flexGrow: isFullHeight ? 1 : 0 }, dragStyle]}
+      style={[
+        styles.panel,
+        { marginTop: Math.max(top, GUTTER), flexGrow: isFullHeight ? 1 : 0 },
+        dragStyle,
+      ]}
     >
       <View
         onAccessibilityEscape={onClose}

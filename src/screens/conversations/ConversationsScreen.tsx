@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ContentColumn, Screen, TabHeader } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
@@ -38,6 +39,7 @@ export function ConversationsScreen({
   const [query, setQuery] = useState('');
   const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
   const [deletedIds, setDeletedIds] = useState<string[]>([]);
+  useHardwareBack(checkedIds !== null, () => setCheckedIds(null));
 
   function startConversation(): void {
     conversations.createConversation().then(({ id }) => openChat(id), reportError);
