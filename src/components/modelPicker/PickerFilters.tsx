@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { ModelFilter } from '@/services/models/listPickerItems';
 import { CAPABILITIES, type Capability, MODEL_SOURCES } from '@/types/model';
 
@@ -27,6 +28,7 @@ export function PickerFilters({
   onChange,
 }: PickerFiltersProps): ReactElement {
   const { t } = useTranslation('models');
+  const { formatNumber } = useFormatters();
   const chipCapabilities = leadingCapability
     ? [leadingCapability, ...CAPABILITIES.filter((other) => other !== leadingCapability)]
     : CAPABILITIES;
@@ -42,7 +44,11 @@ export function PickerFilters({
     <View className="gap-1">
       <View className="gap-2 px-4">
         <SearchField
-          label={modelCount > 1 ? t('picker.search', { count: modelCount }) : t('picker.searchAny')}
+          label={
+            modelCount > 1
+              ? t('picker.search', { total: formatNumber(modelCount) })
+              : t('picker.searchAny')
+          }
           value={filter.query}
           onChangeText={(query) => onChange({ ...filter, query })}
         />

@@ -40,3 +40,15 @@ export const VIDEO_ENTRY = createModelEntry('openrouter:lab/motion', {
   mediaEndpoint: 'videos',
 });
 export const ONLINE_ENTRIES = [HOSTED_ENTRY, FREE_ENTRY, PAID_ENTRY, VIDEO_ENTRY];
+
+/** Returns OpenRouter entries named "Lab: Model <index>". One in ten is free. */
+export function generateModelEntries(count: number): ApiModel[] {
+  return Array.from({ length: count }, (_, index) => {
+    const isFree = index % 10 === 0;
+    return {
+      ...(isFree ? FREE_ENTRY : PAID_ENTRY),
+      id: `openrouter:lab/model-${index}${isFree ? ':free' : ''}`,
+      name: `Lab: Model ${index}`,
+    };
+  });
+}
