@@ -89,7 +89,7 @@ function FileTransfer(props: FileProps): ReactElement {
   const { t } = useTranslation('models');
   const { localModels } = useServices();
   const progress = useStore(localModels.transferStore, (state) => state[file.path]);
-  const text = useTransferText(file, progress);
+  const { summary, note } = useTransferText(file, progress);
   const { state } = file.status;
   const receivedBytes = progress?.receivedBytes ?? 0;
   const isMeasurable = file.url !== null && progress?.phase !== 'verifying';
@@ -97,7 +97,7 @@ function FileTransfer(props: FileProps): ReactElement {
   const hasBar = state === 'downloading' || (state === 'paused' && fraction !== null);
 
   return (
-    <View className="gap-2.5 px-3.5 py-3">
+    <View className="gap-2 px-3.5 py-3">
       <View className="flex-row items-center gap-3">
         <IconTile {...TILES[state]} />
         <View className="flex-1 gap-0.5">
@@ -110,7 +110,7 @@ function FileTransfer(props: FileProps): ReactElement {
             tone={state === 'failed' ? 'danger' : 'secondary'}
             isTabular={state === 'downloading'}
           >
-            {text}
+            {summary}
           </Text>
         </View>
         <TransferControls {...props} receivedBytes={receivedBytes} />
@@ -121,6 +121,11 @@ function FileTransfer(props: FileProps): ReactElement {
           progress={fraction}
           tone={state === 'paused' ? 'outline' : 'primary'}
         />
+      )}
+      {note && (
+        <Text variant="caption" tone="secondary" isTabular>
+          {note}
+        </Text>
       )}
     </View>
   );

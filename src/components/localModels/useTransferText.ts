@@ -6,8 +6,17 @@ import type { ModelFile, TransferProgress } from '@/types/localModel';
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 
-/** Describes a file that is not ready: its failure, or its progress, speed and time left. */
-export function useTransferText(file: ModelFile, progress: TransferProgress | undefined): string {
+export interface TransferText {
+  /** The failure, or how much has arrived. */
+  summary: string;
+  /** The time left and speed, or why nothing is arriving. */
+  note?: string;
+}
+
+export function useTransferText(
+  file: ModelFile,
+  progress: TransferProgress | undefined,
+): TransferText {
   const { t } = useTranslation('models');
   const { formatByteSize, translateFailure } = useFormatters();
   const { status, bytes } = file;
@@ -23,18 +32,21 @@ export function useTransferText(file: ModelFile, progress: TransferProgress | un
     return t('transfer.hoursLeft', { hours, minutes: minutes % MINUTES_PER_HOUR });
   }
 
-  if (status.state === 'failed') return translateFailure(status.failure);
-  if (progress?.phase === 'verifying') return t('transfer.verifying');
-  if (file.url === null) return t('transfer.importing');
+  if (status.state === 'failed') return { summary: translateFailure(status.failure) };
+  if (progress?.phase === 'verifying') return { summary: t('transfer.verifying') };
+  if (file.url === null) return { summary: t('transfer.importing') };
 
   const received = formatByteSize(receivedBytes);
-  const amount =
+  const summary =
     bytes === null ? received : t('transfer.amount', { received, total: formatByteSize(bytes) });
   if (status.state === 'paused') {
-    return `${t(status.isInterrupted ? 'transfer.interrupted' : 'transfer.paused')} · ${amount}`;
+    return { summary, note: t(status.isInterrupted ? 'transfer.interrupted' : 'transfer.paused') };
   }
-  if (!bytesPerSecond) return receivedBytes === 0 ? t('transfer.starting') : amount;
+  if (!bytesPerSecond) return { summary, note: t('transfer.starting') };
   const speed = t('transfer.speed', { size: formatByteSize(bytesPerSecond) });
-  if (bytes === null) return `${amount} · ${speed}`;
-  return `${amount}\n${formatTimeLeft((bytes - receivedBytes) / bytesPerSecond)} · ${speed}`;
+  if (bytes === null) return { summary, note: speed };
+  return {
+    summary,
+    note: `${formatTimeLeft((bytes - receivedBytes) / bytesPerSecond)} · ${speed}`,
+  };
 }

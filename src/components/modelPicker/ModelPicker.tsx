@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -45,8 +45,7 @@ function PickerContent({
     capabilities: initialCapability ? [initialCapability] : [],
     query: '',
   });
-  const listFilter = useDeferredValue(filter);
-  const items = listPickerItems({ models, recentModelIds, access }, listFilter);
+  const items = listPickerItems({ models, recentModelIds, access }, filter);
 
   useEffect(() => void catalog.refreshModels(), [catalog]);
 
@@ -78,13 +77,13 @@ function PickerContent({
       {items.length > 0 ? (
         <PickerList
           items={items}
-          filter={listFilter}
+          filter={filter}
           selectedModelId={selectedModelId}
           onPressItem={handlePressItem}
         />
       ) : (
         <PickerEmptyState
-          source={listFilter.source}
+          source={filter.source}
           onClearFilters={() => setFilter({ source: 'all', capabilities: [], query: '' })}
           onOpenModels={() => {
             openTab('Models');

@@ -86,6 +86,7 @@ export async function receiveFile(
       // The old bytes go before the new validator is saved, so that a kill cannot pair the two.
       await files.deletePath(partialPath);
       onResponse({ bytes: download.totalBytes, validator: download.validator });
+      onProgress({ phase: 'receiving', receivedBytes: 0, bytesPerSecond: null });
     }
     const { totalBytes } = download;
     const requiredBytes = totalBytes === null ? 0 : totalBytes - download.offset;
