@@ -1,3 +1,4 @@
+import { ChatDriver } from './support/ChatDriver';
 import { createConversation, swipeRowLeft } from './support/conversations';
 import { expect, test } from './support/fixtures';
 import { PHONE, TABLET } from './support/screenProfiles';
@@ -8,7 +9,7 @@ test('acceptance 1: New on a fresh offline profile lists one untitled conversati
 }) => {
   await app.continueOffline();
   await expect(page.getByText('No conversations yet – start one')).toBeVisible();
-  await app.getButton('New chat').click();
+  await new ChatDriver(app).startChat();
   await app.getButton('Back').click();
   await expect(page.getByTestId('conversation-row')).toHaveText([/New chat/]);
 });
@@ -34,13 +35,12 @@ test.describe('with two conversations', () => {
     await expect(page.getByText('Two plus two equals four.').last()).toBeInViewport();
   });
 
-  test('keeps the open chat and its draft when a tablet window narrows', async ({ app, page }) => {
+  test('keeps the open chat and its draft when a tablet window narrows', async ({ app }) => {
+    const { composer } = new ChatDriver(app);
     await app.emulateScreen(TABLET);
     await app.getButton(/^Lisbon trip,/).click();
-    await page.getByRole('textbox', { name: 'Message', exact: true }).fill('Half a thought');
+    await composer.fill('Half a thought');
     await app.emulateScreen(PHONE);
-    await expect(page.getByRole('textbox', { name: 'Message', exact: true })).toHaveValue(
-      'Half a thought',
-    );
+    await expect(composer).toHaveValue('Half a thought');
   });
 });

@@ -1,3 +1,4 @@
+import { ChatDriver } from './support/ChatDriver';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app }) => {
@@ -22,8 +23,7 @@ test.describe('with the microphone denied', () => {
 
   test('the composer still sends', async ({ app, page }) => {
     await app.getButton('Type instead').click();
-    await page.getByRole('textbox', { name: 'Message', exact: true }).fill('What is 2+2?');
-    await app.getButton('Send').click();
+    await new ChatDriver(app).sendMessage('What is 2+2?');
     await expect(page.getByText('Two plus two equals four.')).toBeVisible();
   });
 });

@@ -1,10 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 function getRowTitles() {
   return screen
@@ -34,6 +31,7 @@ test('acceptance 1: New on a fresh offline profile lists one untitled conversati
   await pressButton('Continue offline');
   await screen.findByText('No conversations yet – start one');
   await pressButton('New chat');
+  await screen.findByLabelText('Message');
   await pressButton('Back');
   await waitFor(() => expect(getRowTitles()).toEqual(['New chat']));
 });

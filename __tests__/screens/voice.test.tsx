@@ -1,11 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestAdapters } from '../support/createTestAdapters';
+import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openVoice(adapters, preferences = {}) {
   await renderApp({
