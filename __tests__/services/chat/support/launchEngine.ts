@@ -3,7 +3,7 @@ import { createArtifactService } from '@/services/artifacts/createArtifactServic
 import { createAttachmentService } from '@/services/attachments/createAttachmentService';
 import { createBackupService } from '@/services/backup/createBackupService';
 import type { SendResult } from '@/services/chat/ChatService';
-import type { Transcript } from '@/services/chat/ConversationService';
+import type { ConversationService, Transcript } from '@/services/chat/ConversationService';
 import { createChatService } from '@/services/chat/createChatService';
 import { createConversationService } from '@/services/chat/createConversationService';
 import { createPresetService } from '@/services/chat/createPresetService';
@@ -54,6 +54,7 @@ export async function launchEngine(
 }
 
 export type Engine = Awaited<ReturnType<typeof launchEngine>>;
+type TranscriptSource = { conversations: ConversationService };
 
 /** Launches on a copy of the device's files as they are now, which is what a kill leaves. */
 export function relaunchAfterKill(engine: Engine): Promise<Engine> {
@@ -89,13 +90,19 @@ export async function sendText(
   return waitForReply(await chat.sendMessage(chatId, { text, attachments }));
 }
 
-export async function openTranscript(engine: Engine, chatId: string): Promise<Transcript> {
+export async function openTranscript(
+  engine: TranscriptSource,
+  chatId: string,
+): Promise<Transcript> {
   const transcript = engine.conversations.openTranscript(chatId);
   await waitUntil(() => transcript.store.getState().status !== 'loading');
   return transcript;
 }
 
-export async function readMessages(engine: Engine, chatId: string): Promise<TranscriptMessage[]> {
+export async function readMessages(
+  engine: TranscriptSource,
+  chatId: string,
+): Promise<TranscriptMessage[]> {
   const transcript = await openTranscript(engine, chatId);
   transcript.close();
   return transcript.store.getState().messages;
