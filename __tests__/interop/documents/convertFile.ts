@@ -1,10 +1,14 @@
 import { execFile } from 'node:child_process';
 import { readFile, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 
 import { createTemporaryDirectory } from '../../support/cleanup';
+
+/** Apart from the user's own profile, and reused because creating one takes seconds. */
+const PROFILE_URL = pathToFileURL(path.join(tmpdir(), 'satchel-libreoffice-profile')).href;
 
 const runProgram = promisify(execFile);
 
@@ -20,7 +24,7 @@ export async function convertWithLibreOffice(
   const outputDirectory = path.join(directory, 'output');
   await writeFile(inputPath, bytes);
   await runProgram('soffice', [
-    `-env:UserInstallation=${pathToFileURL(path.join(directory, 'profile')).href}`,
+    `-env:UserInstallation=${PROFILE_URL}`,
     '--headless',
     ...(importFilter ? [`--infilter=${importFilter}`] : []),
     ...['--convert-to', format, '--outdir', outputDirectory, inputPath],

@@ -3,6 +3,8 @@ import type { Cell, Sheet } from './Sheet';
 
 export const TEXT_FORMAT = '@';
 
+const RATIO_FORMAT = '0.00##';
+
 const NAMED_FORMATS = new Map([
   ['text', TEXT_FORMAT],
   ['@', TEXT_FORMAT],
@@ -59,9 +61,11 @@ function formatColumn(cells: (Cell & { value: number })[]): void {
   );
   if (!literals.every(hasAtMostTwoDecimals)) return;
   for (const cell of cells) {
-    if (cell.value !== 0 && Math.abs(cell.value) < 0.005) continue;
+    // A computed ratio or rate needs more than two decimals.
+    const isRatio = Math.abs(cell.value) < 1 && !hasAtMostTwoDecimals(cell.value);
     const hasDecimals = hasFractions || !Number.isInteger(cell.value);
-    cell.numberFormat = hasDecimals ? `${wholePart}.00` : wholePart;
+    if (isRatio) cell.numberFormat = RATIO_FORMAT;
+    else cell.numberFormat = hasDecimals ? `${wholePart}.00` : wholePart;
   }
 }
 
