@@ -4,7 +4,7 @@ import WebSocket from 'ws';
 
 import type { Socket } from '@/adapters/Network';
 import type { HistoryMessage } from '@/services/chat/prompt/buildPrompt';
-import { createServerProvider } from '@/services/providers/server/createServerProvider';
+import { createServerProvider } from '@/services/providers/satchel/createServerProvider';
 import type { Model } from '@/types/model';
 import type { Provider } from '@/types/reply';
 

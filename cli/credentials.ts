@@ -17,10 +17,11 @@ export function parseServerUrl(input: string): string {
 
 /** The environment overrides the saved values. A saved token goes only to the server that issued it. */
 export async function loadCredentials(): Promise<Configuration> {
-  const { SATCHEL_SERVER_URL, SATCHEL_TOKEN } = process.env;
+  const urlOverride = process.env.SATCHEL_SERVER_URL;
+  const tokenOverride = process.env.SATCHEL_TOKEN?.trim();
   const saved = await readConfiguration();
-  const serverUrl = SATCHEL_SERVER_URL ? parseServerUrl(SATCHEL_SERVER_URL) : saved?.serverUrl;
-  const token = SATCHEL_TOKEN?.trim() || (saved?.serverUrl === serverUrl ? saved?.token : null);
+  const serverUrl = urlOverride ? parseServerUrl(urlOverride) : saved?.serverUrl;
+  const token = tokenOverride || (saved?.serverUrl === serverUrl ? saved?.token : null);
   if (!token) {
     throw new CliError(
       'authentication',

@@ -1,4 +1,4 @@
-import { createServerProvider } from '@/services/providers/server/createServerProvider';
+import { createServerProvider } from '@/services/providers/satchel/createServerProvider';
 import type { Balance } from '@/types/account';
 import type { ReplyRequest } from '@/types/reply';
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Socket } from '@/adapters/Network';
 import { readChatEvents } from '@/services/providers/ollama/readChatEvents';
 import { MAX_LINE_LENGTH, readLines } from '@/services/providers/readBody';
-import { createServerProvider } from '@/services/providers/server/createServerProvider';
+import { createServerProvider } from '@/services/providers/satchel/createServerProvider';
 
 import {
   createModel,

@@ -9,7 +9,7 @@ import {
   type OpenRouterProviderOptions,
 } from './openrouter/createOpenRouterProvider';
 import { isFreeOnOpenRouter } from './openrouter/isFreeOnOpenRouter';
-import { createServerProvider, type ServerProviderOptions } from './server/createServerProvider';
+import { createServerProvider, type ServerProviderOptions } from './satchel/createServerProvider';
 
 export interface ProviderRouterContext {
   adapters: Pick<Adapters, 'serverUrl' | 'openRouterBaseUrl'> & {

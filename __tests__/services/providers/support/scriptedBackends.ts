@@ -2,7 +2,7 @@ import { json } from 'node:stream/consumers';
 
 import { createOllamaProvider } from '@/services/providers/ollama/createOllamaProvider';
 import { createOpenRouterProvider } from '@/services/providers/openrouter/createOpenRouterProvider';
-import { createServerProvider } from '@/services/providers/server/createServerProvider';
+import { createServerProvider } from '@/services/providers/satchel/createServerProvider';
 import type { Model } from '@/types/model';
 import type { Provider } from '@/types/reply';
 
