@@ -2,15 +2,11 @@ import { addresses } from './support/addresses';
 import type { AppDriver } from './support/AppDriver';
 import { ChatDriver } from './support/ChatDriver';
 import { expect, test } from './support/fixtures';
-import { KEY_WITHOUT_CREDIT, openKeyScreen, submitKey, VALID_KEY } from './support/openRouterKey';
+import { KEY_WITHOUT_CREDIT, saveKey, VALID_KEY } from './support/openRouterKey';
 
 /** Saves `key`, then sends the first message of a new chat and accepts the OpenRouter notice. */
 async function sendWithKey(app: AppDriver, key: string, modelName: string, text: string) {
-  await openKeyScreen(app);
-  await submitKey(app, key);
-  await expect(app.page.getByText(/^This key works/)).toBeVisible();
-  await app.getButton('Back').click();
-  await app.openTab('Chats');
+  await saveKey(app, key);
   const chat = new ChatDriver(app);
   await chat.startChat(modelName);
   await chat.sendMessage(text);

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { AppDriver } from './AppDriver';
 
 /** The scripted upstream accepts any other key that starts with `sk-or-`. */
@@ -13,4 +15,13 @@ export async function openKeyScreen(app: AppDriver): Promise<void> {
 export async function submitKey(app: AppDriver, key: string): Promise<void> {
   await app.page.getByLabel('API key', { exact: true }).fill(key);
   await app.getButton('Test and save').click();
+}
+
+/** Saves `key` in Settings and returns to the Chats tab. */
+export async function saveKey(app: AppDriver, key = VALID_KEY): Promise<void> {
+  await openKeyScreen(app);
+  await submitKey(app, key);
+  await expect(app.page.getByText(/^This key works/)).toBeVisible();
+  await app.getButton('Back').click();
+  await app.openTab('Chats');
 }

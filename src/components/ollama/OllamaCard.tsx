@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { CardHeader } from '@/components/CardHeader';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
-import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 
 import { OllamaFields } from './OllamaFields';
@@ -41,22 +38,19 @@ export function OllamaCard(): ReactElement {
 
   return (
     <Card className="gap-3 p-3.5">
-      <View className="-mr-2 flex-row items-center gap-3">
-        <IconTile icon="lan" tone="violet" />
-        <View className="flex-1 gap-0.5">
-          <Text weight="semibold">{t('ollama.title')}</Text>
-          <Text variant="caption" tone="secondary">
-            {t('ollama.description')}
-          </Text>
-        </View>
-        <IconButton
-          icon="more-horiz"
-          tone="secondary"
-          label={t('ollama.options')}
-          isDisabled={form.isTesting}
-          onPress={() => setOverlay('menu')}
-        />
-      </View>
+      <CardHeader
+        icon="lan"
+        tone="violet"
+        title={t('ollama.title')}
+        description={t('ollama.description')}
+        action={{
+          icon: 'more-horiz',
+          tone: 'secondary',
+          label: t('ollama.options'),
+          isDisabled: form.isTesting,
+          onPress: () => setOverlay('menu'),
+        }}
+      />
       <OllamaFields form={form} hasSavedToken={hasToken} />
       <ActionMenu
         isOpen={overlay === 'menu'}

@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CardHeader } from '@/components/CardHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useReportError } from '@/hooks/useReportError';
@@ -46,17 +45,12 @@ export function KeyForm({ onSave, onCancel }: KeyFormProps): ReactElement {
 
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row items-center gap-3 pb-1">
-        <IconTile icon="vpn-key" tone="warning" />
-        <View className="flex-1 gap-0.5">
-          <Text role="heading" variant="heading">
-            {t(onCancel ? 'openRouter.replaceHeading' : 'openRouter.heading')}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {t(onCancel ? 'openRouter.replaceDescription' : 'openRouter.description')}
-          </Text>
-        </View>
-      </View>
+      <CardHeader
+        icon="vpn-key"
+        tone="warning"
+        title={t(onCancel ? 'openRouter.replaceHeading' : 'openRouter.heading')}
+        description={t(onCancel ? 'openRouter.replaceDescription' : 'openRouter.description')}
+      />
       <TextField
         label={t('openRouter.keyLabel')}
         placeholder="sk-or-…"

@@ -2,13 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CardHeader } from '@/components/CardHeader';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
-import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { OpenRouterKeyUsage } from '@/services/connections/OpenRouterKeyService';
@@ -52,27 +50,19 @@ export function SavedKeyCard(props: SavedKeyCardProps): ReactElement {
 
   return (
     <Card className="gap-3 p-4 pb-3">
-      <View className="-mr-2 flex-row items-center gap-3">
-        <IconTile icon="vpn-key" tone="warning" />
-        <View className="flex-1 gap-0.5">
-          <Text
-            role="heading"
-            variant="heading"
-            aria-label={t('openRouter.savedKeyLabel', { suffix: keySuffix })}
-          >
-            {`•••• ${keySuffix}`}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {t('openRouter.savedKeyDescription')}
-          </Text>
-        </View>
-        <IconButton
-          icon="delete-outline"
-          tone="danger"
-          label={t('openRouter.remove')}
-          onPress={() => setIsConfirming(true)}
-        />
-      </View>
+      <CardHeader
+        icon="vpn-key"
+        tone="warning"
+        title={`•••• ${keySuffix}`}
+        titleLabel={t('openRouter.savedKeyLabel', { suffix: keySuffix })}
+        description={t('openRouter.savedKeyDescription')}
+        action={{
+          icon: 'delete-outline',
+          tone: 'danger',
+          label: t('openRouter.remove'),
+          onPress: () => setIsConfirming(true),
+        }}
+      />
       {failure && <Banner tone="danger" icon="error-outline" text={translateFailure(failure)} />}
       {usage && !failure && <KeyUsageBanner usage={usage} />}
       <View className="flex-row flex-wrap gap-x-2">
