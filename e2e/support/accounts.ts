@@ -15,7 +15,7 @@ export function createEmailAddress(): string {
 }
 
 /** Returns a number in the range that is reserved for fiction, in the US national format. */
-export function createPhoneNumber(): { text: string; e164: string } {
+function createPhoneNumber(): { text: string; e164: string } {
   const areaCode = randomInt(201, 210);
   const lineNumber = `0${randomInt(101, 200)}`;
   return { text: `(${areaCode}) 555-${lineNumber}`, e164: `+1${areaCode}555${lineNumber}` };
@@ -50,6 +50,18 @@ export async function claimPairingCode(app: AppDriver, label: string): Promise<s
     { body: { code, label } },
   );
   return deviceToken;
+}
+
+/** Asks for a code on the SMS bridge screen and returns it from the dev server's SMS center. */
+export async function requestSmsCode(app: AppDriver): Promise<string> {
+  const { text, e164 } = createPhoneNumber();
+  await app.page.getByLabel('Your mobile number').fill(text);
+  await app.getButton('Text me a code').click();
+  await expect(app.page.getByText('Check your messages')).toBeVisible();
+  const path = `/dev/sms/messages?to=${encodeURIComponent(e164)}`;
+  const { messages } = await requestDevServer<{ messages: { code: string }[] }>('GET', path);
+  if (!messages[0]) throw new Error(`The SMS center has no message for ${e164}`);
+  return messages[0].code;
 }
 
 /** Makes the app's requests to `path` fail, until the returned function is called. */

@@ -2,35 +2,42 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Account } from '@/types/account';
 
 interface AccountRowProps {
   account: Account;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
-/** The account's initial, address and plan. */
+/** The account's initial, address and plan. An address cannot wrap well, so it is truncated. */
 export function AccountRow({ account, onPress }: AccountRowProps): ReactElement {
   const { t } = useTranslation('plan');
   const plan = t(`names.${account.plan}`);
-  const isFree = account.plan === 'free';
+  const planText =
+    account.plan === 'free' ? plan : t(`planWithPeriod.${account.billingPeriod}`, { plan });
   return (
-    <ListRow
-      leading={
-        <View
-          aria-hidden
-          className="size-[46px] items-center justify-center rounded-full bg-primary"
-        >
-          <Text variant="heading" tone="on-primary" maxFontSizeMultiplier={1.2}>
-            {account.email.charAt(0).toUpperCase()}
-          </Text>
-        </View>
-      }
-      title={account.email}
-      subtitle={isFree ? plan : t(`planWithPeriod.${account.billingPeriod}`, { plan })}
+    <Touchable
+      label={`${account.email}, ${planText}`}
       onPress={onPress}
-    />
+      className="flex-row items-center gap-3 px-3.5 py-3"
+    >
+      <View className="size-[46px] items-center justify-center rounded-full bg-primary">
+        <Text variant="heading" tone="on-primary" maxFontSizeMultiplier={1.2}>
+          {account.email.charAt(0).toUpperCase()}
+        </Text>
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+          {account.email}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {planText}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={20} />
+    </Touchable>
   );
 }

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RevokeDialog } from '@/components/devices/RevokeDialog';
-import { Button } from '@/components/ui/Button';
 import { CardGroup } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -36,11 +36,12 @@ export function DeviceList({ cliDevices }: { cliDevices: DeviceToken[] }): React
             title={device.label}
             subtitle={describeLastUse(device)}
             trailing={
-              <Button
-                variant="destructiveTinted"
-                size="small"
-                label={t('devices.revoke')}
-                accessibilityLabel={t('devices.revokeDevice', { label: device.label })}
+              <IconButton
+                icon="link-off"
+                tone="danger"
+                variant="inset"
+                iconSize={20}
+                label={t('devices.revokeDevice', { label: device.label })}
                 onPress={() => setDeviceToRevoke(device)}
               />
             }

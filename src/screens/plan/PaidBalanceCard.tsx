@@ -77,7 +77,7 @@ export function PaidBalanceCard({ account, onBuyTokens }: PaidBalanceCardProps):
         ) : null}
         <BalanceNotice account={account} />
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 py-2.5">
         <View className="shrink gap-0.5">
           <Text weight="semibold" isTabular>
             {t('balance.prepaid', { tokens: formatNumber(account.prepaidTokens) })}

@@ -8,6 +8,7 @@ import { FailureBanner } from '@/components/forms/FailureBanner';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useServices } from '@/hooks/useServices';
 import type { Failure } from '@/types/AppError';
 
@@ -35,6 +36,8 @@ export function SignInScreen(): ReactElement {
     linkSignIn.clearFailure();
     setProgress({ step: nextStep, email: nextEmail });
   }
+
+  useHardwareBack(step !== 'email', () => showStep('email', email));
 
   if (linkSignIn.isPending) {
     return (

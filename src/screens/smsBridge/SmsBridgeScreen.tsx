@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 import { DeviceScreenLayout } from '@/components/devices/DeviceScreenLayout';
 import { RevokeDialog } from '@/components/devices/RevokeDialog';
 import { IntroCard } from '@/components/IntroCard';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScroll } from '@/components/ui/Screen';
@@ -47,9 +47,11 @@ function SmsBridgeContent({ smsDevice }: { smsDevice: DeviceToken | undefined })
               title={ownNumber}
               subtitle={t('sms.verified')}
               trailing={
-                <Button
-                  variant="destructiveTinted"
-                  size="small"
+                <IconButton
+                  icon="link-off"
+                  tone="danger"
+                  variant="inset"
+                  iconSize={20}
                   label={t('common:remove')}
                   onPress={() => setIsRemoving(true)}
                 />

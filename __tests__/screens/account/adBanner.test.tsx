@@ -1,0 +1,55 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '../../support/pressButton';
+import { renderSignedInApp, sendMessage } from './accountSteps';
+
+const AD_TITLE = 'Go ad-free with Starter';
+
+/** A pushed screen hides the list from the default queries. */
+function isAdMounted(): boolean {
+  return screen.queryByText(AD_TITLE, { includeHiddenElements: true }) !== null;
+}
+
+async function openChatOnFreePlan(): Promise<void> {
+  await renderSignedInApp({ plan: 'free' }, { hasScriptedModel: true });
+  await screen.findByText(AD_TITLE);
+  await pressButton('New chat');
+}
+
+test('requests no ad on a paid plan', async () => {
+  const loadAd = jest.fn(async () => null);
+
+  await renderSignedInApp({}, { prepare: ({ adapters }) => (adapters.adSlot.loadAd = loadAd) });
+
+  await screen.findByText('No conversations yet – start one');
+  expect(loadAd).not.toHaveBeenCalled();
+});
+
+test('hides the ad while a reply streams', async () => {
+  await openChatOnFreePlan();
+
+  await sendMessage('Never stop');
+
+  await screen.findByRole('button', { name: 'Stop' });
+  expect(isAdMounted()).toBe(false);
+});
+
+test('hides the ad during voice', async () => {
+  await openChatOnFreePlan();
+
+  await pressButton('Start voice mode');
+
+  await waitFor(() => expect(isAdMounted()).toBe(false));
+});
+
+test('opens the address of a sponsored ad', async () => {
+  const ad = { title: 'Example', description: 'An ad', url: 'https://example.com/' };
+  const { adapters } = await renderSignedInApp(
+    { plan: 'free' },
+    { prepare: (services) => services.adapters.adSlot.setAd({ type: 'sponsored', ...ad }) },
+  );
+
+  await pressButton('Example, An ad');
+
+  expect(adapters.device.openedUrls).toEqual([ad.url]);
+});

@@ -1,0 +1,112 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../support/pressButton';
+import { MOCK_CREDENTIALS, MOCK_PAIRING_CODE } from '../../support/startMockAccountServer';
+import { createHostedConversation, openTab, renderSignedInApp, typeText } from './accountSteps';
+
+const CONNECTION_TITLES = /^(Devices & CLI|SMS bridge)$/;
+
+async function openDeleteDialog(): ReturnType<typeof renderSignedInApp> {
+  const app = await renderSignedInApp({}, { prepare: createHostedConversation });
+  await openTab('Settings');
+  await pressButton('Delete account');
+  await screen.findByText('Delete your account?');
+  return app;
+}
+
+test('acceptance 11: the free plan has no Devices & CLI or SMS bridge', async () => {
+  await renderSignedInApp({ plan: 'free' });
+
+  await openTab('Settings');
+
+  await screen.findByText('Delete account');
+  expect(screen.queryAllByText(CONNECTION_TITLES)).toEqual([]);
+});
+
+test('a paid plan has Devices & CLI and SMS bridge', async () => {
+  await renderSignedInApp({ plan: 'starter' });
+
+  await openTab('Settings');
+
+  expect(await screen.findAllByText(CONNECTION_TITLES)).toHaveLength(2);
+});
+
+test('changes the app language', async () => {
+  await renderSignedInApp();
+  await openTab('Settings');
+
+  await pressButton(/^App language/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Español' }));
+
+  expect(await screen.findByText('Eliminar cuenta')).toBeOnTheScreen();
+});
+
+describe('account deletion', () => {
+  test("keeps this device's chats by default", async () => {
+    await openDeleteDialog();
+
+    await pressButton('Delete account');
+
+    await screen.findByText('Account deleted');
+    await pressButton('Continue offline');
+    expect(await screen.findByTestId('conversation-row')).toBeOnTheScreen();
+  });
+
+  test('erases nothing when the server fails', async () => {
+    const { server, relaunch } = await openDeleteDialog();
+    server.faults.set('DELETE /account', 'serverError');
+
+    fireEvent.press(screen.getByRole('checkbox', { name: /^Also erase/ }));
+    await pressButton('Delete account');
+
+    await screen.findByText(/^Satchel is having trouble/);
+    await relaunch();
+    expect(await screen.findByTestId('conversation-row')).toBeOnTheScreen();
+  });
+});
+
+describe('Devices & CLI', () => {
+  async function generateCode(): ReturnType<typeof renderSignedInApp> {
+    const app = await renderSignedInApp();
+    await openTab('Settings');
+    await pressButton('Devices & CLI');
+    await pressButton('Generate a pairing code');
+    await screen.findByText(MOCK_PAIRING_CODE);
+    return app;
+  }
+
+  test('copies the login command', async () => {
+    const { adapters, server } = await generateCode();
+
+    await pressButton('Copy command');
+
+    await screen.findByRole('button', { name: 'Copied' });
+    expect(adapters.device.copiedTexts).toEqual([
+      `satchel login ${MOCK_PAIRING_CODE} --server ${server.url}`,
+    ]);
+  });
+
+  test('hides a code after 10 minutes', async () => {
+    await generateCode();
+
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 600_000);
+    await screen.findByText('This code has expired.');
+    clock.mockRestore();
+
+    expect(screen.queryByText(MOCK_PAIRING_CODE)).toBeNull();
+  });
+});
+
+test('verifies a phone number typed in the national format', async () => {
+  const { server } = await renderSignedInApp();
+  await openTab('Settings');
+  await pressButton('SMS bridge');
+
+  await typeText('Your mobile number', '(202) 555-0123');
+  await pressButton('Text me a code');
+  await typeText('6-digit code', MOCK_CREDENTIALS.smsCode);
+  await pressButton('Verify');
+
+  expect(await screen.findByText('+1 202 555 0100')).toBeOnTheScreen();
+  expect(server.devices).toMatchObject([{ kind: 'sms', label: '+12025550123' }]);
+});

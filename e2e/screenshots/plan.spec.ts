@@ -1,0 +1,117 @@
+import { injectRequestFault, uploadUsage } from '../support/accounts';
+import type { AppDriver } from '../support/AppDriver';
+import { createConversation } from '../support/conversations';
+import { updateAccount } from '../support/devServer';
+import { expect, test } from '../support/fixtures';
+import { PHONE, SMALL_PHONE } from '../support/screenProfiles';
+
+const PHONES = { profiles: [PHONE, SMALL_PHONE] };
+
+function createMonthOfUsage(): Parameters<typeof uploadUsage>[1] {
+  const modelIds = ['local:a', 'ollama:b', 'hosted:satchel-swift', 'openrouter:c'];
+  return Array.from({ length: 26 }, (_, daysAgo) =>
+    modelIds.map((modelId, index) => {
+      const outputTokens = (((daysAgo + 3) * (index + 5) * 7) % 11) * (400 - 80 * index);
+      return { modelId, daysAgo, outputTokens };
+    }),
+  ).flat();
+}
+
+function captureAt(app: AppDriver, name: string, text: string): Promise<void> {
+  const target = app.page.getByText(text, { exact: true }).last();
+  return app.captureScreen(name, {
+    prepare: () => target.evaluate((element) => element.scrollIntoView()),
+  });
+}
+
+test('plan of a local profile', async ({ app, page }) => {
+  await app.continueOffline();
+  const removeFault = await injectRequestFault(app, '/plans', 'refused');
+  await app.openTab('Plan');
+  await expect(page.getByText('Can’t reach Satchel')).toBeVisible();
+  await app.captureScreen('plan-load-failed', PHONES);
+
+  await removeFault();
+  await app.getButton('Retry').click();
+  await expect(page.getByRole('radio', { name: /^Starter/ })).toBeVisible();
+  await app.captureScreen('plan-local');
+});
+
+test('plan of a free account', async ({ app, page }) => {
+  await app.signIn();
+  await expect(page.getByText('Go ad-free with Starter')).toBeVisible();
+  await app.captureScreen('ad-banner');
+
+  await app.openTab('Plan');
+  await expect(page.getByRole('radio', { name: /^Starter/ })).toBeVisible();
+  await app.captureScreen('plan-free');
+  await captureAt(app, 'plan-purchase-button', 'Premium');
+
+  await app.updateDevice({ purchaseOutcome: 'unavailable' });
+  await app.openTab('Chats');
+  await app.openTab('Plan');
+  await captureAt(app, 'plan-store-unavailable', 'Premium');
+});
+
+test('plan of a subscriber', async ({ app, page }) => {
+  const { account, sessionToken } = await app.signIn({ plan: 'starter' });
+  await uploadUsage(sessionToken, createMonthOfUsage());
+  await updateAccount(account.id, { usedTokens: 187_600, prepaidTokens: 1_000_000 });
+  await app.openTab('Plan');
+  await expect(page.getByText('112,400')).toBeVisible();
+  await app.captureScreen('plan-starter');
+  await captureAt(app, 'plan-usage', 'Last 30 days');
+
+  for (const [name, usedTokens] of [
+    ['plan-low', 276_000],
+    ['plan-exhausted', 299_900],
+  ] as const) {
+    await updateAccount(account.id, { usedTokens, prepaidTokens: 0 });
+    await app.launch();
+    await app.openTab('Plan');
+    await expect(page.getByText(`${usedTokens.toLocaleString('en')} of 300,000`)).toBeVisible();
+    await app.captureScreen(name, PHONES);
+  }
+});
+
+test('plan offline', async ({ app, page }) => {
+  await app.signIn({ plan: 'starter', usedTokens: 187_600 });
+  await app.openTab('Plan');
+  await app.installScriptedModel();
+  await app.setAirplaneMode(true);
+  await createConversation(app, 'What is 2+2?');
+  await app.openTab('Plan');
+  await expect(page.getByText('1 usage record waiting to sync')).toBeVisible();
+  await app.captureScreen('plan-pending-sync', PHONES);
+});
+
+test('purchase states', async ({ app, page }) => {
+  await app.signIn({ plan: 'starter' });
+  await app.openTab('Plan');
+  await app.getButton('Buy tokens').click();
+  await app.captureScreen('purchase-offer');
+  await app.getButton('Close').click();
+
+  for (const [purchaseOutcome, title] of [
+    ['paid', 'Purchase complete'],
+    ['pending', 'Payment pending'],
+    ['cancelled', 'Purchase cancelled'],
+    ['failed', 'That didn’t work'],
+    ['unavailable', 'Store unavailable'],
+    ['paying', 'Waiting for the store'],
+  ] as const) {
+    await app.updateDevice({ purchaseOutcome });
+    await app.getButton('Buy tokens').click();
+    await app.getButton('Buy for $9.99').click();
+    await expect(page.getByText(title)).toBeVisible();
+    await app.captureScreen(`purchase-${purchaseOutcome}`, PHONES);
+    await app.getButton('Close').click();
+  }
+
+  await injectRequestFault(app, '/purchases', 'refused');
+  await app.updateDevice({ purchaseOutcome: 'paid' });
+  await expect(page.getByText('Not confirmed yet')).toBeVisible();
+  await app.captureScreen('purchase-unconfirmed', PHONES);
+  await app.getButton('Done').click();
+  await captureAt(app, 'purchase-history', 'Purchases');
+});
