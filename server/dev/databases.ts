@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { getClientConfig } from '../src/db/database.js';
 
@@ -6,10 +7,16 @@ const INVALID_CATALOG_NAME = '3D000';
 export const DEFAULT_DATABASE_URL = 'postgresql:///satchel_dev';
 
 /** Returns the URL of another database on the same PostgreSQL server. */
-export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;
+}
+
+/** Returns the URL of a new database name on the PostgreSQL server of DATABASE_URL. */
+export function createDatabaseUrl(prefix: string): string {
+  const databaseName = `${prefix}_${randomUUID().slice(0, 8)}`;
+  return replaceDatabaseName(process.env.DATABASE_URL || DEFAULT_DATABASE_URL, databaseName);
 }
 
 function getQuotedName(databaseUrl: string): string {

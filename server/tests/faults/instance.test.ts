@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { SCRIPTED_MODELS_FILE } from '../../dev/upstream/catalog.js';
+import { TestClock } from '../support/clock.js';
+import { createTemporaryDirectory, stopProcess } from '../support/processes.js';
+import { startServerProcess } from '../support/server-process.js';
+import { createTestEnvironment, startTestServer } from '../support/server.js';
+import { openSocket } from '../support/socket.js';
+
+/** Streams a reply that reserves the whole balance from an instance in another process. */
+async function startStreamingProcess() {
+  const clock = new TestClock();
+  clock.setTime(new Date().toISOString());
+  const server = await startTestServer({ clock });
+  const user = await server.createUser({ plan: 'starter', usedTokens: 295_000 });
+
+  const modelsFile = join(createTemporaryDirectory(), 'models.json');
+  writeFileSync(modelsFile, JSON.stringify(SCRIPTED_MODELS_FILE));
+  const environment = { ...createTestEnvironment(server.upstream), MODELS_FILE: modelsFile };
+  const { url, child } = await startServerProcess(['--import', 'tsx', 'src/main.ts'], environment);
+
+  const socket = await openSocket(url, user.token);
+  const conversationId = await socket.startStreamingReply({ requestId: randomUUID() });
+  return { clock, user, child, socket, conversationId };
+}
+
+test("a killed instance's reservation expires uncharged within 2 minutes", async () => {
+  const { clock, user, child } = await startStreamingProcess();
+  const socket = await user.openSocket();
+
+  await stopProcess(child, 'SIGKILL');
+  const blockedReply = await socket.requestReply();
+  clock.setTime(new Date(Date.now() + 120_000).toISOString());
+  const laterReply = await socket.requestReply({ text: '2+2' });
+
+  expect(blockedReply.final).toMatchObject({ code: 'balance_reserved' });
+  expect(laterReply.final).toMatchObject({ type: 'done', balance: { remainingTokens: 4995 } });
+});
+
+test('SIGTERM settles the open reply and exits with status 0', async () => {
+  const { user, child, socket, conversationId } = await startStreamingProcess();
+
+  await stopProcess(child, 'SIGTERM');
+
+  const { outputTokens } = (await socket.waitForReply(conversationId)).final;
+  expect(child.exitCode).toBe(0);
+  expect(outputTokens).toBeGreaterThan(0);
+  expect((await user.api.getAccount()).remainingTokens).toBe(5000 - outputTokens);
+});
