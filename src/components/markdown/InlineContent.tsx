@@ -29,6 +29,8 @@ function renderEmphasis(node: ASTNode, children: ReactNode[], parents: ASTNode[]
   );
 }
 
+const CURSOR = <CursorSpan key="cursor" />;
+
 const INLINE_RULES: RenderRules = {
   inline: (_node, children) => children,
   text: (node) => node.content,
@@ -51,7 +53,7 @@ const INLINE_RULES: RenderRules = {
     <ImageSpan key={node.key} url={node.attributes.src} description={node.content} />
   ),
   math_inline: (node) => <InlineFormula key={node.key} tex={node.content} source={node.markup} />,
-  cursor: (node) => <CursorSpan key={node.key} />,
+  cursor: () => CURSOR,
 };
 
 const inlineRenderer = new AstRenderer(INLINE_RULES, {});

@@ -18,13 +18,13 @@ export const CodeSpan = memo(function CodeSpan({ code }: { code: string }): Reac
   );
 });
 
-export const CursorSpan = memo(function CursorSpan(): ReactElement {
+export function CursorSpan(): ReactElement {
   return (
     <Span aria-hidden style={{ color: useColors().accent, fontSize: 13 }}>
       {' ●'}
     </Span>
   );
-});
+}
 
 /** A model's output is untrusted, so any other scheme than http(s) is shown as plain text. */
 export function LinkSpan({ url, children }: { url: string; children: ReactNode }): ReactNode {

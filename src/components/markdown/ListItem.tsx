@@ -46,13 +46,13 @@ interface ListItemProps {
   node: MarkdownNode;
   /** Null in a bullet list. */
   itemNumber: number | null;
-  renderContent: (node: MarkdownNode) => ReactElement[];
+  renderBlock: (node: MarkdownNode) => ReactElement | null;
 }
 
 export const ListItem = memo(function ListItem({
   node,
   itemNumber,
-  renderContent,
+  renderBlock,
 }: ListItemProps): ReactElement {
   return (
     <View
@@ -60,7 +60,7 @@ export const ListItem = memo(function ListItem({
       className={clsx('gap-2', isRightToLeft(getNodeText(node)) ? 'flex-row-reverse' : 'flex-row')}
     >
       <ListMarker task={node.attributes.task} itemNumber={itemNumber} />
-      <View className="flex-1 gap-1.5">{renderContent(node)}</View>
+      <View className="flex-1 gap-1.5">{node.children.map(renderBlock)}</View>
     </View>
   );
 });

@@ -1,8 +1,8 @@
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MarkdownBlock } from './MarkdownBlock';
 import { createMarkdownParser } from './parser/createMarkdownParser';
+import { renderBlock } from './renderBlock';
 
 interface MarkdownProps {
   text: string;
@@ -16,11 +16,5 @@ export const Markdown = memo(function Markdown({
   isStreaming = false,
 }: MarkdownProps): ReactElement {
   const [parseMarkdown] = useState(createMarkdownParser);
-  return (
-    <View style={{ gap: 12 }}>
-      {parseMarkdown(text, isStreaming).map((node) => (
-        <MarkdownBlock key={node.key} node={node} />
-      ))}
-    </View>
-  );
+  return <View style={{ gap: 12 }}>{parseMarkdown(text, isStreaming).map(renderBlock)}</View>;
 });

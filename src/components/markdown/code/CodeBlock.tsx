@@ -1,4 +1,4 @@
-import { lazy, memo, Suspense, type ReactElement } from 'react';
+import { lazy, memo, Suspense, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,10 +17,11 @@ const HighlightedLines = lazy(async () => ({
 
 const CodeHeader = memo(function CodeHeader({
   label,
-  code,
+  codeRef,
 }: {
   label: string | undefined;
-  code: string;
+  /** A ref, so that the header does not render again for each streamed token. */
+  codeRef: RefObject<string>;
 }): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { isCopied, copyText } = useCopyText();
@@ -37,7 +38,7 @@ const CodeHeader = memo(function CodeHeader({
       </Text>
       <Touchable
         label={t(isCopied ? 'common:copied' : 'markdown.copyCode')}
-        onPress={() => copyText(code)}
+        onPress={() => copyText(codeRef.current)}
         className="min-h-11 flex-row items-center gap-1 px-3.5"
       >
         <Icon name={isCopied ? 'check' : 'content-copy'} size={16} />
@@ -59,10 +60,15 @@ export function CodeBlock({ source, info }: CodeBlockProps): ReactElement {
   const language = getLanguage(info);
   const completeLines = source.slice(0, source.lastIndexOf('\n') + 1);
   const code = source.replace(/\n$/, '');
+  const codeRef = useRef(code);
+  useEffect(() => {
+    codeRef.current = code;
+  }, [code]);
+
   const plainCode = <Text variant="code">{code}</Text>;
   return (
     <Card>
-      <CodeHeader label={language?.label} code={code} />
+      <CodeHeader label={language?.label} codeRef={codeRef} />
       <SidewaysScroll>
         <View className="px-3.5 py-3">
           {language ? (

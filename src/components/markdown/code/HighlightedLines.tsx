@@ -27,6 +27,10 @@ const CodeLine = memo(
     previous.segments.every((segment, index) => shallow(segment, next.segments[index])),
 );
 
+function renderLine(segments: CodeSegment[], lineIndex: number): ReactElement {
+  return <CodeLine key={lineIndex} segments={segments} />;
+}
+
 interface HighlightedLinesProps {
   /** Empty, or text that ends with a line feed. */
   completeLines: string;
@@ -41,12 +45,11 @@ export function HighlightedLines({
   openLine,
   grammar,
 }: HighlightedLinesProps): ReactElement[] {
-  const highlightedLines = useMemo(
-    () => highlightCode(completeLines, grammar).slice(0, -1),
+  const completeElements = useMemo(
+    () => highlightCode(completeLines, grammar).slice(0, -1).map(renderLine),
     [completeLines, grammar],
   );
-  const lines = openLine
-    ? [...highlightedLines, ...highlightCode(openLine, grammar)]
-    : highlightedLines;
-  return lines.map((segments, index) => <CodeLine key={index} segments={segments} />);
+  const [openSegments] = highlightCode(openLine, grammar);
+  if (openLine === '' || !openSegments) return completeElements;
+  return [...completeElements, renderLine(openSegments, completeElements.length)];
 }

@@ -4,6 +4,7 @@ import { useWindowDimensions, View, type TextInput as NativeTextInput } from 're
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Spinner';
 import { TextInput } from '@/components/ui/TextInput';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { Model } from '@/types/model';
@@ -100,7 +101,13 @@ export function Composer(props: ComposerProps): ReactElement {
             paddingRight: 6,
           }}
         />
-        <IconButton variant="primary" {...getMainButton()} />
+        {isSubmitting && !isReplying ? (
+          <View className="m-0.5 size-10 items-center justify-center rounded-full bg-primary">
+            <Spinner tone="on-primary" label={t('composer.sending')} />
+          </View>
+        ) : (
+          <IconButton variant="primary" {...getMainButton()} />
+        )}
       </View>
     </View>
   );
