@@ -5,6 +5,7 @@ const esbuild = require('esbuild');
 // Tests without React need no Babel plugin, and esbuild is much faster.
 const OPTIONS = {
   format: 'cjs',
+  jsx: 'automatic',
   target: 'node20',
   sourcemap: 'inline',
   supported: { 'dynamic-import': false },
@@ -18,7 +19,7 @@ module.exports = {
   process: (source, filePath) =>
     esbuild.transformSync(source, {
       ...OPTIONS,
-      loader: filePath.endsWith('.ts') ? 'ts' : 'js',
+      loader: filePath.endsWith('.ts') ? 'ts' : 'jsx',
       sourcefile: filePath,
     }),
 };

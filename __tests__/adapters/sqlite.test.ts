@@ -1,0 +1,40 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createNativeSqlite } from '@/adapters/native/sqlite';
+
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+async function openConnection(getAllAsync: () => Promise<unknown[][]>) {
+  const statement = {
+    executeForRawResultAsync: jest.fn(async () => ({ getAllAsync })),
+    finalizeAsync: jest.fn(),
+  };
+  jest
+    .mocked(openDatabaseAsync)
+    .mockResolvedValue({ prepareAsync: async () => statement } as never);
+  return { statement, connection: await createNativeSqlite().open() };
+}
+
+test('binds the parameters as one array', async () => {
+  const { connection, statement } = await openConnection(async () => []);
+
+  await connection.query('select ?, ?', ['a', null]);
+
+  expect(statement.executeForRawResultAsync).toHaveBeenCalledWith(['a', null]);
+});
+
+test('finalises a statement that fails', async () => {
+  const { connection, statement } = await openConnection(() => Promise.reject(new Error('full')));
+
+  await expect(connection.query('select 1', [])).rejects.toThrow('full');
+
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
+test("leaves FTS5's statements to FTS5 when the database closes", async () => {
+  await openConnection(async () => []);
+
+  expect(jest.mocked(openDatabaseAsync).mock.lastCall?.[1]).toMatchObject({
+    finalizeUnusedStatementsBeforeClosing: false,
+  });
+});
