@@ -32,6 +32,17 @@ describe('reading what a model wrote', () => {
     ]);
   });
 
+  test('keeps a code fence inside a quoted field', () => {
+    expect(createCall('csv', 'q,a\nHow?,"Run\n```\nls\n```\n"').content[1]).toEqual([
+      'How?',
+      'Run\n```\nls\n```',
+    ]);
+  });
+
+  test('keeps a quoted comma when only some separators have a space', () => {
+    expect(createCall('csv', 'a, b, c\n1,2, "x, ""y"""').content[1]).toEqual(['1', '2', 'x, "y"']);
+  });
+
   test('prefers semicolons to decimal commas', () => {
     expect(createCall('csv', 'a;b\n1,5;2,5\n3,5;4,5').content[1]).toEqual(['1,5', '2,5']);
   });

@@ -1,5 +1,5 @@
 import { getTexts, readPackage, type OfficePackage } from './support/readPackage';
-import { createCall, renderContent } from './support/renderContent';
+import { createCall, parseContent, renderContent } from './support/renderContent';
 import { REPORT } from './support/sampleContent';
 
 const BODY_PATH = 'word/document.xml';
@@ -119,6 +119,23 @@ test.each([
   ],
 ])('accepts %s', (_name, block, expected) => {
   expect(createCall('docx', { blocks: [block] }).content.blocks).toEqual([expected]);
+});
+
+test.each([
+  ['a section', { heading: 'A', content: 'b', bullets: ['c'] }],
+  ['a heading with a body', { type: 'heading', text: 'A', content: 'b', items: ['c'] }],
+  ['a list with an introduction', { type: 'bullets', title: 'A', text: 'b', items: ['c'] }],
+  ['nested blocks', { type: 'section', title: 'A', content: ['b', { bullets: ['c'] }] }],
+])('keeps all the text of %s', (_name, block) => {
+  expect(createCall('docx', { blocks: [block] }).content.blocks).toEqual([
+    { type: 'heading', text: 'A', level: 1 },
+    { type: 'paragraph', text: 'b' },
+    { type: 'bullets', items: ['c'] },
+  ]);
+});
+
+test('rejects JSON after prose instead of printing it', () => {
+  expect(parseContent('docx', 'Here it is: {"blocks": ["a"]}').isValid).toBe(false);
 });
 
 test('converts Markdown, and continues a list after a code block', () => {

@@ -29,7 +29,7 @@ const BUILD_OPTIONS = {
 let bundleSource: string;
 
 beforeAll(async () => {
-  const { outputFiles } = await build({ ...BUILD_OPTIONS, globalName: 'files' });
+  const { outputFiles } = await build({ ...BUILD_OPTIONS, globalName: 'files', minify: true });
   bundleSource = outputFiles[0]?.text ?? '';
 });
 

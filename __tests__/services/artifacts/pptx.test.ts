@@ -121,6 +121,16 @@ describe('content', () => {
     );
   });
 
+  test('keeps the text of every body field as bullets', () => {
+    const slide = { subtitle: 'a', content: '- b\n- c', bullets: ['d'] };
+    expect(createCall('pptx', { slides: [slide] }).content.slides[0]?.bullets).toEqual([
+      'a',
+      'b',
+      'c',
+      'd',
+    ]);
+  });
+
   test('ignores blank optional parts', () => {
     const slide = {
       title: 'A',
@@ -143,6 +153,7 @@ describe('content', () => {
       { chart: { type: 'pie', labels: ['a'], values: [-1] } },
       'no negative value',
     ],
+    ['a list in an unknown field', { steps: ['a'] }, 'unknown field "steps"'],
     ['a table of 11 columns', { table: [Array(11).fill('a')] }, 'at most 10 columns'],
   ])('rejects %s', (_name, slide, reason) => {
     expect(parseContent('pptx', { slides: [slide] })).toMatchObject({

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
+import { useIsFocused } from '@react-navigation/native';
 import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,6 +29,12 @@ export function AudioPlayer({ uri }: { uri: string }): ReactElement {
   const player = useAudioPlayer({ uri }, { updateInterval: UPDATE_INTERVAL_MS });
   const status = useAudioPlayerStatus(player);
   const duration = Number.isFinite(status.duration) ? status.duration : 0;
+
+  // A screen that another one covers stays mounted, and would keep playing.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
 
   async function startPlayback(): Promise<void> {
     // Voice mode leaves the audio session set up for recording.

@@ -12,6 +12,7 @@ export interface ListItem {
 export const MAX_LIST_LEVEL = 2;
 export const LIST_INDENT = '  ';
 
+const NEXT_MARKER = /\n(?= *[-*•] )/;
 const BULLET_MARKER = /^( *)[-*•]\s+/;
 
 /** Splits an item into its text and the nesting level that its leading spaces encode. */
@@ -22,7 +23,9 @@ export function parseListItem(item: string): ListItem {
 }
 
 function flattenItems(value: unknown, level: number): unknown[] {
-  if (typeof value === 'string') return [LIST_INDENT.repeat(level) + value];
+  if (typeof value === 'string') {
+    return value.split(NEXT_MARKER).map((item) => LIST_INDENT.repeat(level) + item);
+  }
   if (level > MAX_LIST_LEVEL + 1) return [value];
   if (Array.isArray(value)) return value.flatMap((item) => flattenItems(item, level + 1));
   if (!isFields(value) || typeof value.text !== 'string') return [value];

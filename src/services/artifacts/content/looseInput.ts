@@ -10,9 +10,11 @@ export function isFields(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/** Returns the body of the first code fence, or all of `text` if it has none. */
+/** Returns the body of the first code fence that is outside double quotes, or else all of `text`. */
 export function extractFencedCode(text: string): string {
-  return CODE_FENCE.exec(text)?.[2] ?? text;
+  const match = CODE_FENCE.exec(text);
+  const isQuoted = text.slice(0, match?.index ?? 0).split('"').length % 2 === 0;
+  return match && !isQuoted ? (match[2] ?? '') : text;
 }
 
 /** Removes a code fence only if it encloses all of `text`. */

@@ -6,8 +6,9 @@ import { normalizeRows, textTableSchema } from '../content/tableRows';
 import { removeControlCharacters } from '../content/textSchema';
 import { parseMarkdownTable } from '../markdown/parseMarkdownBlocks';
 
-/** A delimiter with a space comes first, so that a quoted field after the space is recognised. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
+/** Papa Parse reads a quote as text unless it is the first character of its field. */
+const QUOTED_FIELD = /(^|[,;\t|]) *("[^"]*(?:""[^"]*)*")/gm;
 const SAMPLE_ROW_COUNT = 50;
 const SEPARATOR_HINT = /^"?sep=(.)"?\n/i;
 
@@ -50,7 +51,7 @@ function removeEmptyTail(row: string[]): string[] {
 }
 
 function parseDelimitedText(text: string, context: z.RefinementCtx): string[][] {
-  const body = text.replace(SEPARATOR_HINT, '');
+  const body = text.replace(SEPARATOR_HINT, '').replace(QUOTED_FIELD, '$1$2');
   const delimiter = SEPARATOR_HINT.exec(text)?.[1] ?? chooseDelimiter(body);
   const { data, errors } = parseRows(body, delimiter);
   for (const { row = 0, message } of errors) {
@@ -61,7 +62,7 @@ function parseDelimitedText(text: string, context: z.RefinementCtx): string[][] 
   const columnCount = findHeader(data)?.length ?? 1;
   const longRowIndex = rows.findIndex((row) => row.length > columnCount);
   if (longRowIndex !== -1) {
-    const message = `row ${longRowIndex + 1} has more fields than the header's ${columnCount}; put double quotes around a field that contains "${delimiter.trim()}"`;
+    const message = `row ${longRowIndex + 1} has more fields than the header's ${columnCount}; put double quotes around a field that contains "${delimiter}"`;
     context.addIssue({ code: 'custom', message });
   }
   return rows;

@@ -1,15 +1,11 @@
-import type { PageSize } from '@/adapters/Pdf';
-
 import { DOCUMENT_COLORS } from '../documentTheme';
 
-/** Android takes the margins from `@page`. The page number needs a web view based on Chromium 131. */
-export function createPrintStylesheet({ width, height, margin }: PageSize): string {
+/** The printer sets the paper size and the margins. Page numbers need Chromium 131 or later. */
+export function createPrintStylesheet(): string {
   const { accent, border, ink, muted, navy, paper, stripe, tint } = DOCUMENT_COLORS;
   const fonts = `'Helvetica Neue', Helvetica, Roboto, Arial, sans-serif`;
   return `
 @page {
-  size: ${width}pt ${height}pt;
-  margin: ${margin}pt;
   @bottom-right { content: counter(page) ' / ' counter(pages); font: 8.5pt ${fonts}; color: #${muted}; }
 }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }

@@ -57,19 +57,18 @@ export async function renderPdf(
   annotateTables(elements);
 
   const { escapeHtml } = markdownParser.utils;
-  const pageSize = getPageSize(locale);
   const page = `<!DOCTYPE html>
 <html lang="${escapeHtml(locale)}">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <title>${escapeHtml(title)}</title>
-<style>${createPrintStylesheet(pageSize)}</style>
+<style>${createPrintStylesheet()}</style>
 </head>
 <body>${sanitizeHtml(DomUtils.getOuterHTML(tree, { encodeEntities: 'utf8' }))}</body>
 </html>`;
   return {
-    bytes: await printHtml(page, pageSize),
+    bytes: await printHtml(page, getPageSize(locale)),
     preview: createTextPreview(title, createExcerpt(tree)),
   };
 }

@@ -12,6 +12,10 @@ export const MAX_TITLE_LENGTH = 160;
 export const MAX_TABLE_COLUMN_COUNT = 10;
 export const MAX_TABLE_ROW_LENGTH = 400;
 
+/** Models put a slide's text in any of these fields. Each becomes bullets, in this order. */
+const BULLET_FIELDS =
+  'subtitle description text body content bullets bulletPoints points items'.split(' ');
+
 const titleSchema = textSchema.pipe(
   z
     .string()
@@ -37,14 +41,21 @@ function isBlank(value: unknown): boolean {
   return Array.isArray(value) ? value.every(isBlank) : value === '' || value === null;
 }
 
-function normalizeSlide(value: unknown): unknown {
-  const slide = normalizeFields(value, {
-    title: ['heading'],
-    bullets: ['points', 'items', 'content', 'body', 'text', 'subtitle'],
-    notes: ['speakerNotes', 'speaker_notes'],
-  });
-  if (!isFields(slide)) return slide;
-  return Object.fromEntries(Object.entries(slide).filter(([, field]) => !isBlank(field)));
+function normalizeSlide(value: unknown, context: z.RefinementCtx): unknown {
+  if (!isFields(value)) return value;
+  const fields = Object.fromEntries(Object.entries(value).filter(([, field]) => !isBlank(field)));
+  const bullets = BULLET_FIELDS.flatMap((name) => fields[name] ?? []);
+  // Dropping a list or an object would lose content without a trace.
+  const unknownName = Object.keys(fields).find(
+    (name) =>
+      typeof fields[name] === 'object' &&
+      ![...BULLET_FIELDS, 'table', 'chart', 'notes'].includes(name),
+  );
+  if (unknownName) context.addIssue({ code: 'custom', message: `unknown field "${unknownName}"` });
+  return normalizeFields(
+    { ...fields, bullets: bullets.length > 0 ? bullets : null },
+    { title: ['heading'], notes: ['speakerNotes', 'speaker_notes'] },
+  );
 }
 
 const slideSchema = z.preprocess(

@@ -106,7 +106,12 @@ export const VALUE_FUNCTIONS = Object.fromEntries(
 /** The parser passes references to these, not values. */
 export const CONTEXT_FUNCTIONS = {
   // The parser's own IF fails when the branch that is not taken holds an error.
-  IF(context: FormulaContext, test: unknown, whenTrue: unknown, whenFalse: unknown = false) {
+  IF(
+    context: FormulaContext,
+    test: unknown,
+    whenTrue: unknown,
+    whenFalse: unknown = false,
+  ): unknown {
     const condition = context.retrieveRef(test);
     if (condition instanceof FormulaError) return condition;
     return context.retrieveRef(condition ? whenTrue : whenFalse) ?? 0;
