@@ -1,9 +1,10 @@
 import { createGgufFixture } from '../__tests__/services/models/support/ggufFixtures';
+import { generateModelEntries } from '../__tests__/services/models/support/modelEntries';
 import { startFileServer } from '../__tests__/services/models/support/startFileServer';
 import { runCleanups } from '../__tests__/support/cleanup';
 import { SCRIPTED_MODEL_NAME } from '../dev/gguf/scriptedReplies';
 import { expect, test } from './support/fixtures';
-import { openPicker, submitModelUrl } from './support/models';
+import { openPicker, replaceListing, submitModelUrl } from './support/models';
 
 test.afterEach(runCleanups);
 
@@ -29,6 +30,20 @@ test('acceptance 6: without a key, paid OpenRouter models are locked and free on
   await picker.getByRole('radio', { name: /^Scripted Chat,/ }).click();
 
   await expect(app.getButton('Model: Scripted Chat')).toBeVisible();
+});
+
+test('the picker mounts only a window of 5,000 models while it scrolls', async ({ app, page }) => {
+  await replaceListing(app, generateModelEntries(5000));
+  await app.continueOffline();
+  const picker = await openPicker(app);
+  await picker.getByText('Lab: Model 0', { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(picker.getByText('Lab: Model 4999')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+
+  expect(await picker.getByTestId('model-name').count()).toBeLessThan(50);
 });
 
 test('a listed model downloads inside the picker and can then be chosen', async ({ app }) => {

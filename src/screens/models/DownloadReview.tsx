@@ -27,7 +27,7 @@ export function DownloadReview({
   onConfirm,
   onBack,
 }: DownloadReviewProps): ReactElement {
-  const { t } = useTranslation(['models', 'common']);
+  const { t } = useTranslation('models');
   const { formatByteSize } = useFormatters();
   const isEstimable = fileRole === 'weights' && bytes !== null;
   const fit = useMemoryFit(isEstimable ? { fileSize: bytes, contextTokens: 0 } : undefined);
