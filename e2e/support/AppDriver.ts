@@ -25,13 +25,13 @@ export class AppDriver {
   ) {}
 
   /** Loads the app. If it is running, this kills it first; its files and device settings stay. */
-  async launch(): Promise<void> {
+  async launch(url = `/?device=${this.deviceName}`): Promise<void> {
     const timeout = LAUNCH_TIMEOUT_MS;
     const [bundle] = await Promise.all([
       this.page.waitForResponse((response) => response.request().resourceType() === 'script', {
         timeout,
       }),
-      this.page.goto(`/?device=${this.deviceName}`, { timeout }),
+      this.page.goto(url, { timeout }),
     ]);
     if (!bundle.ok()) throw new Error(`The bundle failed to build: ${await bundle.text()}`);
     await expect(this.page.locator('#root')).toHaveText(/\w/, { timeout });

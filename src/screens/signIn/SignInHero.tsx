@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+
+/** On a shorter screen the feature list would push the buttons out of view. */
+const MIN_FULL_HEIGHT = 720;
 
 const FEATURES = [
   { key: 'local', icon: 'memory', tone: 'accent' },
@@ -20,25 +23,29 @@ const ACCOUNT_BENEFITS = [
 /** A local profile that upgrades already knows the app, so it sees what an account adds. */
 export function SignInHero({ isUpgrade }: { isUpgrade: boolean }): ReactElement {
   const { t } = useTranslation('account');
+  const isCompact = useWindowDimensions().height < MIN_FULL_HEIGHT;
+  const features = isUpgrade ? ACCOUNT_BENEFITS : FEATURES;
   return (
     <View className="gap-5">
       <Logo size={68} />
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant={isCompact ? 'title' : 'display'} maxFontSizeMultiplier={1.3}>
         {t(isUpgrade ? 'signIn.upgradeHeadline' : 'signIn.headline')}
       </Text>
-      <View className="gap-4">
-        {(isUpgrade ? ACCOUNT_BENEFITS : FEATURES).map(({ key, icon, tone }) => (
-          <View key={key} className="flex-row items-center gap-3">
-            <IconTile icon={icon} tone={tone} />
-            <View className="flex-1">
-              <Text weight="semibold">{t(`signIn.features.${key}.title`)}</Text>
-              <Text variant="caption" tone="secondary">
-                {t(`signIn.features.${key}.description`)}
-              </Text>
+      {!isCompact && (
+        <View className="gap-4">
+          {features.map(({ key, icon, tone }) => (
+            <View key={key} className="flex-row items-center gap-3">
+              <IconTile icon={icon} tone={tone} />
+              <View className="flex-1">
+                <Text weight="semibold">{t(`signIn.features.${key}.title`)}</Text>
+                <Text variant="caption" tone="secondary">
+                  {t(`signIn.features.${key}.description`)}
+                </Text>
+              </View>
             </View>
-          </View>
-        ))}
-      </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
