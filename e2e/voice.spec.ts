@@ -1,7 +1,8 @@
 import { ChatDriver } from './support/ChatDriver';
 import { expect, test } from './support/fixtures';
 
-test.beforeEach(async ({ app }) => {
+test.beforeEach(async ({ app, page }) => {
+  await page.evaluate(() => window.simulator.adapters.speech.setUtteranceDuration(60_000));
   await app.continueOffline();
   await app.installScriptedModel();
   await app.getButton('New chat').click();

@@ -25,16 +25,25 @@ export interface ListRowProps {
   checkRole?: 'radio' | 'checkbox';
 }
 
-export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
+const CHECK_ICONS = {
+  radio: { checked: 'check-circle', unchecked: 'radio-button-unchecked' },
+  checkbox: { checked: 'check-box', unchecked: 'check-box-outline-blank' },
+} as const;
+
+export function CheckMark({
+  isChecked,
+  checkRole = 'radio',
+}: Pick<ListRowProps, 'isChecked' | 'checkRole'>): ReactElement {
+  const { checked, unchecked } = CHECK_ICONS[checkRole];
   return isChecked ? (
-    <Icon name="check-circle" tone="accent" />
+    <Icon name={checked} tone="accent" />
   ) : (
-    <Icon name="radio-button-unchecked" tone="outline" />
+    <Icon name={unchecked} tone="outline" />
   );
 }
 
-function renderDefaultTrailing({ isChecked, onPress }: ListRowProps): ReactNode {
-  if (isChecked !== undefined) return <CheckMark isChecked={isChecked} />;
+function renderDefaultTrailing({ isChecked, checkRole, onPress }: ListRowProps): ReactNode {
+  if (isChecked !== undefined) return <CheckMark isChecked={isChecked} checkRole={checkRole} />;
   return onPress && <Icon name="chevron-right" size={20} />;
 }
 
