@@ -1,6 +1,7 @@
 import { SCRIPTED_MODEL_NAME } from '../dev/gguf/scriptedReplies';
-import { injectRequestFault, sendMessage, startChatWithModel } from './support/accounts';
+import { injectRequestFault } from './support/accounts';
 import type { AppDriver } from './support/AppDriver';
+import { ChatDriver } from './support/ChatDriver';
 import { getAccount } from './support/devServer';
 import { expect, test } from './support/fixtures';
 
@@ -18,21 +19,22 @@ async function readReplyTokens({ page }: AppDriver, replyCount: number): Promise
 /** Offline, answers three messages of a hosted chat locally and two of another. Returns their tokens. */
 async function recordFiveOfflineEvents(app: AppDriver): Promise<number> {
   await app.installScriptedModel();
-  await startChatWithModel(app, 'Satchel Swift');
+  const chat = new ChatDriver(app);
+  await chat.startChat('Satchel Swift');
   await app.setAirplaneMode(true);
-  await sendMessage(app, QUESTION);
+  await chat.sendMessage(QUESTION);
   await app.getButton(`Use ${SCRIPTED_MODEL_NAME}`).click();
   await readReplyTokens(app, 1);
-  await sendMessage(app, QUESTION);
+  await chat.sendMessage(QUESTION);
   await readReplyTokens(app, 2);
-  await sendMessage(app, QUESTION);
+  await chat.sendMessage(QUESTION);
   const hostedChatTokens = await readReplyTokens(app, 3);
   await app.getButton('Back').click();
 
-  await app.getButton('New').click();
-  await sendMessage(app, QUESTION);
+  await chat.startChat();
+  await chat.sendMessage(QUESTION);
   await readReplyTokens(app, 1);
-  await sendMessage(app, QUESTION);
+  await chat.sendMessage(QUESTION);
   const localChatTokens = await readReplyTokens(app, 2);
   await app.getButton('Back').click();
 
@@ -43,16 +45,16 @@ async function recordFiveOfflineEvents(app: AppDriver): Promise<number> {
 
 test('acceptance 7: a hosted request with 100 tokens left is blocked on the device', async ({
   app,
-  page,
 }) => {
   await app.signIn({ plan: 'starter', usedTokens: 299_900, prepaidTokens: 0 });
-  await startChatWithModel(app, 'Satchel Swift');
+  const chat = new ChatDriver(app);
+  await chat.startChat('Satchel Swift');
   const { requests } = await app.getTraffic();
 
-  await sendMessage(app, QUESTION);
+  await chat.sendMessage(QUESTION);
 
   await expect(app.getButton('Buy tokens')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Message', exact: true })).toHaveValue(QUESTION);
+  await expect(chat.composer).toHaveValue(QUESTION);
   expect(await app.getTraffic()).toEqual({ requests, sentFrames: [] });
 });
 
@@ -86,9 +88,10 @@ test('acceptance 8: a batch whose response is lost counts once', async ({ app, p
 
 test('charges a hosted reply to the allowance once', async ({ app, page }) => {
   await app.signIn({ plan: 'starter' });
-  await startChatWithModel(app, 'Satchel Swift');
+  const chat = new ChatDriver(app);
+  await chat.startChat('Satchel Swift');
 
-  await sendMessage(app, QUESTION);
+  await chat.sendMessage(QUESTION);
 
   const outputTokens = await readReplyTokens(app, 1);
   await app.getButton('Back').click();
@@ -99,9 +102,10 @@ test('charges a hosted reply to the allowance once', async ({ app, page }) => {
 
 test('counts a free reply without charging it', async ({ app }) => {
   const testAccount = await app.signIn({ plan: 'starter' });
-  await startChatWithModel(app, 'Scripted Chat');
+  const chat = new ChatDriver(app);
+  await chat.startChat('Scripted Chat');
 
-  await sendMessage(app, QUESTION);
+  await chat.sendMessage(QUESTION);
   await app.getButton('Agree and send').click();
 
   const outputTokens = await readReplyTokens(app, 1);

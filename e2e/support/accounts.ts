@@ -101,16 +101,3 @@ export async function uploadUsage(
   }));
   await requestDevServer('POST', '/usage', { body: { events }, sessionToken });
 }
-
-/** Starts a conversation from the list and selects a model in the picker. */
-export async function startChatWithModel(app: AppDriver, modelName: string): Promise<void> {
-  await app.getButton(/^New( chat)?$/).click();
-  await app.getButton(/^(Model: |Choose a model)/).click();
-  await app.page.getByRole('dialog').getByText(modelName, { exact: true }).first().click();
-  await expect(app.page.getByRole('dialog')).toBeHidden();
-}
-
-export async function sendMessage(app: AppDriver, text: string): Promise<void> {
-  await app.page.getByRole('textbox', { name: 'Message', exact: true }).fill(text);
-  await app.getButton('Send').click();
-}

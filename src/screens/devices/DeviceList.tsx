@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RevokeButton } from '@/components/devices/RevokeButton';
 import { RevokeDialog } from '@/components/devices/RevokeDialog';
 import { CardGroup } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -36,11 +36,7 @@ export function DeviceList({ cliDevices }: { cliDevices: DeviceToken[] }): React
             title={device.label}
             subtitle={describeLastUse(device)}
             trailing={
-              <IconButton
-                icon="link-off"
-                tone="danger"
-                variant="inset"
-                iconSize={20}
+              <RevokeButton
                 label={t('devices.revokeDevice', { label: device.label })}
                 onPress={() => setDeviceToRevoke(device)}
               />

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DeviceScreenLayout } from '@/components/devices/DeviceScreenLayout';
+import { RevokeButton } from '@/components/devices/RevokeButton';
 import { RevokeDialog } from '@/components/devices/RevokeDialog';
 import { IntroCard } from '@/components/IntroCard';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScroll } from '@/components/ui/Screen';
@@ -47,14 +47,7 @@ function SmsBridgeContent({ smsDevice }: { smsDevice: DeviceToken | undefined })
               title={ownNumber}
               subtitle={t('sms.verified')}
               trailing={
-                <IconButton
-                  icon="link-off"
-                  tone="danger"
-                  variant="inset"
-                  iconSize={20}
-                  label={t('common:remove')}
-                  onPress={() => setIsRemoving(true)}
-                />
+                <RevokeButton label={t('common:remove')} onPress={() => setIsRemoving(true)} />
               }
             />
           </Card>
