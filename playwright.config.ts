@@ -25,7 +25,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: addresses.previewUrl,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     viewport: PHONE.viewport,
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],

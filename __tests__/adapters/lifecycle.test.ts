@@ -40,7 +40,7 @@ test.each<[AppStateStatus, string[]]>([
 
   jest
     .mocked(AppState.addEventListener)
-    .mock.calls.find(([name]) => name === 'change')?.[1](state);
+    .mock.calls.findLast(([name]) => name === 'change')?.[1](state);
 
   expect(events).toEqual(expectedEvents);
 });

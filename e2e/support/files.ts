@@ -1,19 +1,15 @@
-import { expect, type Locator } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
 import { ChatDriver } from './ChatDriver';
-import { openKeyScreen, submitKey, VALID_KEY } from './openRouterKey';
+import { saveKey } from './openRouterKey';
 
 const EVENTS_STORAGE_KEY = 'scriptedEvents';
 
 /** Starts a chat with a model on the user's own OpenRouter key. */
 export async function startKeyChat(app: AppDriver, modelName: string): Promise<ChatDriver> {
   await app.continueOffline();
-  await openKeyScreen(app);
-  await submitKey(app, VALID_KEY);
-  await expect(app.page.getByText(/^This key works/)).toBeVisible();
-  await app.getButton('Back').click();
-  await app.openTab('Chats');
+  await saveKey(app);
   const chat = new ChatDriver(app);
   await chat.startChat(modelName);
   return chat;
