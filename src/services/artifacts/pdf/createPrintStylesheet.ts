@@ -1,11 +1,15 @@
+import type { PageSize } from '@/adapters/Pdf';
+
 import { DOCUMENT_COLORS } from '../documentTheme';
 
-/** The printer sets the paper size and the margins. Page numbers need Chromium 131 or later. */
-export function createPrintStylesheet(): string {
+/** Chromium takes the paper from `@page`, and prints the page number from version 131. */
+export function createPrintStylesheet({ width, height, margin }: PageSize): string {
   const { accent, border, ink, muted, navy, paper, stripe, tint } = DOCUMENT_COLORS;
   const fonts = `'Helvetica Neue', Helvetica, Roboto, Arial, sans-serif`;
   return `
 @page {
+  size: ${width}pt ${height}pt;
+  margin: ${margin}pt;
   @bottom-right { content: counter(page) ' / ' counter(pages); font: 8.5pt ${fonts}; color: #${muted}; }
 }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }

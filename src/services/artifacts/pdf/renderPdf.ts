@@ -57,18 +57,19 @@ export async function renderPdf(
   annotateTables(elements);
 
   const { escapeHtml } = markdownParser.utils;
+  const pageSize = getPageSize(locale);
   const page = `<!DOCTYPE html>
 <html lang="${escapeHtml(locale)}">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <title>${escapeHtml(title)}</title>
-<style>${createPrintStylesheet()}</style>
+<style>${createPrintStylesheet(pageSize)}</style>
 </head>
 <body>${sanitizeHtml(DomUtils.getOuterHTML(tree, { encodeEntities: 'utf8' }))}</body>
 </html>`;
   return {
-    bytes: await printHtml(page, getPageSize(locale)),
+    bytes: await printHtml(page, pageSize),
     preview: createTextPreview(title, createExcerpt(tree)),
   };
 }
