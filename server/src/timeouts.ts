@@ -5,6 +5,8 @@ export const DEFAULT_TIMEOUTS = {
   heartbeatIntervalMs: 30_000,
   /** Between two events of an upstream stream. */
   upstreamIdleMs: 60_000,
+  /** Deltas that arrive within this interval share a frame. */
+  deltaIntervalMs: 80,
   mediaDeadlineMs: 5 * 60_000,
   mediaProgressIntervalMs: 10_000,
   /** A reservation that is not renewed expires after this long. */

@@ -131,7 +131,8 @@ a {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  gap: 12px;
+  flex-wrap: wrap;
+  gap: 2px 12px;
 }
 .grow {
   flex: 1;
@@ -300,6 +301,11 @@ form > .button {
   border-radius: 13px;
   background: var(--accent-tint);
   color: var(--accent);
+}
+@media (max-width: 359px) {
+  .list .tile {
+    display: none;
+  }
 }
 .tile.success {
   background: var(--success-tint);

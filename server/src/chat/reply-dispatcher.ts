@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../context.js';
 import type { ReplySink } from '../upstream/relay-chat.js';
 import type { SendFrame } from './client-frames.js';
+import { DeltaCoalescer } from './delta-coalescer.js';
 import type { FrameWriter } from './frame-writer.js';
 import { ReplyError } from './reply-error.js';
 import { runReply } from './run-reply.js';
@@ -32,8 +33,12 @@ export class ReplyDispatcher {
     }
 
     const controller = new AbortController();
+    const coalescer = new DeltaCoalescer(
+      (delta) => this.writer.sendFrame({ type: 'delta', conversationId, requestId, ...delta }),
+      this.context.timeouts.deltaIntervalMs,
+    );
     const sink: ReplySink = {
-      sendDelta: (delta) => this.writer.sendFrame({ type: 'delta', ...ids, ...delta }),
+      sendDelta: (delta) => coalescer.addDelta(delta),
       waitForDrain: (signal) => this.writer.waitForDrain(signal),
     };
     const finished = runReply(this.context, {
@@ -43,6 +48,7 @@ export class ReplyDispatcher {
       signal: controller.signal,
     }).then((finalFrame) => {
       this.replyByConversationId.delete(conversationId);
+      coalescer.finish();
       this.writer.sendFrame(finalFrame);
     });
     this.replyByConversationId.set(conversationId, { controller, finished });

@@ -7,8 +7,11 @@ const TABS = {
   account: { label: 'Account', title: 'Account' },
 };
 
-/** A page of a signed-in user, under the brand and the tabs. */
-export function TabPage({ tab, children }: PropsWithChildren<{ tab: keyof typeof TABS }>) {
+type TabPageProps = PropsWithChildren<{ tab: keyof typeof TABS; isFreePlan: boolean }>;
+
+/** A page of a signed-in user, under the brand and the tabs. The free plan has no devices. */
+export function TabPage({ tab, isFreePlan, children }: TabPageProps) {
+  const tabs = Object.entries(TABS).filter(([name]) => !isFreePlan || name !== 'devices');
   return (
     <Layout title={TABS[tab].title}>
       <header class="page masthead">
@@ -22,7 +25,7 @@ export function TabPage({ tab, children }: PropsWithChildren<{ tab: keyof typeof
           </form>
         </div>
         <nav class="tabs" aria-label="Account pages">
-          {Object.entries(TABS).map(([name, { label }]) => (
+          {tabs.map(([name, { label }]) => (
             <a href={`/my/${name}`} aria-current={name === tab ? 'page' : undefined}>
               {label}
             </a>

@@ -8,7 +8,7 @@ import { PLAN_NAMES } from '../format.js';
 
 export function AccountPage({ account }: { account: Account }) {
   return (
-    <TabPage tab="account">
+    <TabPage tab="account" isFreePlan={account.plan === 'free'}>
       <ul class="card list">
         <li>
           <span class="tile">

@@ -1,8 +1,13 @@
+import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import type { Device } from '../../devices/schemas.js';
 import { Icon } from '../components/icon.js';
 import { NarrowPage } from '../components/narrow-page.js';
 import { TabPage } from '../components/tab-page.js';
 import { formatDate } from '../format.js';
+
+function formatLabel({ kind, label }: Device): string {
+  return kind === 'sms' ? parsePhoneNumberWithError(label).formatInternational() : label;
+}
 
 function DeviceRow({ device }: { device: Device }) {
   const isSms = device.kind === 'sms';
@@ -12,7 +17,7 @@ function DeviceRow({ device }: { device: Device }) {
         <Icon name={isSms ? 'sms' : 'terminal'} />
       </span>
       <div class="grow">
-        <strong>{device.label}</strong>
+        <strong>{formatLabel(device)}</strong>
         <small>
           {device.lastUsedAt ? `Last used ${formatDate(device.lastUsedAt)}` : 'Not used yet'}
         </small>
@@ -20,7 +25,7 @@ function DeviceRow({ device }: { device: Device }) {
       <a
         class="button small danger"
         href={`/my/devices/${device.id}/revoke`}
-        aria-label={`Revoke ${device.label}`}
+        aria-label={`Revoke ${formatLabel(device)}`}
       >
         Revoke
       </a>
@@ -32,7 +37,7 @@ function DeviceRow({ device }: { device: Device }) {
 export function DevicesPage(props: { devices: Device[]; pairingCommand?: string }) {
   const { devices, pairingCommand } = props;
   return (
-    <TabPage tab="devices">
+    <TabPage tab="devices" isFreePlan={false}>
       <form class="card stack" method="post" action="/my/devices">
         <div>
           <h2>Pair the command-line tool</h2>
@@ -60,7 +65,7 @@ export function DevicesPage(props: { devices: Device[]; pairingCommand?: string 
 
 export function LockedDevicesPage() {
   return (
-    <TabPage tab="devices">
+    <TabPage tab="devices" isFreePlan>
       <div class="card stack empty">
         <span class="tile">
           <Icon name="lock" />
@@ -78,7 +83,7 @@ export function LockedDevicesPage() {
 export function RevokeDevicePage({ device }: { device: Device }) {
   const description = (
     <>
-      <strong>{device.label}</strong> loses access right away. You can link it again later.
+      <strong>{formatLabel(device)}</strong> loses access right away. You can link it again later.
     </>
   );
   return (

@@ -31,7 +31,7 @@ function Allowance({ account }: { account: Account }) {
         <small>
           {formatCount(allowanceUsedTokens)} of {formatCount(allowanceTokens)} used
         </small>
-        <small class="centered">{formatTerm(account)}</small>
+        <small>{formatTerm(account)}</small>
       </div>
     </div>
   );
@@ -72,7 +72,7 @@ function PlanRow({ plan, isCurrent }: { plan: PlanId; isCurrent: boolean }) {
 export function PlanPage({ account, days }: { account: Account; days: DailyUsage[] }) {
   const isFree = account.plan === 'free';
   return (
-    <TabPage tab="plan">
+    <TabPage tab="plan" isFreePlan={isFree}>
       <ul class="card list">
         <li>{isFree ? <FreePlanSummary /> : <Allowance account={account} />}</li>
         {(!isFree || account.prepaidTokens > 0) && (
