@@ -143,6 +143,21 @@ test('the transcript follows a reply until the user scrolls up', async ({ app, p
   await expect(reply.getByText('●')).toBeInViewport();
 });
 
+test('a chat reopens at the end of a reply that is taller than the screen', async ({
+  app,
+  page,
+}) => {
+  const chat = await startHostedChat(app);
+  await page.setViewportSize({ width: 320, height: 480 });
+  await chat.completeTurn('Show some markdown');
+  await app.getButton('Back').click();
+
+  await app.getButton(/^Show some markdown/).click();
+
+  await expect(page.getByText(/^Read more at/)).toBeInViewport();
+  await expect(app.getButton('Jump to latest')).toBeHidden();
+});
+
 test('a 400-line paste stops the composer at six lines', async ({ app }) => {
   const text = Array.from({ length: 400 }, () => 'x'.repeat(80)).join('\n');
   await app.continueOffline();

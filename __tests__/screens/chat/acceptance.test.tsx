@@ -13,6 +13,12 @@ import {
 const TURN_COUNT = 20;
 const HOUR_MS = 3_600_000;
 
+/** A recycling list positions its rows, so their order in the tree is not their order on screen. */
+function getRowTop(element: ReturnType<typeof screen.getByText>): number {
+  const top: number | undefined = element.props.style?.top;
+  return top ?? (element.parent ? getRowTop(element.parent) : NaN);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test('acceptance 2: a local model answers in airplane mode', async () => {
@@ -58,7 +64,9 @@ test.each([
   await openChat();
 
   await screen.findByText('Question 1');
-  const texts = within(screen.getByTestId('transcript')).getAllByText(/^(Question|Answer) \d+$/);
+  const texts = within(screen.getByTestId('transcript'))
+    .getAllByText(/^(Question|Answer) \d+$/)
+    .sort((first, second) => getRowTop(first) - getRowTop(second));
   expect(texts.map((text) => [text.props.children].flat().join(''))).toEqual(
     turnNumbers.flatMap((turnNumber) => [`Question ${turnNumber}`, `Answer ${turnNumber}`]),
   );

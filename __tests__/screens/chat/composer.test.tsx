@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -103,7 +103,7 @@ describe('the composer', () => {
     const container = screen.UNSAFE_getByProps({ keyboardVerticalOffset: -bottom });
 
     expect(container.type).toBe(KeyboardAvoidingView);
-    expect(container).toContainElement(getComposer());
+    expect(within(container).getByLabelText('Message')).toBeOnTheScreen();
   });
 });
 

@@ -29,6 +29,10 @@ function renderEmphasis(node: ASTNode, children: ReactNode[], parents: ASTNode[]
   );
 }
 
+/** Matrices and display-size fractions exceed the fixed line height, and would overlap other lines. */
+const TALL_FORMULA_PATTERN = /\\(begin|dfrac|displaystyle)/;
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
+
 const CURSOR = <CursorSpan key="cursor" />;
 
 const INLINE_RULES: RenderRules = {
@@ -66,8 +70,17 @@ interface InlineContentProps extends TextProps {
 /** Renders a block's text and spans as one native text view. */
 export function InlineContent({ node, style, ...props }: InlineContentProps): ReactElement {
   const [inlineNode] = node.children;
+  const text = getNodeText(node);
   return (
-    <Text variant="message" style={[getDirectionStyle(getNodeText(node)), style]} {...props}>
+    <Text
+      variant="message"
+      style={[
+        getDirectionStyle(text),
+        TALL_FORMULA_PATTERN.test(text) && NATURAL_LINE_HEIGHT,
+        style,
+      ]}
+      {...props}
+    >
       {inlineNode && inlineRenderer.renderNode(inlineNode, [])}
     </Text>
   );

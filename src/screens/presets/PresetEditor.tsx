@@ -45,8 +45,7 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
   }, [preset, reset]);
 
   const change = useAsyncAction(async (applyChange: () => Promise<unknown>) => {
-    setQuestion(null);
-    await applyChange();
+    await applyChange().finally(() => setQuestion(null));
     onClose();
   });
   const submitForm = handleSubmit((input) =>
@@ -62,47 +61,50 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
   }
 
   return (
-    <Sheet
-      isOpen={preset !== null}
-      title={t(presetId ? 'presets.edit' : 'presets.new')}
-      onClose={() => (isDirty ? setQuestion('discard') : closeEditor())}
-    >
-      <View className="gap-3">
-        <FormField
-          control={control}
-          name="name"
-          label={t('presets.name')}
-          placeholder={t('presets.namePlaceholder')}
-          invalidText={t('presets.nameError', { maxLength: MAX_PRESET_NAME_LENGTH })}
-          autoCapitalize="sentences"
-        />
-        <FormField
-          control={control}
-          name="systemPrompt"
-          label={t('presets.instructions')}
-          placeholder={t('presets.instructionsPlaceholder')}
-          invalidText={t('presets.instructionsError', {
-            maxLength: formatNumber(MAX_SYSTEM_PROMPT_LENGTH),
-          })}
-          autoCapitalize="sentences"
-          autoCorrect
-          multiline
-          style={{ maxHeight: 220 }}
-        />
-        <FailureBanner failure={change.failure} />
-        <Button
-          label={t('common:save')}
-          isLoading={change.isPending}
-          onPress={() => submitForm()}
-        />
-        {presetId && (
-          <Button
-            variant="destructiveTinted"
-            label={t('presets.delete')}
-            onPress={() => setQuestion('delete')}
+    <>
+      {/* iOS can leave a modal on screen when it closes together with one above it, so they alternate. */}
+      <Sheet
+        isOpen={preset !== null && question === null}
+        title={t(presetId ? 'presets.edit' : 'presets.new')}
+        onClose={() => (isDirty ? setQuestion('discard') : closeEditor())}
+      >
+        <View className="gap-3">
+          <FormField
+            control={control}
+            name="name"
+            label={t('presets.name')}
+            placeholder={t('presets.namePlaceholder')}
+            invalidText={t('presets.nameError', { maxLength: MAX_PRESET_NAME_LENGTH })}
+            autoCapitalize="sentences"
           />
-        )}
-      </View>
+          <FormField
+            control={control}
+            name="systemPrompt"
+            label={t('presets.instructions')}
+            placeholder={t('presets.instructionsPlaceholder')}
+            invalidText={t('presets.instructionsError', {
+              maxLength: formatNumber(MAX_SYSTEM_PROMPT_LENGTH),
+            })}
+            autoCapitalize="sentences"
+            autoCorrect
+            multiline
+            style={{ maxHeight: 220 }}
+          />
+          <FailureBanner failure={change.failure} />
+          <Button
+            label={t('common:save')}
+            isLoading={change.isPending}
+            onPress={() => submitForm()}
+          />
+          {presetId && (
+            <Button
+              variant="destructiveTinted"
+              label={t('presets.delete')}
+              onPress={() => setQuestion('delete')}
+            />
+          )}
+        </View>
+      </Sheet>
       <Dialog
         isOpen={question === 'discard'}
         title={t('presets.discardTitle')}
@@ -121,6 +123,6 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
         }}
         onClose={() => setQuestion(null)}
       />
-    </Sheet>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import { memo, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ContentColumn } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { useReportError } from '@/hooks/useReportError';
+import { useServices } from '@/hooks/useServices';
 import type { Conversation, TranscriptMessage } from '@/types/conversation';
 
 import { AssistantMessage } from './AssistantMessage';
@@ -17,13 +18,11 @@ import { StopFollowingContext, useFollowLatest } from './useFollowLatest';
 import { UserMessage } from './UserMessage';
 
 const CONTENT_STYLE = { paddingVertical: 8 };
-
-export interface TranscriptListHandle {
-  jumpToLatest: () => void;
-}
+const HIGHLIGHT_DURATION_MS = 3000;
+/** The scroll view clamps this offset, so that the list opens at the end of a tall last row. */
+const END_OF_ROW = { viewOffset: 1_000_000 };
 
 interface TranscriptListProps {
-  ref: Ref<TranscriptListHandle>;
   conversation: Conversation;
   messages: TranscriptMessage[];
   hasEarlier: boolean;
@@ -44,8 +43,28 @@ function renderRowContent(row: TranscriptRow): ReactElement {
   }
 }
 
+function useReplyStart(conversationId: string, onStart: () => void): void {
+  const { chat } = useServices();
+  const notifyStart = useEffectEvent(onStart);
+  useEffect(
+    () =>
+      chat.store.subscribe(({ activeReplies }, previous) => {
+        if (activeReplies[conversationId] && !previous.activeReplies[conversationId]) notifyStart();
+      }),
+    [chat, conversationId],
+  );
+}
+
+function useHighlightedKey(focusedMessageId: string | undefined): string | undefined {
+  const [highlightedKey, setHighlightedKey] = useState(focusedMessageId);
+  useEffect(() => {
+    const timer = setTimeout(() => setHighlightedKey(undefined), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return highlightedKey;
+}
+
 export const TranscriptList = memo(function TranscriptList({
-  ref,
   conversation,
   messages,
   hasEarlier,
@@ -59,7 +78,8 @@ export const TranscriptList = memo(function TranscriptList({
   const [initialIndex] = useState(focusedIndex === -1 ? rows.length - 1 : focusedIndex);
   const listRef = useRef<FlashListRef<TranscriptRow>>(null);
   const follow = useFollowLatest(listRef, focusedIndex === -1);
-  useImperativeHandle(ref, () => ({ jumpToLatest: follow.jumpToLatest }));
+  useReplyStart(conversation.id, follow.jumpToLatest);
+  const highlightedKey = useHighlightedKey(focusedMessageId);
 
   return (
     <View className="flex-1" onLayout={follow.handleLayout}>
@@ -71,11 +91,12 @@ export const TranscriptList = memo(function TranscriptList({
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
           renderItem={({ item }) => (
-            <View className={clsx(item.key === focusedMessageId && 'bg-warning-tint')}>
+            <View className={clsx(item.key === highlightedKey && 'bg-warning-tint')}>
               <ContentColumn className="py-1.5">{renderRowContent(item)}</ContentColumn>
             </View>
           )}
           initialScrollIndex={initialIndex}
+          initialScrollIndexParams={focusedIndex === -1 ? END_OF_ROW : undefined}
           contentContainerStyle={CONTENT_STYLE}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
