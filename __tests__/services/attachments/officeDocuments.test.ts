@@ -1,6 +1,7 @@
 import * as docx from 'docx';
 import { Workbook, type CellValue } from 'exceljs';
 import JSZip from 'jszip';
+import PptxGenJS from 'pptxgenjs';
 
 import { MAX_EXPANDED_BYTES } from '@/services/attachments/limits';
 
@@ -108,6 +109,14 @@ describe('xlsx', () => {
 });
 
 describe('pptx', () => {
+  test('omits slide number fields', async () => {
+    const deck = new PptxGenJS();
+    deck.addSlide().addText('Agenda', {}).slideNumber = { x: 1, y: 1 };
+    const bytes = (await deck.write({ outputType: 'uint8array' })) as Uint8Array;
+
+    expect(await attachFile('deck.pptx', bytes)).toBe('## Slide 1\nAgenda');
+  });
+
   test('reads slides in presentation order with their notes', async () => {
     const bytes = await createArchive({
       '_rels/.rels': formatRelationships(['officeDocument', 'ppt/presentation.xml']),

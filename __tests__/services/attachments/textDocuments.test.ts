@@ -33,7 +33,7 @@ test.each([
   ['attachment_unsupported', 'txt', 'text'],
   ['attachment_empty', 'empty.docx', ''],
   ['attachment_empty', 'blank.txt', ' \r\n'],
-  ['attachment_unreadable', 'photo.txt', '\x01\x00\x00\x02\x00\x03PNG\x00\x00\x00'],
+  ['attachment_binary', 'photo.txt', '\x01\x00\x00\x02\x00\x03PNG\x00\x00\x00'],
 ])('fails with %s for %s', async (code, fileName, content) => {
   await expect(attachFile(fileName, content)).rejects.toMatchObject({ code, params: { fileName } });
 });

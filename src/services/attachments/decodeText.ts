@@ -1,9 +1,15 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
+import { AppError } from '@/types/AppError';
+
 /** Decodes a text file in its detected encoding, without a byte order mark and with LF line endings. */
-export function decodeText(bytes: Uint8Array): string {
+export function decodeText(bytes: Uint8Array, fileName: string): string {
   const text = new TextDecoder(detect(bytes) ?? undefined).decode(bytes);
-  if (text.includes('\0')) throw new TypeError('The decoded text contains U+0000');
+  if (text.includes('\0')) {
+    throw new AppError('attachment_binary', `${fileName} contains U+0000`, {
+      params: { fileName },
+    });
+  }
   return text.replace(/\r\n?/g, '\n');
 }

@@ -36,7 +36,8 @@ const readPdf: DocumentReader = async ({ path, fileName }, { pdf }) => {
   if (!text.trim()) {
     throw new AppError('attachment_scanned', `${fileName} has no text layer`, { params });
   }
-  return text;
+  // A glyph without a Unicode mapping can become U+0000, at which SQLite on iOS ends a string.
+  return text.replaceAll('\0', '\uFFFD');
 };
 
 // A CSV file is passed on as it is written: guessing its delimiter could split decimal commas.

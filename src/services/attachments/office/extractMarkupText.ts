@@ -35,9 +35,10 @@ export function extractMarkupText(xml: string): string {
 
   const parser = new Parser(
     {
-      onopentagname(qualifiedName) {
+      onopentag(qualifiedName, attributes) {
         const name = getLocalName(qualifiedName);
-        if (skippedDepth > 0 || SKIPPED_ELEMENTS.includes(name)) {
+        const isSlideNumber = attributes.type === 'slidenum';
+        if (skippedDepth > 0 || isSlideNumber || SKIPPED_ELEMENTS.includes(name)) {
           skippedDepth += 1;
           return;
         }
