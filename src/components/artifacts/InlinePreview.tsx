@@ -17,8 +17,8 @@ function ImagePreview({ uri }: { uri: string }): ReactElement | null {
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) return null;
   return (
-    <View className="bg-inset">
-      <Image source={{ uri }} alt="" style={IMAGE_FRAME} onError={() => setHasFailed(true)} />
+    <View aria-hidden className="bg-inset">
+      <Image source={{ uri }} style={IMAGE_FRAME} onError={() => setHasFailed(true)} />
     </View>
   );
 }

@@ -7,11 +7,11 @@ import { useArtifactMenu } from '@/components/artifacts/useArtifactMenu';
 import { useArtifactRevision } from '@/components/artifacts/useArtifactRevision';
 import { useArtifactSummary } from '@/components/artifacts/useArtifactSummary';
 import { useIsFileMissing } from '@/components/artifacts/useIsFileMissing';
+import { FailureState } from '@/components/FailureState';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, StackHeader } from '@/components/ui/Screen';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { RootParamList } from '@/navigation/routes';
 import { isMediaKind, type ArtifactWithContent, type ListedArtifact } from '@/types/artifact';
@@ -63,7 +63,6 @@ function LoadedArtifact({ artifact, onOpenMenu }: LoadedArtifactProps): ReactEle
 
 export function ArtifactScreen(): ReactElement {
   const { t } = useTranslation(['files', 'common']);
-  const { translateFailure } = useFormatters();
   const navigation = useNavigation();
   const { artifactId } = useRoute<RouteProp<RootParamList, 'Artifact'>>().params;
   const { artifacts } = useServices();
@@ -79,12 +78,10 @@ export function ArtifactScreen(): ReactElement {
     if (result.status === 'loading') return <LoadingState label={t('viewer.opening')} />;
     if (result.status === 'failed') {
       return (
-        <EmptyState
-          icon="error-outline"
-          tone="danger"
+        <FailureState
           title={t('viewer.failedTitle')}
-          description={translateFailure(result.failure)}
-          action={{ label: t('common:retry'), icon: 'refresh', onPress: artifacts.notifyChanged }}
+          failure={result.failure}
+          onRetry={artifacts.notifyChanged}
         />
       );
     }

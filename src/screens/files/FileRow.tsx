@@ -50,13 +50,12 @@ export function FileRow({ artifact, actions, onOpenMenu }: FileRowProps): ReactE
         onLongPress={onOpenMenu}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3.5"
       >
-        <View className="overflow-hidden rounded-tile">
+        <View aria-hidden className="overflow-hidden rounded-tile">
           <KindTile kind={kind} />
           {kind === 'image' && !isMissing && (
             <Image
               source={{ uri: artifacts.getFileUri(artifact) }}
               recyclingKey={artifact.id}
-              alt=""
               style={StyleSheet.absoluteFill}
             />
           )}

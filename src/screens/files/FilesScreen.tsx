@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useArtifactMenu } from '@/components/artifacts/useArtifactMenu';
+import { FailureState } from '@/components/FailureState';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen, TabHeader } from '@/components/ui/Screen';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
@@ -68,8 +68,7 @@ function NoFiles(): ReactElement {
 }
 
 export function FilesScreen(): ReactElement {
-  const { t } = useTranslation(['files', 'common']);
-  const { translateFailure } = useFormatters();
+  const { t } = useTranslation('files');
   const [filter, setFilter] = useState<FileFilter>('all');
   const { result, loadMore, reload } = useFileList(filter);
   const menu = useArtifactMenu();
@@ -79,13 +78,7 @@ export function FilesScreen(): ReactElement {
     if (result.status === 'loading') return <LoadingState />;
     if (result.status === 'failed') {
       return (
-        <EmptyState
-          icon="error-outline"
-          tone="danger"
-          title={t('list.failedTitle')}
-          description={translateFailure(result.failure)}
-          action={{ label: t('common:retry'), icon: 'refresh', onPress: reload }}
-        />
+        <FailureState title={t('list.failedTitle')} failure={result.failure} onRetry={reload} />
       );
     }
     if (hasNoFiles) return <NoFiles />;

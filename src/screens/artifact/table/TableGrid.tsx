@@ -53,6 +53,7 @@ export function TableGrid({ table, label, selection, onSelect }: TableGridProps)
       horizontal
       testID="table-scroll"
       bounces={false}
+      persistentScrollbar
       scrollEventThrottle={SCROLL_THROTTLE_MS}
       onScroll={(event) =>
         setPageIndex(Math.round(event.nativeEvent.contentOffset.x / viewportWidth))

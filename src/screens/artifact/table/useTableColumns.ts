@@ -11,7 +11,7 @@ const MIN_COLUMN_WIDTH = 56;
 /** In ems. A longer text is truncated, and a tap shows all of it. */
 const MAX_TEXT_WIDTH = 16;
 /** Inter's tabular digits are wider than the Arial that `measureColumn` assumes. */
-const WIDTH_FACTOR = 1.15;
+const TABULAR_WIDTH_FACTOR = 1.15;
 const DIGIT_WIDTH = 8;
 
 export interface TableColumn {
@@ -29,8 +29,9 @@ export interface TableColumns {
 
 function measureColumns(table: TableData, viewportWidth: number, scale: number): TableColumns {
   const rowNumberWidth = String(table.rowCount).length * DIGIT_WIDTH * scale + 2 * CELL_PADDING;
-  const widths = table.numericColumns.map((_, index) => {
-    const textWidth = Math.min(MAX_TEXT_WIDTH, measureColumn(table, index) * WIDTH_FACTOR);
+  const widths = table.numericColumns.map((isNumeric, index) => {
+    const factor = isNumeric ? TABULAR_WIDTH_FACTOR : 1;
+    const textWidth = Math.min(MAX_TEXT_WIDTH, measureColumn(table, index) * factor);
     return Math.max(MIN_COLUMN_WIDTH, textWidth * CELL_FONT_SIZE * scale + 2 * CELL_PADDING);
   });
   const naturalWidth = widths.reduce((sum, width) => sum + width, 0);
