@@ -8,7 +8,6 @@ import migrations from '@/db/migrations/bundle.json';
 import { openDatabase } from '@/db/openDatabase';
 import { insertPreset, selectPresets } from '@/db/presetRepository';
 
-import { seedConversation } from '../services/chat/support/seedConversation';
 import { createTestAdapters } from '../support/createTestAdapters';
 
 const PRESET = { id: 'poet', name: 'Poet', systemPrompt: 'Rhyme.' };
@@ -24,9 +23,13 @@ async function createStoredDatabase(conversationCount = 1) {
   const { sqlite } = createTestAdapters();
   const database = await openDatabase(sqlite);
   await database.transaction(async (session) => {
-    for (let index = 0; index < conversationCount; index += 1) {
-      await seedConversation(session, ['Question', 'Answer']);
-    }
+    await session.run(sql`
+      WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers LIMIT ${conversationCount})
+      INSERT INTO conversations (id, created_at, updated_at) SELECT n, n, n FROM numbers`);
+    await session.run(sql`
+      INSERT INTO messages (id, conversation_id, seq, role, status, model_id, model_name, created_at)
+      SELECT c.id || '-' || value, c.id, value, 'user', 'done', '', '', 0
+      FROM conversations c, json_each('[1, 2]')`);
   });
   const messageOrder = await readMessageOrder(database);
   await database.close();
@@ -96,6 +99,7 @@ describe('migrations', () => {
       code: 'database_migration_failed',
     });
 
+    expect(messageOrder).toHaveLength(conversationCount * 2);
     expect(await readMessageOrder(await openDatabase(sqlite))).toEqual(messageOrder);
   });
 

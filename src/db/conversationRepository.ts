@@ -4,14 +4,14 @@ import { AppError } from '@/types/AppError';
 import type { Conversation, ConversationSummary } from '@/types/conversation';
 
 import type { Session } from './Database';
-import { isInList } from './isInList';
+import { isInList } from './jsonParameters';
 import { conversations } from './schema/conversations';
 import { replaceSearchDocument } from './searchRepository';
 
 const isVisible = isNull(conversations.deletedAt);
 const listOrder = [conversations.isPinned, conversations.updatedAt, conversations.id].map(desc);
 
-const summaryColumns = {
+export const summaryColumns = {
   ...getTableColumns(conversations),
   artifactCount: sql<number>`(
     SELECT count(*) FROM messages JOIN artifacts ON artifacts.message_id = messages.id
@@ -58,16 +58,6 @@ export async function selectNewestSummaries(
     .where(isVisible)
     .orderBy(...listOrder)
     .limit(limit);
-}
-
-export async function selectSummaries(
-  session: Session,
-  conversationIds: string[],
-): Promise<ConversationSummary[]> {
-  return session
-    .select(summaryColumns)
-    .from(conversations)
-    .where(isInList(conversations.id, conversationIds));
 }
 
 /** Returns ids in the order of the list. */

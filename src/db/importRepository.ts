@@ -3,7 +3,7 @@ import { eq, max } from 'drizzle-orm';
 import type { Message } from '@/types/conversation';
 
 import type { Session } from './Database';
-import { isInList } from './isInList';
+import { isInList } from './jsonParameters';
 import { messages } from './schema/messages';
 import { insertSearchDocuments } from './searchRepository';
 

@@ -4,7 +4,7 @@ import type { Attachment } from '@/types/attachment';
 import type { Message } from '@/types/conversation';
 
 import type { Session } from './Database';
-import { isInList } from './isInList';
+import { isInList } from './jsonParameters';
 import { attachments } from './schema/attachments';
 import { messages } from './schema/messages';
 

@@ -1,7 +1,7 @@
 import type { UsageEvent } from '@/types/usage';
 
 import type { Session } from './Database';
-import { isInList } from './isInList';
+import { isInList } from './jsonParameters';
 import { openRequests } from './schema/openRequests';
 import { usageEvents } from './schema/usageEvents';
 

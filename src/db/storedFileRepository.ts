@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Session } from './Database';
+import { toJsonRows } from './jsonParameters';
 
 const storedFiles = sql`(
   SELECT message_id, local_path FROM artifacts
@@ -24,7 +25,7 @@ export async function selectUnreferencedPaths(
   paths: string[],
 ): Promise<string[]> {
   const rows = await session.values<[string]>(sql`
-    SELECT value FROM json_each(${JSON.stringify(paths)})
+    SELECT value FROM ${toJsonRows(paths)}
     WHERE value NOT IN (SELECT local_path FROM ${storedFiles})`);
   return rows.map(([path]) => path);
 }

@@ -7,7 +7,7 @@ import type { Message, TranscriptMessage } from '@/types/conversation';
 import { artifactColumns } from './artifactRepository';
 import type { Session } from './Database';
 import { groupRows } from './groupRows';
-import { isInList } from './isInList';
+import { isInList } from './jsonParameters';
 import { buildPathQuery } from './messageRepository';
 import { artifacts } from './schema/artifacts';
 import { attachments } from './schema/attachments';

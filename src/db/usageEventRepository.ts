@@ -3,7 +3,7 @@ import { and, asc, count, eq, gte, isNull, sql, sum, type SQL } from 'drizzle-or
 import type { UsageEvent } from '@/types/usage';
 
 import type { Session } from './Database';
-import { isInList } from './isInList';
+import { isInList } from './jsonParameters';
 import { usageEvents } from './schema/usageEvents';
 
 export interface DailyModelTotal {

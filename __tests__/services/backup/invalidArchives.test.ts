@@ -78,17 +78,21 @@ test.each<[string, string, () => Uint8Array]>([
   ["another app's manifest", 'backup_unrecognized', () => editManifest({ format: 'other' })],
   ['a newer version', 'backup_too_new', () => editManifest({ version: 2, presets: 1 })],
   ['a truncated archive', 'backup_damaged', () => validBytes.slice(0, -30)],
-  ['an id that is a path', 'backup_damaged', () => editManifest({ conversationIds: ['../a'] })],
+  [
+    'an id that is a path',
+    'backup_value_invalid',
+    () => editManifest({ conversationIds: ['../a'] }),
+  ],
   ['a missing conversation', 'backup_damaged', () => editManifest({ conversationIds: ['a'] })],
   ['a missing file', 'backup_damaged', () => editArtifact({ id: 'missing' })],
   [
     'a type that contradicts the kind',
-    'backup_damaged',
+    'backup_value_invalid',
     () => editArtifact({ mimeType: 'text/html' }),
   ],
   [
     'a message that is its own parent',
-    'backup_damaged',
+    'backup_value_invalid',
     () => editReply(({ id }) => ({ parentId: id })),
   ],
   [

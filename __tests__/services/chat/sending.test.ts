@@ -1,3 +1,5 @@
+import { AppError } from '@/types/AppError';
+
 import { createTestAccount } from '../../support/accountFixtures';
 import { createTextEvent, FINISH } from './support/fakeProvider';
 import {
@@ -141,6 +143,29 @@ describe('the request', () => {
     const reply = await sendText(engine, chatId, 'y'.repeat(3000));
 
     expect(reply.omittedMessageCount).toBe(2);
+  });
+});
+
+describe('a prompt that the provider finds too long', () => {
+  const TOO_LONG = new AppError('reply_prompt_too_long', 'context_length_exceeded');
+
+  test('is sent again without its older turns', async () => {
+    const { engine, chatId } = await launchChat();
+    for (const text of ['First', 'Second']) await sendText(engine, chatId, text);
+    engine.provider.queueReply(TOO_LONG);
+
+    const reply = await sendText(engine, chatId, 'Third');
+
+    const texts = engine.provider.requests[3]?.messages.slice(1).map(({ text }) => text);
+    expect(texts).toEqual(['Second', 'OK', 'Third']);
+    expect(reply).toMatchObject({ status: 'done', omittedMessageCount: 2 });
+  });
+
+  test('fails when only the last turn is left', async () => {
+    const { engine, chatId } = await launchChat();
+    engine.provider.queueReply(TOO_LONG);
+
+    expect((await sendText(engine, chatId, 'Hi')).failure?.code).toBe('reply_prompt_too_long');
   });
 });
 

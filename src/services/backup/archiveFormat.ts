@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { errors } from '@/i18n/locales/en/errors';
 import { findFileType } from '@/services/artifacts/fileTypes';
+import { hasJsonContent } from '@/services/artifacts/storedContent';
 import { presetInputSchema } from '@/services/chat/PresetService';
+import { isJsonObject } from '@/services/chat/reply/isJsonObject';
 import type { ErrorCode } from '@/types/AppError';
 import { ARTIFACT_KINDS, artifactPreviewSchema } from '@/types/artifact';
 
@@ -61,6 +63,10 @@ const artifactSchema = z
   .refine(
     ({ kind, mimeType }) => findFileType(mimeType)?.kind === kind,
     'mimeType does not match kind',
+  )
+  .refine(
+    ({ kind, content }) => !hasJsonContent(kind) || isJsonObject(content),
+    'content is not JSON',
   );
 
 const attachmentFields = { id: idSchema, fileName: z.string(), bytes: countSchema };

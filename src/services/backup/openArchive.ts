@@ -46,7 +46,9 @@ function indexEntries(entries: ZipEntry[]): Map<string, ZipEntry> {
 function validate<T>(schema: z.ZodType<T>, value: unknown, name: string): T {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  throw createDamagedError(`Entry ${name} does not match its schema`, result.error);
+  const params = { entryName: name, field: result.error.issues[0]?.path.join('.') ?? '' };
+  const message = `Entry ${name} does not match its schema`;
+  throw new AppError('backup_value_invalid', message, { params, cause: result.error });
 }
 
 export async function openArchive(files: FileSystem, path: string): Promise<Archive> {

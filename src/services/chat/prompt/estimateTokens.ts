@@ -7,12 +7,19 @@ export interface Prompt {
 
 /** Below the usual 4, so that an estimate errs towards a shorter prompt. */
 const ASCII_CHARACTERS_PER_TOKEN = 3.5;
+/** Accented Latin, Greek, Cyrillic, Hebrew and Arabic. */
+const ALPHABETIC_CHARACTERS_PER_TOKEN = 2;
 const TEMPLATE_TOKENS_PER_MESSAGE = 5;
 
-/** Counts every character outside ASCII as a token, which is close for CJK and high for the rest. */
+/** Digits, CJK characters and emoji count as one token each. */
 function estimateTextTokens(text: string): number {
-  const asciiCount = text.replace(/[^\x00-\x7f]+/g, '').length;
-  return Math.ceil(asciiCount / ASCII_CHARACTERS_PER_TOKEN) + text.length - asciiCount;
+  const withoutAscii = text.replace(/[^\d\u0080-\uffff]+/g, '');
+  const wholeTokenCount = withoutAscii.replace(/[\u0080-\u07ff]+/g, '').length;
+  return Math.ceil(
+    (text.length - withoutAscii.length) / ASCII_CHARACTERS_PER_TOKEN +
+      (withoutAscii.length - wholeTokenCount) / ALPHABETIC_CHARACTERS_PER_TOKEN +
+      wholeTokenCount,
+  );
 }
 
 function estimateMessageTokens(message: PromptMessage): number {

@@ -7,6 +7,7 @@ import type { MediaKind } from '@/types/artifact';
 import type { FinishReason, Provider, ReplyRequest } from '@/types/reply';
 
 import type { ReplyPhase } from '../ChatService';
+import { dropOlderTurns } from '../prompt/dropOlderTurns';
 import { formatCreatedResult, type AnsweredCall } from '../prompt/formatCallExchange';
 import { buildRepairMessages } from './buildRepairMessages';
 import { createMediaRequest } from './createMediaRequest';
@@ -35,6 +36,8 @@ export interface GenerationSnapshot extends ReplySnapshot {
   reasoningDurationMs: number | null;
   finishReason: FinishReason | null;
   tokensPerSecond: number | null;
+  /** The turns removed from the request because the provider found the prompt too long. */
+  droppedTurnCount: number;
   /** One entry for each upstream request that produced output. */
   usage: RequestUsage[];
 }
@@ -76,10 +79,11 @@ function createEmptyReplyError({ reply, finishReason }: RoundResult): AppError {
 
 /** Produces one reply: it streams, creates the files, and lets the model repair invalid calls once. */
 export class ReplyGeneration {
-  private readonly request: GenerationRequest;
+  private request: GenerationRequest;
   private readonly host: GenerationHost;
   private readonly rounds: ReplyRound[] = [];
   private mediaCount = 0;
+  private droppedTurnCount = 0;
 
   constructor(request: GenerationRequest, host: GenerationHost) {
     this.request = request;
@@ -88,10 +92,9 @@ export class ReplyGeneration {
 
   /** Resolves when the reply is complete or `host.signal` has aborted, and rejects on a failure. */
   async run(): Promise<void> {
-    const { request, host } = this;
-    const round = await this.streamRound(request);
+    const round = await this.streamFirstRound();
     const outcome = await this.executeCalls(round, []);
-    if (host.signal.aborted) return;
+    if (this.host.signal.aborted) return;
 
     if (outcome.rejection?.isRepairable) {
       await this.repairCalls(round, outcome);
@@ -118,8 +121,24 @@ export class ReplyGeneration {
       reasoningDurationMs: firstRound && reasoning ? firstRound.getReasoningDurationMs() : null,
       finishReason: lastRound?.finishReason ?? null,
       tokensPerSecond: firstRound?.getTokensPerSecond() ?? null,
+      droppedTurnCount: this.droppedTurnCount,
       usage: this.rounds.flatMap((round) => round.getUsage() ?? []),
     };
+  }
+
+  /** A remote model's token count is only estimated, so its provider may still refuse the prompt. */
+  private async streamFirstRound(): Promise<RoundResult> {
+    try {
+      return await this.streamRound(this.request);
+    } catch (error) {
+      const isTooLong = error instanceof AppError && error.code === 'reply_prompt_too_long';
+      const shortened = dropOlderTurns(this.request.messages);
+      if (!isTooLong || !shortened || this.rounds[0]?.getUsage()) throw error;
+      this.rounds.pop();
+      this.request = { ...this.request, messages: shortened.messages };
+      this.droppedTurnCount += shortened.droppedTurnCount;
+      return this.streamFirstRound();
+    }
   }
 
   private async streamRound(request: GenerationRequest, fileName?: string): Promise<RoundResult> {

@@ -6,18 +6,10 @@ import {
   formatToolExchange,
   type AnsweredCall,
 } from '../prompt/formatCallExchange';
+import { isJsonObject } from './isJsonObject';
 
 /** Above the index of any exchange in the history. */
 const REPAIR_EXCHANGE_INDEX = 999_999;
-
-function isJsonObject(text: string): boolean {
-  try {
-    JSON.parse(text);
-    return text.trimStart().startsWith('{');
-  } catch {
-    return false;
-  }
-}
 
 /** Returns the prompt's messages followed by the model's calls and the app's answer to each. */
 export function buildRepairMessages(

@@ -27,6 +27,7 @@ export interface ReplyRunInput {
 const UPDATE_INTERVAL_MS = 34;
 /** Leaves time for the write, so that a kill loses less than a second of text. */
 const CHECKPOINT_INTERVAL_MS = 750;
+const MESSAGES_PER_TURN = 2;
 /** After these, polling the same video job again cannot succeed. */
 const FINAL_JOB_ERRORS: ErrorCode[] = ['reply_video_failed', 'reply_video_expired'];
 
@@ -136,6 +137,8 @@ export class ReplyRun {
         reply.outputTokens,
       ),
       tokensPerSecond: snapshot.tokensPerSecond,
+      omittedMessageCount:
+        reply.omittedMessageCount + snapshot.droppedTurnCount * MESSAGES_PER_TURN,
       jobId: this.jobId,
     };
   }
