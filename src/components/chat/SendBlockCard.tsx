@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { ModelLoadWarning } from '@/components/modelPicker/ModelLoadWarning';
 import { ModelPicker } from '@/components/modelPicker/ModelPicker';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -13,6 +12,7 @@ import type { BlockReason } from '@/services/chat/ChatService';
 import type { Model } from '@/types/model';
 
 import { describeBlock, type ConfirmationName } from './describeBlock';
+import { DismissButton } from './DismissButton';
 import { NoticeCard } from './NoticeCard';
 import { useRemedies, type Remedy } from './useRemedies';
 import type { SendGuard } from './useSendGuard';
@@ -80,13 +80,7 @@ function BlockNotice(props: BlockNoticeProps): ReactElement | null {
       }))}
       trailing={
         <View className="-m-2.5">
-          <IconButton
-            icon="close"
-            iconSize={18}
-            tone="secondary"
-            label={t('block.dismiss')}
-            onPress={guard.dismissBlock}
-          />
+          <DismissButton label={t('block.dismiss')} onPress={guard.dismissBlock} />
         </View>
       }
     >

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { DismissButton } from '@/components/chat/DismissButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -51,13 +51,7 @@ export function AttachmentTile({
         </View>
       )}
       {onRemove && (
-        <IconButton
-          icon="close"
-          iconSize={18}
-          tone="secondary"
-          label={t('composer.removeAttachment', { fileName })}
-          onPress={onRemove}
-        />
+        <DismissButton label={t('composer.removeAttachment', { fileName })} onPress={onRemove} />
       )}
     </View>
   );

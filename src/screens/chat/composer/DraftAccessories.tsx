@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { DismissButton } from '@/components/chat/DismissButton';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 
@@ -22,13 +22,7 @@ export function DraftAccessories({ draft }: { draft: Draft }): ReactElement | nu
         <Text variant="caption" weight="medium" tone="accent" className="flex-1 py-2">
           {t('composer.editing')}
         </Text>
-        <IconButton
-          icon="close"
-          iconSize={18}
-          tone="secondary"
-          label={t('composer.cancelEditing')}
-          onPress={draft.cancelEditing}
-        />
+        <DismissButton label={t('composer.cancelEditing')} onPress={draft.cancelEditing} />
       </View>
     );
   }
