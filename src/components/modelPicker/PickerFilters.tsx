@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import type { ModelFilter } from '@/services/models/listPickerItems';
 import { CAPABILITIES, type Capability, MODEL_SOURCES } from '@/types/model';
 
@@ -29,6 +30,7 @@ export function PickerFilters({
 }: PickerFiltersProps): ReactElement {
   const { t } = useTranslation('models');
   const { formatNumber } = useFormatters();
+  const isTablet = useIsTablet();
   const chipCapabilities = leadingCapability
     ? [leadingCapability, ...CAPABILITIES.filter((other) => other !== leadingCapability)]
     : CAPABILITIES;
@@ -39,6 +41,16 @@ export function PickerFilters({
       : [...filter.capabilities, capability];
     onChange({ ...filter, capabilities });
   }
+
+  const chips = chipCapabilities.map((capability) => (
+    <Chip
+      key={capability}
+      label={t(`capabilities.${capability}`)}
+      icon={CAPABILITY_ICONS[capability]}
+      isSelected={filter.capabilities.includes(capability)}
+      onPress={() => toggleCapability(capability)}
+    />
+  ));
 
   return (
     <View className="gap-1">
@@ -59,22 +71,18 @@ export function PickerFilters({
           onChange={(source) => onChange({ ...filter, source })}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
-      >
-        {chipCapabilities.map((capability) => (
-          <Chip
-            key={capability}
-            label={t(`capabilities.${capability}`)}
-            icon={CAPABILITY_ICONS[capability]}
-            isSelected={filter.capabilities.includes(capability)}
-            onPress={() => toggleCapability(capability)}
-          />
-        ))}
-      </ScrollView>
+      {isTablet ? (
+        <View className="flex-row flex-wrap gap-x-2 px-4">{chips}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-2 px-4"
+        >
+          {chips}
+        </ScrollView>
+      )}
     </View>
   );
 }
