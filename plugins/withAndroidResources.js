@@ -1,3 +1,4 @@
+/* global __dirname */
 const { cp } = require('node:fs/promises');
 const path = require('node:path');
 
