@@ -31,6 +31,17 @@ test('a paid plan has Devices & CLI and SMS bridge', async () => {
   expect(await screen.findAllByText(CONNECTION_TITLES)).toHaveLength(2);
 });
 
+test('sets the default model from the picker', async () => {
+  await renderSignedInApp();
+  await openTab('Settings');
+
+  await pressButton('Default model, Automatic');
+  fireEvent.press(await screen.findByRole('radio', { name: /^Satchel Swift,/ }));
+
+  const row = await screen.findByRole('button', { name: 'Default model, Satchel Swift' });
+  expect(row).toBeOnTheScreen();
+});
+
 test('changes the app language', async () => {
   await renderSignedInApp();
   await openTab('Settings');

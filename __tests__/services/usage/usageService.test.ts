@@ -1,5 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
+import { usageEvents } from '@/db/schema/usageEvents';
+
 import { createTestAccount, insertUsageEvents } from '../../support/accountFixtures';
 import { waitUntil } from '../../support/waitUntil';
 import {
@@ -152,6 +154,16 @@ describe('ownership', () => {
 
     expect(await waitUntil(() => server.account.totalOutputTokens)).toBe(5);
   });
+});
+
+test("deleteAccountEvents keeps the local profile's events", async () => {
+  const { usage, database } = await launchSignedOut();
+  await insertUsageEvents(database, [{ accountId: 'deleted' }, { accountId: null }]);
+
+  await usage.deleteAccountEvents('deleted');
+
+  const events = await database.read((session) => session.select().from(usageEvents));
+  expect(events).toMatchObject([{ accountId: null }]);
 });
 
 describe('readDeviceUsage', () => {
