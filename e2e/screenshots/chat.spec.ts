@@ -179,8 +179,8 @@ test('blocked messages on a local profile', async ({ app, page }) => {
   await app.getButton(/^Model: /).click();
   await page.getByPlaceholder(/^Search \d/).fill('Scripted Video');
   await app.getButton(/^Scripted Video/).click();
-  await page.getByLabel('OpenRouter key', { exact: true }).fill('sk-or-v1-0123456789abcdef');
-  await app.getButton(/^Save/).click();
+  await page.getByLabel('API key', { exact: true }).fill('sk-or-v1-0123456789abcdef');
+  await app.getButton('Test and save').click();
   await expect(app.getButton(/^Remove/)).toBeVisible();
   await app.getButton('Back').click();
   await app.getButton(/^Model: /).click();

@@ -6,6 +6,8 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 
 const DETACH_DISTANCE = 4;
 /** Scrolling down to within this distance of the end follows the transcript again. */
 const ATTACH_DISTANCE = 48;
+/** After a change of width the list corrects its own offset while it measures the rows again. */
+const RELAYOUT_DURATION_MS = 500;
 
 /** A row calls this before a press changes its height, so that the pressed control stays in place. */
 export const StopFollowingContext = createContext<() => void>(() => {});
@@ -28,7 +30,8 @@ export function useFollowLatest<Item>(
 ): FollowLatest {
   const [isAwayFromLatest, setIsAwayFromLatest] = useState(false);
   const isFollowing = useRef(isInitiallyFollowing);
-  const size = useRef({ contentHeight: 0, viewportHeight: 0 });
+  const size = useRef({ contentHeight: 0, viewportHeight: 0, viewportWidth: 0 });
+  const relayoutEndAt = useRef(0);
   const lastScroll = useRef({ offset: 0, maxOffset: 0 });
 
   function updateJumpButton(): void {
@@ -53,6 +56,7 @@ export function useFollowLatest<Item>(
     const shrinkDistance = Math.max(0, previous.maxOffset - maxOffset);
     const endDistance = maxOffset - offset;
     if (offset < previous.offset - shrinkDistance && endDistance > DETACH_DISTANCE) {
+      if (performance.now() < relayoutEndAt.current) return followEnd();
       isFollowing.current = false;
     } else if (offset > previous.offset && endDistance < ATTACH_DISTANCE) {
       isFollowing.current = true;
@@ -70,7 +74,11 @@ export function useFollowLatest<Item>(
       isFollowing.current = false;
     }, []),
     handleLayout: ({ nativeEvent }) => {
-      size.current.viewportHeight = nativeEvent.layout.height;
+      const { width, height } = nativeEvent.layout;
+      if (width !== size.current.viewportWidth) {
+        relayoutEndAt.current = performance.now() + RELAYOUT_DURATION_MS;
+      }
+      size.current = { ...size.current, viewportHeight: height, viewportWidth: width };
       followEnd();
     },
     handleContentSizeChange: (_width, height) => {
