@@ -26,6 +26,8 @@ export class TestSocket {
   readonly closeCode: Promise<number>;
 
   constructor(readonly socket: WebSocket) {
+    // Each awaited reply adds a listener.
+    socket.setMaxListeners(0);
     socket.on('message', (data: Buffer) => {
       this.frames.push(serverFrameSchema.parse(JSON.parse(data.toString())));
     });
