@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -22,6 +22,12 @@ interface FilterChipsProps {
 
 function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
   const { t } = useTranslation('files');
+  const scrollRef = useRef<ScrollView>(null);
+  // "Show all files" selects the first chip, which may be scrolled out of view.
+  useEffect(() => {
+    if (filter === 'all') scrollRef.current?.scrollTo({ x: 0, animated: false });
+  }, [filter]);
+
   return (
     <View
       role="radiogroup"
@@ -29,6 +35,7 @@ function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
       className="w-full max-w-content self-center"
     >
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4"

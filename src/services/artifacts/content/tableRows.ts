@@ -20,7 +20,9 @@ export function getCellCount(rows: readonly (readonly unknown[])[]): number {
 export function padRows(rows: string[][]): string[][] {
   assertCellCount(getCellCount(rows));
   const columnCount = getColumnCount(rows);
-  return rows.map((row) => row.concat(Array<string>(columnCount - row.length).fill('')));
+  return rows.map((row) =>
+    row.length === columnCount ? row : row.concat(Array<string>(columnCount - row.length).fill('')),
+  );
 }
 
 function isNumericText(text: string): boolean {
@@ -30,12 +32,12 @@ function isNumericText(text: string): boolean {
 
 /** Returns, for each column, whether it holds only numbers below the header. They align right. */
 export function findNumericColumns(rows: string[][]): boolean[] {
-  const bodyRows = rows.slice(1);
   return Array.from({ length: getColumnCount(rows) }, (_, columnIndex) => {
-    const cells = bodyRows
-      .map((row) => row[columnIndex] ?? '')
-      .filter((cell) => !EMPTY_CELL.test(cell));
-    return cells.length > 0 && cells.every(isNumericText);
+    const isBlank = (row: string[], rowIndex: number) =>
+      rowIndex === 0 || EMPTY_CELL.test(row[columnIndex] ?? '');
+    const isNumeric = (row: string[], rowIndex: number) =>
+      isBlank(row, rowIndex) || isNumericText(row[columnIndex] ?? '');
+    return !rows.every(isBlank) && rows.every(isNumeric);
   });
 }
 

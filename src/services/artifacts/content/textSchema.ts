@@ -8,17 +8,15 @@ export function removeControlCharacters(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(ILLEGAL_CHARACTERS, '');
 }
 
-function convertScalarToText(value: unknown): unknown {
+function convertToText(value: unknown): unknown {
+  if (typeof value === 'string') return removeControlCharacters(value);
   if (value === null) return '';
   return typeof value === 'number' || typeof value === 'boolean' ? String(value) : value;
 }
 
 /** Text that is safe in an XML part. Numbers, booleans and null are converted. */
-export const rawTextSchema = z.preprocess(
-  convertScalarToText,
-  z.string().overwrite(removeControlCharacters),
-);
+export const rawTextSchema = z.preprocess(convertToText, z.string());
 
-export const textSchema = rawTextSchema.pipe(z.string().trim());
+export const textSchema = z.preprocess(convertToText, z.string().trim());
 
 export const requiredTextSchema = textSchema.pipe(z.string().min(1, 'must not be empty'));

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { z } from 'zod';
 
 import { decodeJson, extractFencedCode, isJsonLike } from '../content/looseInput';
-import { normalizeRows, textTableSchema } from '../content/tableRows';
+import { padRows, textTableSchema } from '../content/tableRows';
 import { removeControlCharacters } from '../content/textSchema';
 import { parseMarkdownTable } from '../markdown/parseMarkdownBlocks';
 
@@ -18,6 +18,7 @@ function parseRows(text: string, delimiter: string, preview = 0): Papa.ParseResu
     preview,
     newline: '\n',
     skipEmptyLines: 'greedy',
+    transform: (field) => field.trim(),
   });
 }
 
@@ -46,8 +47,8 @@ function chooseDelimiter(text: string): string {
 
 function removeEmptyTail(row: string[]): string[] {
   let length = row.length;
-  while (length > 1 && row[length - 1]?.trim() === '') length -= 1;
-  return row.slice(0, length);
+  while (length > 1 && row[length - 1] === '') length -= 1;
+  return length === row.length ? row : row.slice(0, length);
 }
 
 function parseDelimitedText(text: string, context: z.RefinementCtx): string[][] {
@@ -68,21 +69,22 @@ function parseDelimitedText(text: string, context: z.RefinementCtx): string[][] 
   return rows;
 }
 
-function parseCsvInput(value: unknown, context: z.RefinementCtx): unknown {
+function parseCsvInput(value: unknown, context: z.RefinementCtx): string[][] {
   if (typeof value !== 'string' || isJsonLike(value)) {
-    return normalizeRows(decodeJson(value, context));
+    const result = textTableSchema.safeParse(decodeJson(value, context));
+    for (const { path, message } of result.error?.issues ?? []) {
+      context.addIssue({ code: 'custom', path, message });
+    }
+    return result.data ?? [];
   }
   const cleanText = extractFencedCode(removeControlCharacters(value).replace(/^\uFEFF/, ''));
   // A model that escapes twice writes each line break as a backslash and an "n".
   const text = cleanText.includes('\n') ? cleanText : cleanText.replace(/(\\r)?\\n/g, '\n');
-  return parseMarkdownTable(text) ?? parseDelimitedText(text, context);
+  return padRows(parseMarkdownTable(text) ?? parseDelimitedText(text, context));
 }
 
 /** Rows from delimited text, a Markdown table, an array of rows or a list of records. */
-export const csvSchema = z.preprocess(
-  parseCsvInput,
-  textTableSchema.refine(
-    (rows) => rows.some((row) => row.some(Boolean)),
-    'must have a cell that is not empty',
-  ),
-);
+export const csvSchema = z
+  .unknown()
+  .transform(parseCsvInput)
+  .refine((rows) => rows.some((row) => row.some(Boolean)), 'must have at least one cell with text');
