@@ -4,20 +4,27 @@ import { parseJson } from '../lib/parse-json.js';
 import { clientFrameSchema, type ClientFrame } from './client-frames.js';
 import type { ErrorFrame } from './server-frames.js';
 
+// A 16 MB frame can hold millions of issues, and listing them all exhausts the heap.
+const MAX_ISSUE_LISTING_LENGTH = 16_384;
+
 const optionalId = z.string().max(100).optional().catch(undefined);
 const idsSchema = z.object({ conversationId: optionalId, requestId: optionalId });
 
+function createErrorFrame(json: unknown, message: string): ErrorFrame {
+  const ids = idsSchema.safeParse(json).data;
+  return { type: 'error', ...ids, code: 'invalid_frame', message, outputTokens: 0 };
+}
+
 /** For an invalid frame, returns the error to send, with the ids that could be read. */
 export function parseClientFrame(data: unknown): ClientFrame | ErrorFrame {
-  const json = typeof data === 'string' ? parseJson(data) : undefined;
-  const result = clientFrameSchema.safeParse(json);
-  if (result.success) return result.data;
+  const text = typeof data === 'string' ? data : '';
+  const json = parseJson(text);
+  if (json === undefined) return createErrorFrame(json, 'The frame is not JSON text');
 
-  return {
-    type: 'error',
-    ...idsSchema.safeParse(json).data,
-    code: 'invalid_frame',
-    message: json === undefined ? 'The frame is not JSON text' : formatIssues(result.error.issues),
-    outputTokens: 0,
-  };
+  // `validate` stops at the first issue.
+  if (text.length > MAX_ISSUE_LISTING_LENGTH && !z.validate(clientFrameSchema, json)) {
+    return createErrorFrame(json, 'The frame does not match the ClientFrame schema');
+  }
+  const result = clientFrameSchema.safeParse(json);
+  return result.success ? result.data : createErrorFrame(json, formatIssues(result.error.issues));
 }

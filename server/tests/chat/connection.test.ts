@@ -78,6 +78,18 @@ test('answers an invalid send frame under its ids and names the field', async ()
   });
 });
 
+test('rejects a large invalid frame without listing its issues', () => {
+  const toolCalls = Array.from({ length: 100_000 }, () => ({}));
+  const history = [{ role: 'assistant', text: '', toolCalls }];
+  const frame = { type: 'send', conversationId: 'a', modelId: 'b', text: '', history };
+
+  expect(parseClientFrame(JSON.stringify(frame))).toMatchObject({
+    conversationId: 'a',
+    code: 'invalid_frame',
+    message: 'The frame does not match the ClientFrame schema',
+  });
+});
+
 test('stays usable after malformed frames', async () => {
   const { socket } = await startChat({ plan: 'pro' });
   const messages = ['', '{', 'null', '{"type":"auth","token":"again"}', Buffer.from([0xff])];
