@@ -1,22 +1,29 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { revokeDevices } from '../auth/access-tokens.js';
 import type { Transaction } from '../db/database.js';
-import { purchases, type AccountRow } from '../db/schema.js';
+import { purchases, type AccountRow, type PurchaseRow } from '../db/schema.js';
 import { getPeriod } from '../metering/period.js';
 import { resolveEntitlement, type Term } from '../plans/entitlement.js';
 import { comparePlans } from '../plans/plans.js';
 
-async function listPaidTerms(tx: Transaction, accountId: string): Promise<Term[]> {
+/** A refunded term covers no time, but it still ends the term that it replaced. */
+function toTerm(purchase: PurchaseRow): Term | undefined {
+  const { plan, billingPeriod, subscriptionId, startsAt, expiresAt } = purchase;
+  if (!plan || !billingPeriod || !subscriptionId || !startsAt || !expiresAt) return undefined;
+
+  const term = { ...purchase, plan, billingPeriod, subscriptionId, startsAt, expiresAt };
+  if (purchase.status !== 'refunded') return term;
+  return { ...term, expiresAt: startsAt, graceExpiresAt: null };
+}
+
+async function listTerms(tx: Transaction, accountId: string): Promise<Term[]> {
   const rows = await tx
     .select()
     .from(purchases)
-    .where(and(eq(purchases.accountId, accountId), eq(purchases.status, 'paid')));
-
-  return rows.flatMap(({ plan, billingPeriod, subscriptionId, startsAt, expiresAt, ...row }) =>
-    plan && billingPeriod && subscriptionId && startsAt && expiresAt
-      ? { ...row, plan, billingPeriod, subscriptionId, startsAt, expiresAt }
-      : [],
-  );
+    .where(
+      and(eq(purchases.accountId, accountId), inArray(purchases.status, ['paid', 'refunded'])),
+    );
+  return rows.flatMap((row) => toTerm(row) ?? []);
 }
 
 /** Moves the account to the period that contains `now`. Unused allowance does not carry over. */
@@ -35,7 +42,7 @@ export async function updatePlan(
   account: AccountRow,
   now: Date,
 ): Promise<AccountRow> {
-  const terms = await listPaidTerms(tx, account.id);
+  const terms = await listTerms(tx, account.id);
   const { startsAt, ...entitlement } = resolveEntitlement(terms, account.grantedPlan, now);
   const updatedAccount = { ...account, ...entitlement };
 

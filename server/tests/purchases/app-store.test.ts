@@ -188,6 +188,17 @@ describe('a notification', () => {
     expect((await user.api.getAccount()).plan).toBe('free');
   });
 
+  test('of a refunded upgrade does not restore the term that it replaced', async () => {
+    const { server, user, submit, notify } = await startAppStore();
+    await submit({ productId: 'satchel.starter.annual', expiresDate: Date.parse('2028-01-15') });
+    server.clock.setTime('2027-02-20T00:00Z');
+    await notify('DID_CHANGE_RENEWAL_PREF', { ...PRO_TERM, ...SECOND_TERM });
+
+    await notify('REFUND', { ...PRO_TERM, ...SECOND_TERM, revocationDate: FEBRUARY_15 });
+
+    expect((await user.api.getAccount()).plan).toBe('free');
+  });
+
   test('of a reversed refund restores the unspent tokens', async () => {
     const { user, submit, notify } = await startAppStore();
     await submit();
