@@ -10,7 +10,11 @@ export class OutputMeter {
   private reportedTokens: number | undefined;
 
   recordChunk(deltas: DeltaContent[]): void {
-    if (deltas.length > 0) this.chunkCount += 1;
+    if (deltas.length === 0) return;
+
+    this.chunkCount += 1;
+    // A count that the upstream reported earlier does not include this chunk.
+    this.reportedTokens = undefined;
     for (const { text = '', reasoning = '', toolCall } of deltas) {
       const toolCallText = (toolCall?.name ?? '') + (toolCall?.arguments ?? '');
       this.byteCount += Buffer.byteLength(text + reasoning + toolCallText);

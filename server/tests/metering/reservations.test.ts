@@ -4,7 +4,12 @@ import { usageEvents } from '../../src/db/schema.js';
 import { submitFakeReceipt } from '../support/purchases.js';
 import { startChat, startTestServer } from '../support/server.js';
 import { FREE_MODEL_ID, openSocket } from '../support/socket.js';
-import { formatFinalEvents, formatTextEvent, setReplyTokens } from '../support/upstream.js';
+import {
+  formatEvent,
+  formatFinalEvents,
+  formatTextEvent,
+  setReplyTokens,
+} from '../support/upstream.js';
 import { createUsageEvent, readLedger, spendTokens, uploadUsage } from '../support/usage.js';
 
 const CHAT_PATH = '/chat/completions';
@@ -152,6 +157,14 @@ describe('settlement', () => {
       outputTokens,
       balance: { allowanceUsedTokens: outputTokens },
     });
+  });
+
+  test('estimates a reply whose only usage chunk precedes its output', async () => {
+    const { server, socket } = await startChat({ plan: 'pro' });
+    const events = [formatEvent({ usage: { completion_tokens: 0 } }), formatTextEvent('a')];
+    server.upstream.setHandler(CHAT_PATH, (c) => c.body(events.join('')));
+
+    expect((await socket.requestReply()).final.outputTokens).toBe(1);
   });
 
   test('charges nothing when the upstream fails before any output', async () => {
