@@ -6,6 +6,14 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
 
   async setup() {
     await super.setup();
-    this.global.nodeNetworkGlobals = { fetch, Headers, Request, Response, URL, URLSearchParams };
+    this.global.nodeNetworkGlobals = {
+      fetch,
+      Headers,
+      Request,
+      Response,
+      TextDecoder,
+      URL,
+      URLSearchParams,
+    };
   }
 };

@@ -6,6 +6,7 @@ import { WAIT_TIMEOUT_MS } from '../waitUntil';
 declare const nodeNetworkGlobals: Record<string, unknown>;
 
 // jest-expo installs expo/fetch over a mock native module, which cannot reach a test server.
+// Libraries that see Node's Buffer also expect Node's TextDecoder.
 for (const [name, value] of Object.entries(nodeNetworkGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
