@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatDuration } from '@/components/formatDuration';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -15,11 +16,6 @@ import { useColors } from '@/theme/ThemeScope';
 const UPDATE_INTERVAL_MS = 200;
 /** A player stops slightly before the duration that it reports. */
 const END_TOLERANCE_SECONDS = 0.1;
-
-function formatDuration(totalSeconds: number): string {
-  const seconds = Math.round(totalSeconds);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 export function AudioPlayer({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation('files');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createTextTable, measureColumn } from '@/services/artifacts/content/TableData';
 import type { ArtifactPreview } from '@/types/artifact';
 
@@ -34,7 +35,8 @@ interface TablePreviewProps {
 
 export function TablePreview({ preview }: TablePreviewProps): ReactElement {
   const { t } = useTranslation('files');
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { rows, numericColumns, rowCount } = preview;
   const widths = fitColumns(rows, width - HORIZONTAL_INSET, FONT_SIZE * fontScale);
 

@@ -7,6 +7,7 @@ import { groupIntoSections } from '@/components/groupIntoSections';
 import { CardSlice } from '@/components/ui/Card';
 import { ContentColumn } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useTabBottomInset } from '@/hooks/useTabBottomInset';
 import { getDateSection } from '@/i18n/format';
 import { GUTTER } from '@/theme/metrics';
 import type { ListedArtifact } from '@/types/artifact';
@@ -21,13 +22,14 @@ interface FileListProps {
 
 export function FileList({ artifacts, menu, onEndReached }: FileListProps): ReactElement {
   const { t } = useTranslation();
+  const bottomInset = useTabBottomInset();
   return (
     <FlashList
       data={groupIntoSections(artifacts, (artifact) => getDateSection(artifact.createdAt))}
       keyExtractor={(row) => (row.type === 'section' ? row.section : row.item.id)}
       getItemType={(row) => row.type}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: GUTTER }}
+      contentContainerStyle={{ paddingBottom: bottomInset + GUTTER }}
       onEndReached={onEndReached}
       renderItem={({ item: row }) => (
         <ContentColumn>

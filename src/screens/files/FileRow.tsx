@@ -7,6 +7,7 @@ import { KindTile } from '@/components/artifacts/KindTile';
 import { useArtifactActions } from '@/components/artifacts/useArtifactActions';
 import { useIsFileMissing } from '@/components/artifacts/useIsFileMissing';
 import type { MenuAction } from '@/components/ui/ActionMenu';
+import { getAccessibilityActionProps } from '@/components/ui/getAccessibilityActionProps';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,7 +15,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { ListedArtifact } from '@/types/artifact';
 
-/** On a narrower screen the name needs the room, and Share is only in the menu. */
+/** On a narrower screen the name needs the width, and Share is only in the menu. */
 const MIN_WIDTH_WITH_SHARE = 360;
 
 interface FileRowProps {
@@ -42,10 +43,7 @@ export function FileRow({ artifact, actions, onOpenMenu }: FileRowProps): ReactE
     <View testID="file-row" className="flex-row items-center pr-1">
       <Touchable
         label={`${fileName}, ${subtitle}`}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-        }
+        {...getAccessibilityActionProps(actions)}
         onPress={() => (isMissing ? showArtifactScreen(artifact) : openArtifact(artifact))}
         onLongPress={onOpenMenu}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3.5"

@@ -7,9 +7,7 @@ import { FailureState } from '@/components/FailureState';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen, TabHeader } from '@/components/ui/Screen';
-import { useOpenChat } from '@/hooks/useOpenChat';
-import { useReportError } from '@/hooks/useReportError';
-import { useServices } from '@/hooks/useServices';
+import { useStartChat } from '@/hooks/useStartChat';
 
 import { FILE_FILTERS, type FileFilter } from './fileFilters';
 import { FileList } from './FileList';
@@ -56,20 +54,13 @@ function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
 
 function NoFiles(): ReactElement {
   const { t } = useTranslation('files');
-  const { conversations } = useServices();
-  const openChat = useOpenChat();
-  const reportError = useReportError();
+  const startChat = useStartChat();
   return (
     <EmptyState
       icon="folder-open"
       title={t('list.emptyTitle')}
       description={t('list.emptyDescription')}
-      action={{
-        label: t('list.startChat'),
-        icon: 'add',
-        onPress: () =>
-          conversations.createConversation().then(({ id }) => openChat(id), reportError),
-      }}
+      action={{ label: t('list.startChat'), icon: 'add', onPress: startChat }}
     />
   );
 }

@@ -6,10 +6,10 @@ export function createTicks(values: number[]): number[] {
   const min = Math.min(...values);
   const highest = Math.max(...values);
   const max = highest === min ? min + Math.max(1, Math.abs(min)) : highest;
-  const roughStep = max / TARGET_TICK_COUNT - min / TARGET_TICK_COUNT;
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
+  const minStep = max / TARGET_TICK_COUNT - min / TARGET_TICK_COUNT;
+  const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = STEP_MULTIPLES.map((multiple) => multiple * magnitude).find(
-    (size) => size >= roughStep,
+    (size) => size >= minStep,
   );
   if (!step) return [0, 1];
   const firstIndex = Math.floor(min / step);
@@ -24,10 +24,7 @@ export interface Circle {
 }
 
 /** `fraction` runs clockwise from the top, from 0 to 1. */
-export function getPointOnCircle(
-  { x, y, radius }: Circle,
-  fraction: number,
-): { x: number; y: number } {
+function getPointOnCircle({ x, y, radius }: Circle, fraction: number): { x: number; y: number } {
   const angle = 2 * Math.PI * fraction;
   return { x: x + radius * Math.sin(angle), y: y - radius * Math.cos(angle) };
 }

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { measureColumn, type TableData } from '@/services/artifacts/content/TableData';
-import { MAX_FONT_SCALE } from '@/theme/typography';
 
 export const CELL_FONT_SIZE = 14;
 export const CELL_PADDING = 12;
@@ -48,6 +47,6 @@ function measureColumns(table: TableData, viewportWidth: number, scale: number):
 
 /** Fits each column to its text, and stretches a narrow table to `viewportWidth`. */
 export function useTableColumns(table: TableData, viewportWidth: number): TableColumns {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const scale = useFontScale();
   return useMemo(() => measureColumns(table, viewportWidth, scale), [table, viewportWidth, scale]);
 }
