@@ -6,7 +6,8 @@ export const NOTICES = {
   noTokens:
     'Satchel: you are out of tokens. Buy more in the app, or wait for your allowance to reset.',
   dailyLimit: "Satchel: you have reached today's limit for texts. It resets at midnight UTC.",
-  failed: 'Satchel could not answer just now. Please ask again in a few minutes.',
+  // An identical text within REDELIVERY_WINDOW_MINUTES is dropped as a redelivery.
+  failed: 'Satchel could not answer just now. Please reword your text or resend it in 10 minutes.',
 };
 
 export function formatCodeNotice(code: string, lifetimeMinutes: number): string {
