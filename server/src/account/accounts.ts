@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { notifyTokensRevoked } from '../auth/access-tokens.js';
 import type { DatabaseContext } from '../context.js';
+import { cacheStatement } from '../db/cache-statement.js';
 import { getOnlyRow, type Transaction } from '../db/database.js';
 import { accounts, signInRequests, type AccountRow } from '../db/schema.js';
 import { runTransaction } from '../db/transaction.js';
@@ -16,6 +17,23 @@ export class AccountNotFoundError extends ApiError {
     super('unauthorized', `Account ${accountId} does not exist`);
   }
 }
+
+const isAccount = eq(accounts.id, sql.placeholder('id'));
+
+const getLockStatement = cacheStatement((tx) =>
+  tx.select().from(accounts).where(isAccount).for('no key update'),
+);
+
+const getTokenCountsStatement = cacheStatement((tx) =>
+  tx
+    .update(accounts)
+    .set({
+      allowanceUsedTokens: sql`${sql.placeholder('allowanceUsedTokens')}`,
+      prepaidTokens: sql`${sql.placeholder('prepaidTokens')}`,
+      totalOutputTokens: sql`${sql.placeholder('totalOutputTokens')}`,
+    })
+    .where(isAccount),
+);
 
 function isPlanReviewDue(account: AccountRow, now: Date): boolean {
   return account.planReviewAt !== null && account.planReviewAt <= now;
@@ -34,11 +52,7 @@ export async function saveAccount(tx: Transaction, account: AccountRow): Promise
 
 /** Writes only the token counters. The caller must hold the account's lock. */
 export async function saveTokenCounts(tx: Transaction, account: AccountRow): Promise<void> {
-  const { allowanceUsedTokens, prepaidTokens, totalOutputTokens } = account;
-  await tx
-    .update(accounts)
-    .set({ allowanceUsedTokens, prepaidTokens, totalOutputTokens })
-    .where(eq(accounts.id, account.id));
+  await getTokenCountsStatement(tx).execute(account);
 }
 
 async function refreshAccount(tx: Transaction, row: AccountRow, now: Date): Promise<AccountRow> {
@@ -57,11 +71,7 @@ export function withAccountLock<Result>(
   action: (tx: Transaction, account: AccountRow, now: Date) => Promise<Result>,
 ): Promise<Result> {
   return runTransaction(db, async (tx) => {
-    const [row] = await tx
-      .select()
-      .from(accounts)
-      .where(eq(accounts.id, accountId))
-      .for('no key update');
+    const [row] = await getLockStatement(tx).execute({ id: accountId });
     if (!row) throw new AccountNotFoundError(accountId);
 
     const now = getNow();

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { loadAccount } from '../account/accounts.js';
 import type { DatabaseContext } from '../context.js';
+import { cacheStatement } from '../db/cache-statement.js';
 import { accessTokens, type AccessTokenRow } from '../db/schema.js';
 import { hashSecret } from '../lib/secrets.js';
 import { filterActiveTokenIds, isNotRevoked, revokeTokens } from './access-tokens.js';
@@ -14,13 +15,8 @@ export interface Principal {
   kind: AccessTokenRow['kind'];
 }
 
-/** Returns undefined for an unknown or revoked token. */
-export async function authenticateToken(
-  context: DatabaseContext,
-  token: string,
-): Promise<Principal | undefined> {
-  const { db } = context;
-  const [row] = await db
+const getTokenStatement = cacheStatement((db) =>
+  db
     .select({
       tokenId: accessTokens.id,
       accountId: accessTokens.accountId,
@@ -28,7 +24,16 @@ export async function authenticateToken(
       lastUsedAt: accessTokens.lastUsedAt,
     })
     .from(accessTokens)
-    .where(and(eq(accessTokens.tokenHash, hashSecret(token)), isNotRevoked));
+    .where(and(eq(accessTokens.tokenHash, sql.placeholder('tokenHash')), isNotRevoked)),
+);
+
+/** Returns undefined for an unknown or revoked token. */
+export async function authenticateToken(
+  context: DatabaseContext,
+  token: string,
+): Promise<Principal | undefined> {
+  const { db } = context;
+  const [row] = await getTokenStatement(db).execute({ tokenHash: hashSecret(token) });
   if (!row) return undefined;
 
   const { lastUsedAt, ...principal } = row;

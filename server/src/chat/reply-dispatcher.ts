@@ -4,7 +4,7 @@ import type { ReplySink } from '../upstream/relay-chat.js';
 import type { SendFrame } from './client-frames.js';
 import { DeltaCoalescer } from './delta-coalescer.js';
 import type { FrameWriter } from './frame-writer.js';
-import { ReplyError } from './reply-error.js';
+import { createReplyLimitError, ReplyError } from './reply-error.js';
 import { runReply } from './run-reply.js';
 
 interface RunningReply {
@@ -69,11 +69,9 @@ export class ReplyDispatcher {
     if (this.replyByConversationId.has(conversationId)) {
       return new ReplyError('conversation_busy', 'A reply is running in this conversation');
     }
-    // The reservation enforces this limit across sockets. Checking here spares the database.
+    // The reservation enforces this limit across sockets. This check avoids a transaction.
     const replyLimit = this.context.config.CONCURRENT_REPLY_LIMIT;
-    if (this.replyByConversationId.size >= replyLimit) {
-      return new ReplyError('rate_limited', `Limit of ${replyLimit} concurrent replies exceeded`);
-    }
+    if (this.replyByConversationId.size >= replyLimit) return createReplyLimitError(replyLimit);
     return undefined;
   }
 }

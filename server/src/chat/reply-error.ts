@@ -17,3 +17,7 @@ export class ReplyError extends Error {
     this.balance = options.balance;
   }
 }
+
+export function createReplyLimitError(replyLimit: number): ReplyError {
+  return new ReplyError('rate_limited', `Limit of ${replyLimit} concurrent replies exceeded`);
+}

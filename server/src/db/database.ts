@@ -6,7 +6,8 @@ import { resolveConnectionUrl } from './connection-url.js';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** One pooled connection, between BEGIN and COMMIT. See `runTransaction`. */
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Executor = Database | Transaction;
 
 export function getClientConfig(databaseUrl: string): pg.ClientConfig {

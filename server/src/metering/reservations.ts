@@ -1,12 +1,18 @@
-import { and, count, eq, gt, isNotNull, sum, type SQL } from 'drizzle-orm';
+import { and, eq, sum } from 'drizzle-orm';
 import { saveTokenCounts, withAccountLock } from '../account/accounts.js';
-import { ReplyError } from '../chat/reply-error.js';
+import { createReplyLimitError, ReplyError } from '../chat/reply-error.js';
 import type { ServerContext } from '../context.js';
 import { getOnlyRow, type Transaction } from '../db/database.js';
 import { usageEvents, type AccountRow } from '../db/schema.js';
 import type { Model } from '../models/schemas.js';
 import { MINIMUM_REPLY_TOKENS, PLANS } from '../plans/plans.js';
 import { addUsage, NO_CHARGE, splitCharge, toBalance, type Charge } from './balance.js';
+import {
+  getRenewalStatement,
+  getReservationStatement,
+  getRunningRepliesStatement,
+  getSettlementStatement,
+} from './reservation-statements.js';
 
 export interface ReservationRequest {
   accountId: string;
@@ -30,24 +36,8 @@ export interface Settlement {
   account: AccountRow;
 }
 
-function isUnsettledEventOf({ accountId, requestId }: Reservation): SQL | undefined {
-  return and(
-    eq(usageEvents.accountId, accountId),
-    eq(usageEvents.id, requestId),
-    isNotNull(usageEvents.reservedUntil),
-  );
-}
-
 function getReservedUntil({ getNow, timeouts }: ServerContext): Date {
   return new Date(getNow().getTime() + timeouts.reservationLifetimeMs);
-}
-
-async function sumRunningReplies(tx: Transaction, accountId: string, now: Date) {
-  const rows = await tx
-    .select({ replyCount: count(), tokens: sum(usageEvents.reservedTokens).mapWith(Number) })
-    .from(usageEvents)
-    .where(and(eq(usageEvents.accountId, accountId), gt(usageEvents.reservedUntil, now)));
-  return getOnlyRow(rows);
 }
 
 function getAvailableTokens(account: AccountRow, alreadyReservedTokens: number): number {
@@ -83,30 +73,25 @@ export function reserveReply(
   { accountId, requestId, model, maxOutputTokens }: ReservationRequest,
 ): Promise<Reservation> {
   return withAccountLock(context, accountId, async (tx, account, now) => {
-    const running = await sumRunningReplies(tx, accountId, now);
+    const running = getOnlyRow(await getRunningRepliesStatement(tx).execute({ accountId, now }));
     const replyLimit = context.config.CONCURRENT_REPLY_LIMIT;
-    if (running.replyCount >= replyLimit) {
-      throw new ReplyError('rate_limited', `Limit of ${replyLimit} concurrent replies exceeded`);
-    }
+    if (running.replyCount >= replyLimit) throw createReplyLimitError(replyLimit);
 
     const reservedTokens =
       model.source === 'hosted'
         ? Math.min(getAvailableTokens(account, running.tokens ?? 0), maxOutputTokens ?? Infinity)
         : undefined;
 
-    const { rowCount } = await tx
-      .insert(usageEvents)
-      .values({
-        accountId,
-        id: requestId,
-        modelId: model.id,
-        source: model.source,
-        occurredAt: now,
-        periodStart: account.periodStart,
-        reservedTokens,
-        reservedUntil: getReservedUntil(context),
-      })
-      .onConflictDoNothing();
+    const { rowCount } = await getReservationStatement(tx).execute({
+      accountId,
+      requestId,
+      modelId: model.id,
+      source: model.source,
+      occurredAt: now,
+      periodStart: account.periodStart,
+      reservedTokens: reservedTokens ?? 0,
+      reservedUntil: getReservedUntil(context),
+    });
     if (rowCount === 0) {
       throw new ReplyError('duplicate_request', `requestId ${requestId} is already used`);
     }
@@ -126,10 +111,8 @@ export async function renewReservation(
   context: ServerContext,
   reservation: Reservation,
 ): Promise<void> {
-  await context.db
-    .update(usageEvents)
-    .set({ reservedUntil: getReservedUntil(context) })
-    .where(isUnsettledEventOf(reservation));
+  const reservedUntil = getReservedUntil(context);
+  await getRenewalStatement(context.db).execute({ ...reservation, reservedUntil });
 }
 
 function isCurrentPeriod(reservation: Reservation, account: AccountRow): boolean {
@@ -173,10 +156,11 @@ export function settleReply(
       charge = splitCharge(outputTokens, unusedAllowanceTokens, account.prepaidTokens);
     }
 
-    const { rowCount } = await tx
-      .update(usageEvents)
-      .set({ outputTokens, ...charge, reservedTokens: 0, reservedUntil: null })
-      .where(isUnsettledEventOf(reservation));
+    const { rowCount } = await getSettlementStatement(tx).execute({
+      ...reservation,
+      ...charge,
+      outputTokens,
+    });
     if (rowCount === 0) return { outputTokens, account };
 
     const currentPeriodCharge = isCurrentPeriod(reservation, account)

@@ -22,13 +22,16 @@ const deltaSchema = z.object({
     .nullish(),
 });
 
-const chunkSchema = z.object({
-  choices: z
-    .array(z.object({ delta: deltaSchema.nullish(), finish_reason: optionalText }))
-    .nullish(),
-  usage: z.object({ completion_tokens: z.int().min(0).nullish() }).nullish(),
-  error: upstreamErrorSchema.nullish(),
-});
+// Compiled, because it parses every event of every stream.
+const chunkSchema = z.compile(
+  z.object({
+    choices: z
+      .array(z.object({ delta: deltaSchema.nullish(), finish_reason: optionalText }))
+      .nullish(),
+    usage: z.object({ completion_tokens: z.int().min(0).nullish() }).nullish(),
+    error: upstreamErrorSchema.nullish(),
+  }),
+);
 
 export interface ChatChunk {
   deltas: DeltaContent[];
@@ -42,9 +45,9 @@ function toDeltas(delta: z.infer<typeof deltaSchema>): DeltaContent[] {
   if (reasoning) deltas.push({ reasoning });
   if (delta.content) deltas.push({ text: delta.content });
 
-  for (const [position, call] of (delta.tool_calls ?? []).entries()) {
+  for (const [callIndex, call] of (delta.tool_calls ?? []).entries()) {
     const toolCall = {
-      index: call.index ?? position,
+      index: call.index ?? callIndex,
       id: call.id ?? undefined,
       name: call.function?.name ?? undefined,
       arguments: call.function?.arguments ?? undefined,

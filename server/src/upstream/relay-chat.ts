@@ -1,3 +1,4 @@
+import { StringDecoder } from 'node:string_decoder';
 import { createParser } from 'eventsource-parser';
 import { ReplyError } from '../chat/reply-error.js';
 import type { DeltaContent, FinishReason } from '../chat/server-frames.js';
@@ -39,14 +40,14 @@ export async function relayChat(
   let finishReason: FinishReason | undefined;
   const pendingEvents: string[] = [];
   const parser = createParser({ onEvent: ({ data }) => pendingEvents.push(data) });
-  const decoder = new TextDecoder();
+  const decoder = new StringDecoder('utf8');
 
   try {
     const call = { upstream, signal };
     const { body } = await postUpstream(context, call, '/chat/completions', requestBody);
 
     for await (const bytes of body as AsyncIterable<Buffer>) {
-      parser.feed(decoder.decode(bytes, { stream: true }));
+      parser.feed(decoder.write(bytes));
       for (const data of pendingEvents.splice(0)) {
         idleTimer.refresh();
         if (data === '[DONE]') return finishReason ?? 'stop';
