@@ -202,6 +202,16 @@ test('a draft survives a restart', async () => {
   expect((await relaunchAfterKill(engine)).conversations.getDraft(chatId)).toBe('Unsent');
 });
 
+test('a draft keeps its attachments apart from those of other conversations', async () => {
+  const { engine, chatId } = await launchChat();
+  const image = await attachImage(engine);
+
+  engine.conversations.saveDraftAttachments(chatId, [image]);
+  engine.conversations.saveDraftAttachments(await createConversation(engine), []);
+
+  expect(engine.conversations.getDraftAttachments(chatId)).toEqual([image]);
+});
+
 describe('sharing as Markdown', () => {
   async function shareMarkdown(question: string, answer: string): Promise<string> {
     const { engine, chatId } = await launchChat();

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Failure } from '@/types/AppError';
+import type { Attachment } from '@/types/attachment';
 import type {
   Conversation,
   ConversationSummary,
@@ -61,6 +62,9 @@ export interface ConversationService {
   shareConversation(conversationId: string, format: 'markdown' | 'pdf'): Promise<void>;
   getDraft(conversationId: string): string;
   saveDraft(conversationId: string, text: string): void;
+  /** Unlike the text, a draft's attachments are held in memory only. */
+  getDraftAttachments(conversationId: string): Attachment[];
+  saveDraftAttachments(conversationId: string, attachments: Attachment[]): void;
 }
 
 /** For the services that write conversations themselves. */

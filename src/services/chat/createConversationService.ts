@@ -11,6 +11,7 @@ import { addTranscriptFields } from '@/db/transcriptRepository';
 import type { ArtifactService } from '@/services/artifacts/ArtifactService';
 import type { ModelCatalog } from '@/services/models/ModelCatalog';
 import type { ServiceContext } from '@/services/ServiceContext';
+import type { Attachment } from '@/types/attachment';
 import type { Conversation } from '@/types/conversation';
 
 import { createConversationViews } from './conversations/createConversationViews';
@@ -35,6 +36,7 @@ export async function createConversationService(
   const { adapters, database, i18n } = context;
   const { refreshMessage, ...views } = await createConversationViews(database);
   const deletionListeners: ((conversationIds: string[]) => void)[] = [];
+  const draftAttachments = new Map<string, Attachment[]>();
 
   async function createConversation(): Promise<Conversation> {
     const model = models.getDefaultModel();
@@ -78,6 +80,7 @@ export async function createConversationService(
     await database.transaction((session) =>
       markConversationsDeleted(session, conversationIds, Date.now()),
     );
+    for (const conversationId of conversationIds) draftAttachments.delete(conversationId);
     deletionListeners.forEach((listener) => listener(conversationIds));
     await refreshAllConversations();
     await purgeDeletedConversations(context);
@@ -131,6 +134,9 @@ export async function createConversationService(
     searchConversations: (query) => searchConversations(database, query),
     getDraft: (conversationId) => readDraft(adapters.keyValue, conversationId),
     saveDraft: (conversationId, text) => writeDraft(adapters.keyValue, conversationId, text),
+    getDraftAttachments: (conversationId) => draftAttachments.get(conversationId) ?? [],
+    saveDraftAttachments: (conversationId, attachments) =>
+      void draftAttachments.set(conversationId, attachments),
     subscribeToDeletion: (listener) => void deletionListeners.push(listener),
   };
 }
