@@ -122,8 +122,10 @@ describe('request', () => {
     expect(body.options).toMatchObject({ temperature: 0, num_predict: 200 });
   });
 
-  test('forbids truncation of a prompt that has one user message', async () => {
-    expect(await getChatBody()).toMatchObject({ truncate: false });
+  test.each([1, 2])('forbids truncation of a prompt that has %i user messages', async (length) => {
+    const messages = Array.from({ length }, () => ({ role: 'user' as const, text: 'Hi' }));
+
+    expect(await getChatBody({ messages })).toMatchObject({ truncate: false });
   });
 });
 

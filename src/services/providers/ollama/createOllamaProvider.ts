@@ -59,9 +59,9 @@ function toChatBody(request: ReplyRequest): object {
     messages: request.messages.map(toOllamaMessage),
     tools: toOpenAiTools(request.tools),
     stream: true,
-    // Prompt sizes are estimates. If one is too low, Ollama may drop the oldest turns, but a message
-    // that does not fit on its own must fail instead of being cut silently.
-    truncate: request.messages.filter((message) => message.role === 'user').length > 1,
+    // By default Ollama drops the oldest turns silently. On a refusal the chat service drops them
+    // instead, and tells the user.
+    truncate: false,
     options: {
       num_ctx: request.model.contextTokens,
       num_predict: request.maxOutputTokens,
