@@ -61,6 +61,19 @@ function isContinuation(actual: ResumePoint, expected: ResumePoint): boolean {
 }
 
 /**
+ * On iOS, a read from expo/fetch never settles, even on an abort, if the connection was lost before
+ * the first read.
+ */
+function rejectOnAbort<T>(operation: Promise<T>, signal: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => reject(new Error('signal aborted'));
+    if (signal.aborted) handleAbort();
+    signal.addEventListener('abort', handleAbort);
+    operation.then(resolve, reject).finally(() => signal.removeEventListener('abort', handleAbort));
+  });
+}
+
+/**
  * Requests a file from `resumePoint`, or from its start if the server cannot continue the same file.
  * A lost or stalled connection, and an aborted `signal`, throw `download_interrupted`.
  */
@@ -72,11 +85,12 @@ export async function openDownload(
 ): Promise<Download> {
   const controller = new AbortController();
   const close = (): void => controller.abort();
+  const requestSignal = signal ? AbortSignal.any([signal, controller.signal]) : controller.signal;
 
   async function awaitNetwork<T>(operation: Promise<T>): Promise<T> {
     const timer = setTimeout(close, STALL_TIMEOUT_MS);
     try {
-      return await operation;
+      return await rejectOnAbort(operation, requestSignal);
     } catch (cause) {
       throw new AppError('download_interrupted', 'connection failed or stalled', { cause });
     } finally {
@@ -85,10 +99,7 @@ export async function openDownload(
   }
 
   const response = await awaitNetwork(
-    fetch(url, {
-      headers: getRequestHeaders(resumePoint),
-      signal: signal ? AbortSignal.any([signal, controller.signal]) : controller.signal,
-    }),
+    fetch(url, { headers: getRequestHeaders(resumePoint), signal: requestSignal }),
   );
   const { status, ok, body } = response;
   const actualPoint = readResumePoint(response);
