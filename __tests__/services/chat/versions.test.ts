@@ -8,6 +8,7 @@ import {
   sendText,
   waitForReply,
 } from './support/launchEngine';
+import { SMALL_MODEL } from './support/testModels';
 
 /** Two turns, the first with a file, whose first question was then edited. */
 async function editFirstQuestion() {
@@ -101,4 +102,33 @@ test('continuing extends the same reply and adds its tokens', async () => {
     { text: 'Count' },
     { id, text: 'One two', status: 'done', finishReason: 'stop', outputTokens: 10 },
   ]);
+});
+
+describe('continuing a reply that filled the context', () => {
+  async function continueLongReply(earlierTexts: string[] = []) {
+    const { engine, chatId } = await launchChat(SMALL_MODEL);
+    for (const text of earlierTexts) await sendText(engine, chatId, text);
+    const replyText = `${'word '.repeat(1200)}last`;
+    engine.provider.queueReply(createTextEvent(replyText), { type: 'finish', reason: 'length' });
+    const { id } = await sendText(engine, chatId, 'Write a story');
+    const reply = await waitForReply(await engine.chat.continueReply(id));
+    return { reply, request: engine.provider.requests.at(-1) };
+  }
+
+  test('sends the question and the end of the reply', async () => {
+    const { request } = await continueLongReply();
+
+    expect(request?.messages).toMatchObject([
+      { role: 'system' },
+      { role: 'user', text: 'Write a story' },
+      { role: 'assistant', text: expect.stringMatching(/word last$/) },
+      { role: 'user' },
+    ]);
+  });
+
+  test('stores how many earlier messages it omitted', async () => {
+    const { reply } = await continueLongReply(['word '.repeat(500)]);
+
+    expect(reply.omittedMessageCount).toBe(2);
+  });
 });

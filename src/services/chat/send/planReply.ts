@@ -5,7 +5,8 @@ import type { PromptImage } from '@/types/reply';
 
 import type { ChatContext } from '../ChatDependencies';
 import type { BlockReason, ReplyOptions } from '../ChatService';
-import { buildPrompt, type HistoryMessage } from '../prompt/buildPrompt';
+import { buildContinuationPrompt } from '../prompt/buildContinuationPrompt';
+import { buildPrompt } from '../prompt/buildPrompt';
 import { createMediaRequest } from '../reply/createMediaRequest';
 import type { GenerationRequest } from '../reply/ReplyGeneration';
 import { findMediaOrder } from './findMediaOrder';
@@ -15,14 +16,6 @@ export interface ReplyPlan {
   type: 'plan';
   request: GenerationRequest;
   omittedMessageCount: number;
-}
-
-const CONTINUE_PROMPT =
-  'Your reply was cut off. Continue it from exactly where it stopped, without repeating anything.';
-
-function buildHistory({ action, path, input }: TurnInput): HistoryMessage[] {
-  if (input) return [...path, { role: 'user', ...input }];
-  return action.type === 'continue' ? [...path, { role: 'user', text: CONTINUE_PROMPT }] : path;
 }
 
 /** An earlier image whose file is gone is skipped, or it would block the conversation for good. */
@@ -42,7 +35,7 @@ async function planChatReply(
   model: Model,
   options: ReplyOptions,
 ): Promise<ReplyPlan> {
-  const { conversation, path, input } = turn;
+  const { action, conversation, path, input } = turn;
   const hasNewImage = input?.attachments.some((attachment) => attachment.kind === 'image');
   if (hasNewImage && !model.capabilities.includes('vision')) {
     throw new AppError('vision_required', `Model ${model.id} lacks the capability vision`, {
@@ -50,9 +43,10 @@ async function planChatReply(
     });
   }
   const previousReply = path.filter((message) => message.role === 'assistant').pop();
-  const { omittedMessageCount, ...prompt } = await buildPrompt({
+  const buildTurnPrompt = action.type === 'continue' ? buildContinuationPrompt : buildPrompt;
+  const { omittedMessageCount, ...prompt } = await buildTurnPrompt({
     model,
-    history: buildHistory(turn),
+    history: input ? [...path, { role: 'user', ...input }] : path,
     presetPrompt: context.presets.getPreset(conversation.presetId)?.systemPrompt,
     spokenLanguage: options.spokenLanguage,
     maxOutputTokens: conversation.maxOutputTokens ?? undefined,

@@ -53,8 +53,9 @@ export async function saveTurn(
   const model = { modelId: request.model.id, modelName: request.model.name };
   const pending = { ...model, status: 'pending', failure: null, finishReason: null } as const;
   if (action.type === 'continue') {
-    await updateMessage(session, action.message.id, pending);
-    return { reply: { ...action.message, ...pending }, changedSeq: action.message.seq };
+    const changes = { ...pending, omittedMessageCount };
+    await updateMessage(session, action.message.id, changes);
+    return { reply: { ...action.message, ...changes }, changedSeq: action.message.seq };
   }
 
   const [lastActive] = await selectActiveMessages(session, { conversationId, limit: 1 });
