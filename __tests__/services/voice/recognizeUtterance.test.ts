@@ -55,3 +55,15 @@ test('resolves with the interim text when the recogniser never ends', async () =
   jest.advanceTimersByTime(END_TIMEOUT_MS);
   expect(await result).toEqual({ transcript: 'Oui', errorCode: null });
 });
+
+test('leaves no timer when the recogniser fails to start', () => {
+  const recognizer = {
+    start() {
+      throw new Error('start failed');
+    },
+  };
+  expect(() =>
+    recognizeUtterance(recognizer, { language: 'fr-FR', isOnDevice: true }, {}),
+  ).toThrow();
+  expect(jest.getTimerCount()).toBe(0);
+});

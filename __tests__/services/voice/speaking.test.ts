@@ -29,6 +29,13 @@ test('speaks the first sentence while the model is still generating', async () =
   expect(app.chat.store.getState().activeReplies).toHaveProperty([app.conversationId]);
 });
 
+test('speaks the answer instead of the queued text that a lone closing tag makes reasoning', async () => {
+  const app = await startSpeakingAnswer();
+  await app.llama.finishWith('</think>Oui.');
+  await waitUntil(() => app.speech.utterances.length > 1);
+  expect(app.getSpokenTexts().slice(1)).toEqual(['Oui.']);
+});
+
 test('splits a 9,000-character sentence under the synthesiser limit', async () => {
   const app = await startVoiceTest();
   await app.openSession();

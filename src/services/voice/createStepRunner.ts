@@ -56,16 +56,16 @@ export function createStepRunner(
     signal: AbortSignal,
   ): Promise<Step> {
     store.setState({ phase: 'thinking' });
-    const queue = speaker.openQueue();
-    const reply = await speakReply({
+    const spokenReply = await speakReply({
       conversationId,
       completion,
       chatStore: chat.store,
       store,
-      queue,
+      speaker,
       signal,
     });
-    if (!reply) return { type: 'idle' };
+    if (!spokenReply) return { type: 'idle' };
+    const { reply, queue } = spokenReply;
     const locale = getAnnouncementLocale();
     for (const { fileName } of reply.artifacts) {
       queue.add(i18n.t('voice:fileReady', { fileName, lng: locale }), locale);

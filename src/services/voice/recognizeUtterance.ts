@@ -32,7 +32,7 @@ export function recognizeUtterance(
 ): Recognition {
   const outcome: RecognitionResult = { transcript: '', errorCode: null };
   let isEnding = false;
-  let timer = setTimeout(abort, SILENCE_TIMEOUT_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let resolveResult: (value: RecognitionResult) => void;
   const result = new Promise<RecognitionResult>((resolve) => {
     resolveResult = resolve;
@@ -93,5 +93,6 @@ export function recognizeUtterance(
   }
 
   const session = recognizer.start(options, handleEvent);
+  restartTimer(abort, SILENCE_TIMEOUT_MS);
   return { result, finish, abort };
 }

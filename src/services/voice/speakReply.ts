@@ -1,7 +1,7 @@
 import type { TranscriptMessage } from '@/types/conversation';
 
 import type { ChatService } from '../chat/ChatService';
-import type { SpeechQueue } from './createSpeaker';
+import type { Speaker, SpeechQueue } from './createSpeaker';
 import { splitSentences } from './splitSentences';
 import { toSpeechText } from './toSpeechText';
 import type { VoiceStore } from './VoiceService';
@@ -11,8 +11,14 @@ export interface SpeakReplyOptions {
   completion: Promise<TranscriptMessage | null>;
   chatStore: ChatService['store'];
   store: VoiceStore;
-  queue: SpeechQueue;
+  speaker: Pick<Speaker, 'openQueue'>;
   signal: AbortSignal;
+}
+
+export interface SpokenReply {
+  reply: TranscriptMessage;
+  /** Holds the sentences that are not spoken yet. */
+  queue: SpeechQueue;
 }
 
 /** Queues each sentence of a reply as soon as it is complete. Resolves to null when aborted. */
@@ -21,13 +27,21 @@ export async function speakReply({
   completion,
   chatStore,
   store,
-  queue,
+  speaker,
   signal,
-}: SpeakReplyOptions): Promise<TranscriptMessage | null> {
+}: SpeakReplyOptions): Promise<SpokenReply | null> {
+  let queue = speaker.openQueue();
   let queuedCount = 0;
   let lastMarkdown = '';
 
-  function queueSentences(speechText: string): void {
+  function queueSentences(markdown: string, isComplete: boolean): void {
+    // A lone `</think>` turns the text so far into reasoning, and the answer starts again.
+    if (!markdown.trim().startsWith(lastMarkdown.trim())) {
+      queue = speaker.openQueue();
+      queuedCount = 0;
+    }
+    lastMarkdown = markdown;
+    const speechText = toSpeechText(markdown) + (isComplete ? '\n' : '');
     const newSentences = splitSentences(speechText).sentences.slice(queuedCount);
     queuedCount += newSentences.length;
     newSentences.forEach((sentence) => queue.add(sentence));
@@ -36,15 +50,14 @@ export async function speakReply({
 
   const unsubscribe = chatStore.subscribe(({ activeReplies }) => {
     const markdown = activeReplies[conversationId]?.text;
-    if (signal.aborted || !markdown || markdown === lastMarkdown) return;
-    lastMarkdown = markdown;
-    queueSentences(toSpeechText(markdown));
+    if (signal.aborted || markdown === undefined || markdown === lastMarkdown) return;
+    queueSentences(markdown, false);
   });
   const aborted = new Promise<null>((resolve) =>
     signal.addEventListener('abort', () => resolve(null)),
   );
   const reply = await Promise.race([completion, aborted]).finally(unsubscribe);
   if (!reply || signal.aborted) return null;
-  queueSentences(`${toSpeechText(reply.text)}\n`);
-  return reply;
+  queueSentences(reply.text, true);
+  return { reply, queue };
 }
