@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildPrompt } from '@/services/chat/prompt/buildPrompt';
+import { createMediaRequest } from '@/services/chat/reply/createMediaRequest';
 import { ReplyGeneration, type GenerationRequest } from '@/services/chat/reply/ReplyGeneration';
-import { MEDIA_KINDS } from '@/types/artifact';
+import { getPromptedMediaKind } from '@/services/models/getPromptedMediaKind';
 
 import { CliError } from './CliError';
 import type { ChatSession } from './createChatSession';
@@ -14,12 +15,10 @@ const PRINT_INTERVAL_MS = 30;
 
 async function buildRequest(session: ChatSession, text: string): Promise<GenerationRequest> {
   const { conversationId, model } = session;
-  const userMessage = { role: 'user', text } as const;
-  const kind = MEDIA_KINDS.find((mediaKind) => model.capabilities.includes(mediaKind));
-  if (kind && !model.canChat) {
-    return { conversationId, model, messages: [userMessage], tools: [], media: { kind } };
-  }
-  const history = [...session.history, userMessage];
+  const kind = getPromptedMediaKind(model);
+  if (kind) return createMediaRequest(conversationId, model, { kind, prompt: text });
+
+  const history = [...session.history, { role: 'user', text } as const];
   const { messages, tools, omittedMessageCount } = await buildPrompt({ model, history });
   if (omittedMessageCount > 0) {
     writeNotice(`The first ${omittedMessageCount} messages no longer fit the model’s context.`);
@@ -62,6 +61,9 @@ export async function runTurn(session: ChatSession, text: string): Promise<void>
     clearTimeout(printTimer);
     const snapshot = generation.getSnapshot();
     printer.printResult({ modelId: model.id, status, snapshot, files });
+    if (snapshot.droppedTurnCount > 0) {
+      writeNotice('The chat was too long for the model, so its older messages were left out.');
+    }
     if (snapshot.text !== '' || files.length > 0) {
       session.history.push(
         { role: 'user', text },

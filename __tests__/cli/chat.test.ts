@@ -48,7 +48,19 @@ test('sends the earlier turns with the next message', async () => {
   });
 });
 
-test('forgets the earlier turns after /new', async () => {
+test('says that it dropped older turns when the server finds the prompt too long', async () => {
+  const cli = await createCli();
+  const tooLongFrame = { type: 'error', code: 'prompt_too_long', message: '', outputTokens: 0 };
+  cli.server.replies.push(createTextReply('First'), [tooLongFrame], createTextReply('Second'));
+  const chat = cli.startInTerminal('chat');
+
+  await typeEntries(chat, ['One', 'Two', '/exit']);
+  await chat.completion;
+
+  expect(chat.result.stdout).toContain('older messages were left out');
+});
+
+test('clears the earlier turns after /new', async () => {
   const cli = await runChat(['One', '/new', 'Two']);
 
   expect(cli.server.frames.at(-1)).toMatchObject({ text: 'Two', history: [{ role: 'system' }] });

@@ -1,3 +1,4 @@
+import { getPromptedMediaKind } from '@/services/models/getPromptedMediaKind';
 import { AppError } from '@/types/AppError';
 import { MEDIA_KINDS } from '@/types/artifact';
 import type { Message } from '@/types/conversation';
@@ -27,8 +28,8 @@ export function findMediaOrder(
     const failedOrder = findFailedOrder(action.message, model);
     if (failedOrder) return failedOrder;
   }
-  const kind = MEDIA_KINDS.find((mediaKind) => model.capabilities.includes(mediaKind));
-  if (model.canChat || !kind) return null;
+  const kind = getPromptedMediaKind(model);
+  if (!kind) return null;
   if (input?.attachments.length || action.type === 'continue') {
     throw new AppError('description_required', `Model ${model.id} takes only a text prompt`, {
       params: { modelName: model.name },
