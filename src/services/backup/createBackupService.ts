@@ -7,8 +7,6 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { AppError } from '@/types/AppError';
 
 import type { BackupService, BackupState, ExportSummary, ImportSummary } from './BackupService';
-import { exportArchive } from './exportArchive';
-import { importArchive } from './importArchive';
 
 export interface BackupDependencies {
   conversations: Pick<ConversationUpdates, 'refreshAllConversations'>;
@@ -26,6 +24,7 @@ const PICKER_MIME_TYPES = [
 ];
 const PROGRESS_STEP_COUNT = 100;
 
+/** The archive modules load on first use, because fflate builds its tables when it is evaluated. */
 export function createBackupService(
   context: ServiceContext,
   { conversations, presets }: BackupDependencies,
@@ -61,6 +60,7 @@ export function createBackupService(
       // The receiving app may read an export later, so it stays until the next export or launch.
       await files.deletePath(EXPORT_PATH);
       try {
+        const { exportArchive } = await import('./exportArchive');
         return await exportArchive(context, EXPORT_PATH, onProgress);
       } catch (error) {
         await files.deletePath(EXPORT_PATH);
@@ -78,6 +78,7 @@ export function createBackupService(
     return runOperation('import', async (onProgress) => {
       try {
         await files.importFile(pickedFile.uri, IMPORT_PATH);
+        const { importArchive } = await import('./importArchive');
         const summary = await importArchive(context, IMPORT_PATH, onProgress);
         await Promise.all([presets.refreshPresets(), conversations.refreshAllConversations()]);
         return summary;

@@ -1,6 +1,7 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { FileSystem } from '@/adapters/FileSystem';
+import { concatenateBytes } from '@/services/concatenateBytes';
 import { AppError } from '@/types/AppError';
 
 import { readChunks } from './readChunks';
@@ -16,16 +17,6 @@ const CHUNK_BYTES = 1_000_000;
 // The limits of a ZIP file without the ZIP64 extension, which fflate does not write.
 const MAX_ENTRY_COUNT = 65_534;
 const MAX_ARCHIVE_BYTES = 4_000_000_000;
-
-function concatenateChunks(chunks: Uint8Array[], byteCount: number): Uint8Array {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Appends a ZIP file to `path`, holding about one chunk in memory. */
 export function createZipWriter(files: FileSystem, path: string): ZipWriter {
@@ -47,7 +38,7 @@ export function createZipWriter(files: FileSystem, path: string): ZipWriter {
       throw new AppError('backup_too_large', message, { params });
     }
     if (pendingByteCount < minByteCount) return;
-    const bytes = concatenateChunks(pendingChunks.splice(0), pendingByteCount);
+    const bytes = concatenateBytes(pendingChunks.splice(0));
     writtenByteCount += pendingByteCount;
     pendingByteCount = 0;
     await files.appendBytes(path, bytes);

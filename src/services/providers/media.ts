@@ -11,16 +11,6 @@ export const MEDIA_TIMEOUT: ReplyTimeout = {
   errorCode: 'reply_media_timeout',
 };
 
-export function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
 export function decodeBase64(base64: string): Uint8Array {
   try {
     return fromBase64(base64);

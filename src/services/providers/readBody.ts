@@ -1,9 +1,8 @@
 import { createParser } from 'eventsource-parser';
 
 import { assertMediaSize } from '@/services/artifacts/limits';
+import { concatenateBytes } from '@/services/concatenateBytes';
 import { AppError } from '@/types/AppError';
-
-import { concatenateBytes } from './media';
 
 /** Bounds the memory of a stream without line breaks. An inline image is the longest valid line. */
 export const MAX_LINE_LENGTH = 64_000_000;

@@ -1,12 +1,13 @@
 import { parseJson } from '@/api/parseJson';
 import { assertMediaSize } from '@/services/artifacts/limits';
+import { concatenateBytes } from '@/services/concatenateBytes';
 import { AppError } from '@/types/AppError';
 import { getUpstreamName } from '@/types/model';
 import type { FinishReason, ReplyEvent, ReplyRequest } from '@/types/reply';
 
 import { createMediaEvent } from '../createMediaEvent';
 import type { ReplyWriter } from '../createReplyStream';
-import { concatenateBytes, decodeBase64 } from '../media';
+import { decodeBase64 } from '../media';
 import { toOpenAiMessage, toOpenAiTools } from '../openAiFormat';
 import { readEventData } from '../readBody';
 import { chatChunkSchema, type ChatDelta } from './chatChunkSchema';
