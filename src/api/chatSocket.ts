@@ -10,7 +10,7 @@ export type SendFrame = components['schemas']['SendFrame'];
 type ClientFrame = components['schemas']['ClientFrame'];
 
 /** How long the socket stays open after a stop, to receive the frame that has the new balance. */
-export const STOP_TIMEOUT_MS = 5_000;
+const STOP_TIMEOUT_MS = 5_000;
 
 const NORMAL_CLOSE_CODE = 1000;
 const ERROR_CODE_BY_CLOSE_CODE: Partial<Record<number, ErrorCode>> = {

@@ -1,8 +1,8 @@
 import { AppError } from '@/types/AppError';
 
-export const MAX_CELL_COUNT = 200_000;
+const MAX_CELL_COUNT = 200_000;
 export const MAX_SLIDE_COUNT = 200;
-export const MAX_CONTENT_BYTES = 5_000_000;
+const MAX_CONTENT_BYTES = 5_000_000;
 export const MAX_MEDIA_BYTES = 200_000_000;
 
 export function assertCellCount(cellCount: number): void {

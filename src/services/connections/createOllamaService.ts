@@ -9,7 +9,7 @@ import { listOllamaModels } from './listOllamaModels';
 import type { OllamaConnection, OllamaService } from './OllamaService';
 import { parseOllamaUrl } from './parseOllamaUrl';
 
-export const LISTING_TIMEOUT_MS = 10_000;
+const LISTING_TIMEOUT_MS = 10_000;
 export const RETRY_DELAY_MS = 30_000;
 
 /** The characters that an HTTP header value can hold, without spaces. */

@@ -7,7 +7,7 @@ import { rawTextSchema, textSchema } from '../content/textSchema';
 import { parseMarkdownDocument } from '../markdown/parseMarkdownBlocks';
 import { expandBlock } from './expandBlock';
 
-export const MAX_HEADING_LEVEL = 3;
+const MAX_HEADING_LEVEL = 3;
 /** Word's own limit. */
 const MAX_COLUMN_COUNT = 63;
 

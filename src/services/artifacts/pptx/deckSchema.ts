@@ -9,8 +9,8 @@ import { chartSchema } from './chartSchema';
 
 /** Within these limits the layout can fit any title and any table row on a slide. */
 export const MAX_TITLE_LENGTH = 160;
-export const MAX_TABLE_COLUMN_COUNT = 10;
-export const MAX_TABLE_ROW_LENGTH = 400;
+const MAX_TABLE_COLUMN_COUNT = 10;
+const MAX_TABLE_ROW_LENGTH = 400;
 
 /** Models put a slide's text in any of these fields. Each becomes bullets, in this order. */
 const BULLET_FIELDS =

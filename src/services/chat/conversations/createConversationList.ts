@@ -12,7 +12,7 @@ export interface ConversationList {
   loadMore(): Promise<void>;
 }
 
-export const LIST_PAGE_SIZE = 30;
+const LIST_PAGE_SIZE = 30;
 
 export function createConversationList(database: Database): ConversationList {
   const store = createStore<ConversationListState>(() => ({ conversations: [], hasMore: false }));

@@ -21,7 +21,7 @@ export interface LiveTranscript extends Omit<Transcript, 'close'> {
   refresh(minSeq: number): Promise<void>;
 }
 
-export const TRANSCRIPT_PAGE_SIZE = 50;
+const TRANSCRIPT_PAGE_SIZE = 50;
 /** How many messages are loaded above a revealed one. */
 const REVEAL_CONTEXT_SIZE = 4;
 

@@ -7,7 +7,7 @@ import { assertGgufMagic, MAGIC_BYTE_COUNT } from '../gguf/parseGgufHeader';
 import { getNameFromFileName } from '../modelFiles';
 import { type Download, openDownload, START_OF_FILE } from './openDownload';
 
-export const downloadUrlSchema = z.url({ protocol: /^https?$/ });
+const downloadUrlSchema = z.url({ protocol: /^https?$/ });
 
 async function readFirstBytes(download: Download): Promise<Uint8Array> {
   const bytes: number[] = [];

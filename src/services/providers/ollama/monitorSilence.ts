@@ -5,7 +5,7 @@ import { readText } from '../readBody';
 import { waitForDelay } from '../waitForDelay';
 import type { OllamaClient } from './createOllamaClient';
 
-export const MAX_SILENCE_MS = 10 * 60_000;
+const MAX_SILENCE_MS = 10 * 60_000;
 const PROBE_INTERVAL_MS = 5_000;
 
 async function isServerAnswering(client: OllamaClient, signal: AbortSignal): Promise<boolean> {

@@ -12,7 +12,7 @@ import { waitForDelay } from '../waitForDelay';
 import type { OpenRouterClient } from './createOpenRouterClient';
 import { getMediaPrompt } from './getMediaPrompt';
 
-export const VIDEO_DEADLINE_MS = 20 * 60_000;
+const VIDEO_DEADLINE_MS = 20 * 60_000;
 const INITIAL_POLL_DELAY_MS = 2_000;
 const MAX_POLL_DELAY_MS = 30_000;
 
