@@ -11,7 +11,7 @@ const count = z.coerce.number().int().min(0);
 
 const variablesSchema = z.object({
   DATABASE_URL: requiredString.regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// URL'),
-  DATABASE_POOL_SIZE: count.min(1).default(10),
+  DATABASE_POOL_SIZE: count.min(1).default(20),
   HOST: z.string().default('127.0.0.1'),
   PORT: count.max(65_535).default(8787),
   PUBLIC_URL: baseUrl,
