@@ -17,7 +17,7 @@ const PLAN_REVIEW_BATCH_SIZE = 500;
 const REVOKED_TOKEN_RETENTION_DAYS = 30;
 const EXPIRING_TABLES = [signInRequests, pairingCodes, smsVerifications, smsParts, smsDeliveries];
 
-/** Reading an account applies its expiry too. This closes the sockets of one that nobody reads. */
+/** Loading an account applies its expiry too. This closes the device sockets of an idle one. */
 async function reviewDuePlans(context: ServerContext): Promise<void> {
   const dueAccounts = await context.db
     .select({ id: accounts.id })

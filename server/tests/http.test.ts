@@ -12,13 +12,13 @@ test('openapi.json is current (run npm run openapi:generate)', () => {
   expect(committed).toBe(renderOpenApiDocument());
 });
 
-test('reports health while the database answers', async () => {
+test('reports health while the database is reachable', async () => {
   const { api } = await startTestServer();
 
   expect(await api.request('GET /health')).toMatchObject({ status: 200, body: { status: 'ok' } });
 });
 
-test('answers an unknown route with not_found', async () => {
+test('returns not_found for an unknown route', async () => {
   const { api } = await startTestServer();
 
   expect((await api.request('GET /missing')).body.error?.code).toBe('not_found');
@@ -32,7 +32,7 @@ test('names the invalid field of a body', async () => {
   expect(body.error).toEqual({ code: 'invalid_request', message: expect.stringMatching(/^email/) });
 });
 
-test('answers malformed JSON with invalid_request', async () => {
+test('returns invalid_request for malformed JSON', async () => {
   const { url } = await startTestServer();
   const headers = { 'content-type': 'application/json' };
 

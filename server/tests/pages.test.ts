@@ -96,7 +96,7 @@ test('a page allows no script and is not cached', async () => {
   expect(headers.get('cache-control')).toBe('no-store');
 });
 
-test('a device label stays text', async () => {
+test('escapes HTML in a device label', async () => {
   const { server, user } = await startWithProUser();
   const code = await createPairingCode(user);
   await server.api.request('POST /devices/claim', { code, label: '<b>"Laptop"</b>' });

@@ -60,7 +60,7 @@ export class ChatConnection {
     }
   }
 
-  /** Terminates the socket if the previous ping is still unanswered. */
+  /** Terminates the socket if the previous ping got no pong. */
   sendPing(): void {
     if (this.isAwaitingPong) return this.socket.terminate();
     this.isAwaitingPong = true;
@@ -117,7 +117,7 @@ export class ChatConnection {
       principal = await authenticateToken(this.context, frame.token);
     } catch (error) {
       this.context.logger.error({ err: error }, 'socket authentication failed');
-      return void this.close(CLOSE_CODES.tryAgainLater, 'The database does not answer');
+      return void this.close(CLOSE_CODES.tryAgainLater, 'The database query failed');
     } finally {
       this.socket.resume();
     }

@@ -28,7 +28,7 @@ type Outcome =
   | { type: 'stop' }
   | { type: 'error'; code: ReplyErrorCode; message: string; resetAt?: string };
 
-type Charge = Pick<FinalFrame, 'outputTokens' | 'balance'>;
+type SettlementFields = Pick<FinalFrame, 'outputTokens' | 'balance'>;
 
 function toErrorOutcome(
   { logger }: ServerContext,
@@ -86,7 +86,7 @@ async function chargeReply(
   context: ServerContext,
   reservation: Reservation,
   measuredTokens: number,
-): Promise<Charge> {
+): Promise<SettlementFields> {
   try {
     const { outputTokens, account } = await pRetry(
       () => settleReply(context, reservation, measuredTokens),
@@ -109,7 +109,7 @@ async function executeReply(
   context: ServerContext,
   request: ReplyRequest,
   requestId: string,
-): Promise<Outcome & Charge> {
+): Promise<Outcome & SettlementFields> {
   let admission: Admission;
   try {
     admission = await admitReply(context, request.accountId, { ...request.frame, requestId });

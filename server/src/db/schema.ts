@@ -25,9 +25,9 @@ export const modelSourceEnum = pgEnum('model_source', MODEL_SOURCES);
 export const storeEnum = pgEnum('store', STORES);
 export const purchaseStatusEnum = pgEnum('purchase_status', PURCHASE_STATUSES);
 
-const instant = () => timestamp({ withTimezone: true });
-const tokenCount = () => bigint({ mode: 'number' }).notNull().default(0);
-const accountReference = () =>
+const defineTimestamp = () => timestamp({ withTimezone: true });
+const defineTokenCount = () => bigint({ mode: 'number' }).notNull().default(0);
+const defineAccountReference = () =>
   uuid()
     .notNull()
     .references(() => accounts.id, { onDelete: 'cascade' });
@@ -42,18 +42,18 @@ export const accounts = pgTable(
     grantedPlan: planEnum().notNull().default('free'),
     plan: planEnum().notNull().default('free'),
     billingPeriod: billingPeriodEnum().notNull().default('monthly'),
-    planExpiresAt: instant(),
+    planExpiresAt: defineTimestamp(),
     scheduledPlan: planEnum(),
     /** The next instant at which a purchased term starts or ends. */
-    planReviewAt: instant(),
+    planReviewAt: defineTimestamp(),
     /** Allowance periods start a whole number of months after this instant. */
-    periodAnchor: instant().notNull(),
-    periodStart: instant().notNull(),
-    periodEnd: instant().notNull(),
-    allowanceUsedTokens: tokenCount(),
-    prepaidTokens: tokenCount(),
-    totalOutputTokens: tokenCount(),
-    createdAt: instant().notNull(),
+    periodAnchor: defineTimestamp().notNull(),
+    periodStart: defineTimestamp().notNull(),
+    periodEnd: defineTimestamp().notNull(),
+    allowanceUsedTokens: defineTokenCount(),
+    prepaidTokens: defineTokenCount(),
+    totalOutputTokens: defineTokenCount(),
+    createdAt: defineTimestamp().notNull(),
   },
   (table) => [
     check('accounts_prepaid_tokens_check', sql`${table.prepaidTokens} >= 0`),
@@ -66,13 +66,13 @@ export const accessTokens = pgTable(
   'access_tokens',
   {
     id: uuid().primaryKey().defaultRandom(),
-    accountId: accountReference(),
+    accountId: defineAccountReference(),
     kind: tokenKindEnum().notNull(),
     tokenHash: text().unique('access_tokens_token_hash_unique'),
     label: text().notNull().default(''),
-    createdAt: instant().notNull(),
-    lastUsedAt: instant(),
-    revokedAt: instant(),
+    createdAt: defineTimestamp().notNull(),
+    lastUsedAt: defineTimestamp(),
+    revokedAt: defineTimestamp(),
   },
   (table) => [
     index().on(table.accountId),
@@ -87,31 +87,31 @@ export const signInRequests = pgTable('sign_in_requests', {
   tokenHash: text().notNull().unique('sign_in_requests_token_hash_unique'),
   codeHash: text().notNull(),
   attemptCount: integer().notNull().default(0),
-  expiresAt: instant().notNull(),
+  expiresAt: defineTimestamp().notNull(),
 });
 
 export const pairingCodes = pgTable('pairing_codes', {
-  accountId: accountReference().primaryKey(),
+  accountId: defineAccountReference().primaryKey(),
   codeHash: text().notNull().unique('pairing_codes_code_hash_unique'),
-  expiresAt: instant().notNull(),
+  expiresAt: defineTimestamp().notNull(),
 });
 
 /** The debit side of the ledger. A row with `reservedUntil` is a reply that has not settled. */
 export const usageEvents = pgTable(
   'usage_events',
   {
-    accountId: accountReference(),
+    accountId: defineAccountReference(),
     id: uuid().notNull(),
     modelId: text().notNull(),
     source: modelSourceEnum().notNull(),
-    outputTokens: tokenCount(),
-    occurredAt: instant().notNull(),
+    outputTokens: defineTokenCount(),
+    occurredAt: defineTimestamp().notNull(),
     /** The allowance period that `chargedAllowanceTokens` counts against. */
-    periodStart: instant().notNull(),
-    chargedAllowanceTokens: tokenCount(),
-    chargedPrepaidTokens: tokenCount(),
-    reservedTokens: tokenCount(),
-    reservedUntil: instant(),
+    periodStart: defineTimestamp().notNull(),
+    chargedAllowanceTokens: defineTokenCount(),
+    chargedPrepaidTokens: defineTokenCount(),
+    reservedTokens: defineTokenCount(),
+    reservedUntil: defineTimestamp(),
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),
@@ -128,27 +128,27 @@ export const purchases = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    accountId: accountReference(),
+    accountId: defineAccountReference(),
     store: storeEnum().notNull(),
     transactionId: text().notNull(),
     productId: text().notNull(),
     status: purchaseStatusEnum().notNull(),
     /** When the store stated `status`. Older statements are ignored. */
-    statusAt: instant().notNull(),
+    statusAt: defineTimestamp().notNull(),
     amountMinor: bigint({ mode: 'number' }).notNull(),
     currency: text().notNull(),
-    tokens: tokenCount(),
+    tokens: defineTokenCount(),
     /** The net amount that this purchase added to the prepaid balance. */
-    creditedTokens: tokenCount(),
+    creditedTokens: defineTokenCount(),
     plan: planEnum(),
     billingPeriod: billingPeriodEnum(),
     subscriptionId: text(),
     replacedSubscriptionId: text(),
-    startsAt: instant(),
-    expiresAt: instant(),
+    startsAt: defineTimestamp(),
+    expiresAt: defineTimestamp(),
     /** Access continues from `expiresAt` to this instant while a renewal is outstanding. */
-    graceExpiresAt: instant(),
-    createdAt: instant().notNull(),
+    graceExpiresAt: defineTimestamp(),
+    createdAt: defineTimestamp().notNull(),
   },
   (table) => [
     unique().on(table.store, table.transactionId),
@@ -160,17 +160,17 @@ export const purchases = pgTable(
 );
 
 export const smsVerifications = pgTable('sms_verifications', {
-  accountId: accountReference().primaryKey(),
+  accountId: defineAccountReference().primaryKey(),
   phoneNumber: text().notNull(),
   codeHash: text().notNull(),
   attemptCount: integer().notNull().default(0),
-  expiresAt: instant().notNull(),
+  expiresAt: defineTimestamp().notNull(),
 });
 
 /** Numbers that sent STOP. */
 export const smsOptOuts = pgTable('sms_opt_outs', {
   phoneNumber: text().primaryKey(),
-  createdAt: instant().notNull(),
+  createdAt: defineTimestamp().notNull(),
 });
 
 /** Parts of an incomplete inbound message, which can arrive at different instances. */
@@ -182,7 +182,7 @@ export const smsParts = pgTable(
     partNumber: integer().notNull(),
     /** Base64 of UTF-16 code units, because a part can end inside a surrogate pair. */
     content: text().notNull(),
-    expiresAt: instant().notNull(),
+    expiresAt: defineTimestamp().notNull(),
   },
   (table) => [primaryKey({ columns: [table.phoneNumber, table.reference, table.partNumber] })],
 );
@@ -190,7 +190,7 @@ export const smsParts = pgTable(
 /** Digests of recent inbound messages, by which a redelivery is recognised. */
 export const smsDeliveries = pgTable('sms_deliveries', {
   digest: text().primaryKey(),
-  expiresAt: instant().notNull(),
+  expiresAt: defineTimestamp().notNull(),
 });
 
 /** The table layout that rate-limiter-flexible requires. */

@@ -7,7 +7,7 @@ export const healthRouter = createRouter().openapi(getHealthRoute, async (c) => 
   try {
     await c.var.context.db.execute(sql`select 1`);
   } catch (error) {
-    throw new ApiError('service_unavailable', 'The database does not answer', { cause: error });
+    throw new ApiError('service_unavailable', 'The database query failed', { cause: error });
   }
   return c.json({ status: 'ok' as const }, 200);
 });

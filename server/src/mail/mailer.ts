@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config.js';
 
-// Below the app's 10 s request timeout, so that the user sees the server's answer.
+// Below the app's 10 s request timeout, so that the app receives the error response.
 const SMTP_TIMEOUT_MS = 8000;
 
 export interface Mail {

@@ -9,7 +9,7 @@ const entryShape = {
   contextTokens: z.int().positive(),
 };
 
-function listWithUniqueIds<Entry extends { id: string }>(entrySchema: z.ZodType<Entry>) {
+function createUniqueListSchema<Entry extends { id: string }>(entrySchema: z.ZodType<Entry>) {
   return z
     .array(entrySchema)
     .refine((entries) => new Set(entries.map(({ id }) => id)).size === entries.length, {
@@ -19,15 +19,15 @@ function listWithUniqueIds<Entry extends { id: string }>(entrySchema: z.ZodType<
 }
 
 const modelsFileSchema = z.object({
-  hosted: listWithUniqueIds(
+  hosted: createUniqueListSchema(
     z.object({
       ...entryShape,
       upstreamModel: z.string().min(1),
       maxOutputTokens: z.int().positive(),
     }),
   ),
-  freeImageModels: listWithUniqueIds(z.object({ id: z.string().min(1) })),
-  downloads: listWithUniqueIds(
+  freeImageModels: createUniqueListSchema(z.object({ id: z.string().min(1) })),
+  downloads: createUniqueListSchema(
     z.object({
       ...entryShape,
       url: z.url({ protocol: /^https?$/ }),

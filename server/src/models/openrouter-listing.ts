@@ -48,7 +48,7 @@ async function fetchJson(url: string, dispatcher: Dispatcher): Promise<unknown> 
   const { statusCode, body } = await request(url, { dispatcher, signal });
   if (statusCode === 200) return body.json();
   await body.dump();
-  throw new Error(`GET ${url} answered with status ${statusCode}`);
+  throw new Error(`GET ${url} responded with status ${statusCode}`);
 }
 
 export async function fetchEntries(

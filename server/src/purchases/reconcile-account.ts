@@ -21,7 +21,7 @@ async function getUnspentTokens(
 }
 
 /**
- * Brings the account in line with a purchase that is new or has changed, and saves it. The caller
+ * Updates the account for a purchase that is new or has changed, and saves it. The caller
  * holds the account's lock.
  */
 export async function reconcileAccount(

@@ -34,7 +34,7 @@ function applyKeyword(context: ServerContext, keyword: Keyword, from: string): P
   return setOptOut(context, from, keyword === 'stop');
 }
 
-/** Does the quick part of handling an inbound part, and returns what is left to do. */
+/** Records an inbound part before it is acknowledged, and returns the response that is due. */
 export async function acceptPart(context: ServerContext, part: MessagePart): Promise<Reaction> {
   const accountId = await authenticateNumber(context, part.from);
 

@@ -33,7 +33,7 @@ async function getResponseText(
         : undefined;
     case 'answer': {
       const answer = await generateAnswer(context, reaction.question, signal);
-      // STOP can arrive while the model is writing.
+      // STOP can arrive during generation.
       if (await hasOptedOut(context, phoneNumber)) return undefined;
       if ('text' in answer) return answer.text;
       return (await permitNotice(context, phoneNumber, true)) ? answer.notice : undefined;

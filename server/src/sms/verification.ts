@@ -70,7 +70,7 @@ export async function sendVerificationCode(
   return { phoneNumber, expiresAt };
 }
 
-/** Links the number. It leaves any other account, since carriers reassign numbers. */
+/** Links the number. It is unlinked from any other account, since carriers reassign numbers. */
 export async function confirmVerificationCode(
   context: ServerContext,
   accountId: string,

@@ -54,7 +54,7 @@ export function toReplyError(failure: UpstreamFailure, now: Date): ReplyError {
     return new ReplyError('prompt_too_long', 'The prompt exceeds the context of the model');
   }
 
-  const cause = new Error(`The upstream answered with status ${status}`);
+  const cause = new Error(`The upstream responded with status ${status}`);
   return TIMEOUT_STATUSES.includes(status)
     ? new ReplyError('upstream_timeout', 'The upstream timed out', { cause })
     : new ReplyError('upstream_error', 'The upstream request failed', { cause });

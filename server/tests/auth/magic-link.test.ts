@@ -116,14 +116,17 @@ describe('verification', () => {
   test.each([
     [4, 200],
     [5, 400],
-  ])('after %i wrong guesses answers the right code with %i', async (guessCount, status) => {
-    const server = await startMailTestServer();
-    const { code } = await server.requestMail(EMAIL);
-    const guess = () => verify(server, { email: EMAIL, code: 'wrong' });
-    await Promise.all(Array.from({ length: guessCount }, guess));
+  ])(
+    'after %i wrong attempts responds to the correct code with status %i',
+    async (guessCount, status) => {
+      const server = await startMailTestServer();
+      const { code } = await server.requestMail(EMAIL);
+      const guess = () => verify(server, { email: EMAIL, code: 'wrong' });
+      await Promise.all(Array.from({ length: guessCount }, guess));
 
-    expect((await verify(server, { email: EMAIL, code })).status).toBe(status);
-  });
+      expect((await verify(server, { email: EMAIL, code })).status).toBe(status);
+    },
+  );
 
   test('rejects the code of another address', async () => {
     const server = await startMailTestServer();
@@ -143,7 +146,7 @@ describe('verification', () => {
 });
 
 describe('limits', () => {
-  test('refuses a sixth mail to one address and says when to retry', async () => {
+  test('refuses a sixth mail to one address with a reset time', async () => {
     const server = await startMailTestServer();
     await Promise.all(Array.from({ length: 5 }, () => server.requestMail(EMAIL)));
 

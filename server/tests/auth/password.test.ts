@@ -38,7 +38,7 @@ test('rejects a password of fewer than 8 characters', async () => {
   expect(body.error?.code).toBe('invalid_request');
 });
 
-test('answers a wrong password and an unknown address alike', async () => {
+test('returns the same error for a wrong password and an unknown address', async () => {
   const server = await startTestServer();
   const user = await server.createUser();
 

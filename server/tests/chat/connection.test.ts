@@ -56,7 +56,7 @@ test('closes with 1009 on a frame above 16 MB', async () => {
   expect(await socket.closeCode).toBe(1009);
 });
 
-test('terminates a socket that answers no ping', async () => {
+test('terminates a socket that sends no pong', async () => {
   const server = await startTestServer({ timeouts: { heartbeatIntervalMs: 20 } });
   const { token } = await server.createUser();
 
@@ -65,7 +65,7 @@ test('terminates a socket that answers no ping', async () => {
   expect(await socket.closeCode).toBe(1006);
 });
 
-test('answers an invalid send frame under its ids and names the field', async () => {
+test('rejects an invalid send frame with its ids and the field name', async () => {
   const { socket } = await startChat({ plan: 'pro' });
   const requestId = crypto.randomUUID();
 

@@ -56,6 +56,6 @@ test('keeps reasoning, text and separate tool calls apart and in order', () => {
   ]);
 });
 
-test('holds back no large delta', () => {
+test('flushes a large delta without waiting for the interval', () => {
   expect(addDeltas([{ text: 'a' }, { text: 'b'.repeat(20_000) }]).sentDeltas).toHaveLength(2);
 });

@@ -77,7 +77,7 @@ test.each([
   [0, 200],
   [500, 200],
   [501, 400],
-])('answers a batch of %i events with %i', async (eventCount, expectedStatus) => {
+])('responds to a batch of %i events with status %i', async (eventCount, expectedStatus) => {
   const events = Array.from({ length: eventCount }, () => createUsageEvent());
 
   expect((await uploadUsage(await createStarterUser(), events)).status).toBe(expectedStatus);

@@ -72,14 +72,14 @@ test('skips a malformed OpenRouter entry', async () => {
   expect(await findModel(server, FREE_MODEL_ID)).toBeDefined();
 });
 
-test('answers a current ETag with 304', async () => {
+test('returns 304 for a current ETag', async () => {
   const { api } = await startTestServer();
   const etag = (await api.request('GET /models')).headers.get('etag') ?? '';
 
   expect((await api.request('GET /models', undefined, { 'if-none-match': etag })).status).toBe(304);
 });
 
-test('lists the hosted models when OpenRouter has never answered', async () => {
+test('lists the hosted models when OpenRouter has never responded', async () => {
   const server = await startTestServer();
   server.upstream.setHandler(LISTING_PATH, (c) => c.body(null, 503));
 

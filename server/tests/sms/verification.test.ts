@@ -100,7 +100,7 @@ test("a new number replaces the account's previous one", async () => {
   expect(await listDevices(user)).toMatchObject([{ label: '+33199005678' }]);
 });
 
-test('a number leaves its previous account', async () => {
+test('linking a number unlinks it from its previous account', async () => {
   const { server, user, linkNumber } = await startLinkedSms();
 
   await linkNumber(await server.createUser(PRO));

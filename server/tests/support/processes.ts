@@ -45,7 +45,7 @@ export async function startProcess(
 export function waitUntilHealthy(url: string): Promise<void> {
   async function checkHealth(): Promise<void> {
     const response = await fetch(url);
-    if (!response.ok) throw new Error(`GET ${url} answered with status ${response.status}`);
+    if (!response.ok) throw new Error(`GET ${url} responded with status ${response.status}`);
   }
   return vi.waitFor(checkHealth, { timeout: 45_000, interval: 50 });
 }

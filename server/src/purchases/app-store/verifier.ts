@@ -42,7 +42,7 @@ const notificationSchema = z.object({
 
 const renewalInfoSchema = z.object({ gracePeriodExpiresDate: epochDate.optional() });
 
-type Transaction = z.infer<typeof transactionSchema>;
+type AppStoreTransaction = z.infer<typeof transactionSchema>;
 
 export interface AppStoreOptions {
   bundleId: string;
@@ -51,7 +51,7 @@ export interface AppStoreOptions {
   isSandboxAllowed: boolean;
 }
 
-function getPrice({ price, currency }: Transaction): VerifiedPurchase['price'] {
+function getPrice({ price, currency }: AppStoreTransaction): VerifiedPurchase['price'] {
   if (price === undefined || !currency) return undefined;
   const format = new Intl.NumberFormat('en', { style: 'currency', currency });
   const minorUnitsPerUnit = 10 ** (format.resolvedOptions().maximumFractionDigits ?? 2);
@@ -59,7 +59,10 @@ function getPrice({ price, currency }: Transaction): VerifiedPurchase['price'] {
 }
 
 /** StoreKit issues a transaction only after payment, so none is pending or failed. */
-function toVerifiedPurchase(transaction: Transaction, graceExpiresAt?: Date): VerifiedPurchase {
+function toVerifiedPurchase(
+  transaction: AppStoreTransaction,
+  graceExpiresAt?: Date,
+): VerifiedPurchase {
   return {
     store: 'app_store',
     transactionId: transaction.transactionId,
@@ -95,7 +98,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): StoreVerifier 
     }
   }
 
-  async function verifyTransaction(jws: string): Promise<Transaction> {
+  async function verifyTransaction(jws: string): Promise<AppStoreTransaction> {
     const transaction = await verifySignedData(jws, rootCertificate, transactionSchema);
     validateApp(transaction);
     return transaction;

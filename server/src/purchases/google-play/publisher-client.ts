@@ -46,7 +46,7 @@ async function sendRequest(
     const text = await response.text();
     if (response.ok) return text;
     if (toleratedStatuses.includes(response.status)) return undefined;
-    throw new Error(`${new URL(url).host} answered with status ${response.status}`);
+    throw new Error(`${new URL(url).host} responded with status ${response.status}`);
   } catch (error) {
     throw createUnavailableError(error);
   }
