@@ -13,11 +13,7 @@ import { Hono } from 'hono';
 import { waitUntil } from '../../__tests__/support/waitUntil';
 import { createServerEnvironment, EXPO_ENVIRONMENT } from '../../dev/environments';
 import { startDeviceHost } from '../../dev/host/startDeviceHost';
-import {
-  DEFAULT_DATABASE_URL,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../../server/dev/databases';
+import { createDatabaseUrl, dropDatabase } from '../../server/dev/databases';
 import { addresses, TEST_PORTS } from './addresses';
 
 const SERVER_START_TIMEOUT_MS = 60_000;
@@ -55,8 +51,7 @@ async function startDevServer(databaseUrl: string): Promise<void> {
 
 async function startServers(): Promise<void> {
   const rootDirectory = await mkdtemp(path.join(tmpdir(), 'satchel-e2e-'));
-  const baseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
-  const databaseUrl = replaceDatabaseName(baseUrl, `satchel_e2e_${process.pid}`);
+  const databaseUrl = createDatabaseUrl('satchel_e2e');
   process.on('SIGTERM', async () => {
     const removal = rm(rootDirectory, { recursive: true, force: true, maxRetries: 3 });
     await Promise.allSettled([removal, dropDatabase(databaseUrl)]);
