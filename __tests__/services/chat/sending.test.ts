@@ -14,6 +14,7 @@ import {
   readUsageEvents,
   relaunchAfterKill,
   sendText,
+  waitForReply,
 } from './support/launchEngine';
 import { IMAGE_CHAT_MODEL, SMALL_MODEL, TOOL_MODEL, VISION_MODEL } from './support/testModels';
 
@@ -159,6 +160,16 @@ describe('a prompt that the provider finds too long', () => {
     const texts = engine.provider.requests[3]?.messages.slice(1).map(({ text }) => text);
     expect(texts).toEqual(['Second', 'OK', 'Third']);
     expect(reply).toMatchObject({ status: 'done', omittedMessageCount: 2 });
+  });
+
+  test('fails instead of dropping the turn that it continues', async () => {
+    const { engine, chatId } = await launchChat();
+    const { id } = await sendText(engine, chatId, 'Hi');
+    engine.provider.queueReply(TOO_LONG);
+
+    const reply = await waitForReply(await engine.chat.continueReply(id));
+
+    expect(reply).toMatchObject({ text: 'OK', failure: { code: 'reply_prompt_too_long' } });
   });
 
   test('fails when only the last turn is left', async () => {

@@ -2,7 +2,7 @@ import { AppError } from '@/types/AppError';
 
 import { buildPrompt, type BuiltPrompt, type PromptInput } from './buildPrompt';
 
-const CONTINUE_PROMPT =
+export const CONTINUE_PROMPT =
   'Your reply was cut off. Continue it from exactly where it stopped, without repeating anything.';
 /** A shorter suffix is too little for the model to continue from. */
 const MIN_SUFFIX_LENGTH = 200;
