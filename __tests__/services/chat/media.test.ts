@@ -126,11 +126,14 @@ describe('a video', () => {
     expect(engine.provider.requests[1]?.media).toEqual({ kind: 'video', jobId: 'job-1' });
   });
 
-  test('needs a new confirmation on Retry after its job failed', async () => {
-    const { engine, reply } = await failVideo(new AppError('reply_video_failed', 'job failed'));
+  test.each(['reply_video_failed', 'reply_media_missing', 'file_media_too_large'] as const)(
+    'needs a new confirmation on Retry after %s',
+    async (code) => {
+      const { engine, reply } = await failVideo(new AppError(code, 'job failed'));
 
-    expect(await engine.chat.regenerateReply(reply.id)).toMatchObject({
-      reason: { type: 'videoConfirmation' },
-    });
-  });
+      expect(await engine.chat.regenerateReply(reply.id)).toMatchObject({
+        reason: { type: 'videoConfirmation' },
+      });
+    },
+  );
 });

@@ -1,3 +1,4 @@
+import { waitForAbort } from '@/services/waitForAbort';
 import type { TranscriptMessage } from '@/types/conversation';
 
 import type { ChatService } from '../chat/ChatService';
@@ -53,10 +54,7 @@ export async function speakReply({
     if (signal.aborted || markdown === undefined || markdown === lastMarkdown) return;
     queueSentences(markdown, false);
   });
-  const aborted = new Promise<null>((resolve) =>
-    signal.addEventListener('abort', () => resolve(null)),
-  );
-  const reply = await Promise.race([completion, aborted]).finally(unsubscribe);
+  const reply = await Promise.race([completion, waitForAbort(signal)]).finally(unsubscribe);
   if (!reply || signal.aborted) return null;
   queueSentences(reply.text, true);
   return { reply, queue };

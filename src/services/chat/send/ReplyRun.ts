@@ -1,6 +1,7 @@
 import { updateMessage } from '@/db/messageRepository';
 import { saveOpenRequests, type OpenRequest } from '@/db/openRequestRepository';
 import { getFileProgress } from '@/services/artifacts/getFileProgress';
+import { waitForAbort } from '@/services/waitForAbort';
 import { toFailure, type ErrorCode, type Failure } from '@/types/AppError';
 import type { NewArtifact } from '@/types/artifact';
 import type { Message } from '@/types/conversation';
@@ -29,14 +30,13 @@ const UPDATE_INTERVAL_MS = 34;
 const CHECKPOINT_INTERVAL_MS = 750;
 const MESSAGES_PER_TURN = 2;
 /** After these, polling the same video job again cannot succeed. */
-const FINAL_JOB_ERRORS: ErrorCode[] = ['reply_video_failed', 'reply_video_expired'];
-
-function waitForAbort(signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    if (signal.aborted) resolve();
-    else signal.addEventListener('abort', () => resolve());
-  });
-}
+const FINAL_JOB_ERRORS: ErrorCode[] = [
+  'reply_video_failed',
+  'reply_video_expired',
+  'reply_media_missing',
+  'file_media_too_large',
+  'file_media_unsupported',
+];
 
 /** Connects one generation to the screen and to the database while it streams. */
 export class ReplyRun {
