@@ -139,7 +139,7 @@ describe('at launch', () => {
     expect(names.map((name) => `models/${name}`)).toEqual([path]);
   });
 
-  test('an import that was cut short has failed and leaves no file', async () => {
+  test('an interrupted import has failed and leaves no file', async () => {
     const { importModel, adapters } = await createModelFixture();
     let killedDevice = adapters;
     jest.spyOn(adapters.files, 'excludeFromBackup').mockImplementation(async () => {

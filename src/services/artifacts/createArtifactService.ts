@@ -114,7 +114,7 @@ export function createArtifactService(
     },
 
     async deleteArtifact(artifact) {
-      // The row goes first: the launch sweep removes a file that has no row.
+      // The row is deleted first: after a kill, the next launch deletes the orphan file.
       await database.transaction((session) => deleteArtifactRow(session, artifact.id));
       notifyMessageChanged(artifact.messageId);
       await files.deletePath(artifact.localPath);

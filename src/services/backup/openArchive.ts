@@ -43,7 +43,7 @@ function indexEntries(entries: ZipEntry[]): Map<string, ZipEntry> {
   return entriesByKey;
 }
 
-function validate<T>(schema: z.ZodType<T>, value: unknown, name: string): T {
+function validateEntry<T>(schema: z.ZodType<T>, value: unknown, name: string): T {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const params = { entryName: name, field: result.error.issues[0]?.path.join('.') ?? '' };
@@ -87,11 +87,11 @@ export async function openArchive(files: FileSystem, path: string): Promise<Arch
   }
 
   return {
-    manifest: validate(manifestSchema, manifestJson, MANIFEST_PATH),
+    manifest: validateEntry(manifestSchema, manifestJson, MANIFEST_PATH),
     totalBytes: [...entries.values()].reduce((total, entry) => total + entry.bytes, 0),
     async readConversation(conversationId) {
       const key = getConversationPath(conversationId);
-      return validate(conversationSchema, await readJson(key), key);
+      return validateEntry(conversationSchema, await readJson(key), key);
     },
     async extractFile(fileId, destinationPath) {
       let byteCount = 0;

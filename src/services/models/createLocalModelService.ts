@@ -128,7 +128,7 @@ export async function createLocalModelService(
       transfers.startDownload(file.path);
     },
 
-    // The record goes first: if the process dies in between, the next launch sweeps the files.
+    // The record is deleted first: after a kill, the next launch deletes the orphan files.
     async deleteFile(modelId, role) {
       const model = findModel(store, modelId);
       const file = model?.[role];

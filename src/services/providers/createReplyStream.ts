@@ -49,7 +49,7 @@ export async function* createReplyStream(
     clearTimeout(timer);
   }
 
-  function settle(result: Outcome): void {
+  function settleStream(result: Outcome): void {
     outcome ??= result;
     stopTimeout();
     controller.abort();
@@ -62,7 +62,7 @@ export async function* createReplyStream(
     clearTimeout(timer);
     timer = setTimeout(() => {
       const message = `${timeout.kind} timeout of ${timeout.durationMs} ms elapsed`;
-      settle({ type: 'error', error: new AppError(timeout.errorCode, message) });
+      settleStream({ type: 'error', error: new AppError(timeout.errorCode, message) });
     }, timeout.durationMs);
   }
 
@@ -73,11 +73,11 @@ export async function* createReplyStream(
     wakeConsumer();
   }
 
-  const endStream = (): void => settle({ type: 'end' });
+  const endStream = (): void => settleStream({ type: 'end' });
   stopSignal.addEventListener('abort', endStream);
   try {
     const writer = { signal: controller.signal, writeEvent, startTimeout, stopTimeout };
-    produce(writer).then(endStream, (error) => settle({ type: 'error', error }));
+    produce(writer).then(endStream, (error) => settleStream({ type: 'error', error }));
     while (!stopSignal.aborted) {
       const event = queue.shift();
       if (event) yield event;

@@ -45,18 +45,21 @@ export function createListener(
     return planRecognition(recognizer, preferences.getState().language);
   }
 
-  async function recognize(plan: RecognitionPlan, signal: AbortSignal): Promise<ListenResult> {
-    const publish = (state: Partial<ExtractState<VoiceStore>>): void => {
+  async function recognizeSpeech(
+    plan: RecognitionPlan,
+    signal: AbortSignal,
+  ): Promise<ListenResult> {
+    const publishState = (state: Partial<ExtractState<VoiceStore>>): void => {
       if (!signal.aborted) store.setState(state);
     };
-    publish({ phase: 'listening', transcript: '', usesSystemService: !plan.isOnDevice });
+    publishState({ phase: 'listening', transcript: '', usesSystemService: !plan.isOnDevice });
     recognition = recognizeUtterance(
       recognizer,
       { language: plan.language, isOnDevice: plan.isOnDevice },
       {
-        onTranscript: (transcript) => publish({ transcript }),
-        onLevel: (level) => publish({ level }),
-        onInputEnd: () => publish({ phase: 'transcribing', level: 0 }),
+        onTranscript: (transcript) => publishState({ transcript }),
+        onLevel: (level) => publishState({ level }),
+        onInputEnd: () => publishState({ phase: 'transcribing', level: 0 }),
       },
     );
     const { abort, result } = recognition;
@@ -78,7 +81,7 @@ export function createListener(
     if (plan.canDownload && !networkState.getState().isOnline) {
       return { notice: { type: 'languageMissing', canDownload: true } };
     }
-    return signal.aborted ? { notice: null } : recognize(plan, signal);
+    return signal.aborted ? { notice: null } : recognizeSpeech(plan, signal);
   }
 
   return {

@@ -36,13 +36,17 @@ export function createStepRunner(
     return isTranslated(language) ? language : i18n.language;
   }
 
-  async function listen(signal: AbortSignal): Promise<Step> {
+  async function runListenStep(signal: AbortSignal): Promise<Step> {
     const result = await listener.listen(signal);
     if ('transcript' in result) return { type: 'send', text: result.transcript };
     return result.notice ? { type: 'report', notice: result.notice } : { type: 'idle' };
   }
 
-  async function send(conversationId: string, text: string, options?: ReplyOptions): Promise<Step> {
+  async function runSendStep(
+    conversationId: string,
+    text: string,
+    options?: ReplyOptions,
+  ): Promise<Step> {
     store.setState({ phase: 'thinking', level: 0, answer: '', artifacts: [] });
     const spokenLanguage = preferences.getState().language;
     const result = await chat.sendMessage(conversationId, { text }, { ...options, spokenLanguage });
@@ -50,7 +54,7 @@ export function createStepRunner(
     return { type: 'report', notice: { type: 'blocked', reason: result.reason } };
   }
 
-  async function answer(
+  async function runAnswerStep(
     conversationId: string,
     completion: Promise<TranscriptMessage | null>,
     signal: AbortSignal,
@@ -76,7 +80,7 @@ export function createStepRunner(
     return { type: 'report', notice: { type: 'failure', failure: reply.failure } };
   }
 
-  async function report(notice: Notice): Promise<Step> {
+  async function runReportStep(notice: Notice): Promise<Step> {
     store.setState({ phase: 'idle', level: 0, notice });
     const locale = getAnnouncementLocale();
     const queue = speaker.openQueue();
@@ -89,13 +93,13 @@ export function createStepRunner(
   return async (step, conversationId, signal) => {
     switch (step.type) {
       case 'listen':
-        return listen(signal);
+        return runListenStep(signal);
       case 'send':
-        return send(conversationId, step.text, step.options);
+        return runSendStep(conversationId, step.text, step.options);
       case 'answer':
-        return answer(conversationId, step.completion, signal);
+        return runAnswerStep(conversationId, step.completion, signal);
       case 'report':
-        return report(step.notice);
+        return runReportStep(step.notice);
       case 'idle':
         return step;
     }

@@ -8,7 +8,7 @@ const CONTINUED_FONT_SIZES = [14, 12, 10, 8, 6, 4];
 /** A short table spreads its rows up to this height. */
 const COMFORTABLE_ROW_HEIGHT = 48;
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -36,7 +36,7 @@ function measureTable(rows: string[][], frame: Frame, fontSize: number): TableLa
 export function fitTable(rows: string[][], frame: Frame): TableLayout | null {
   for (const fontSize of FONT_SIZES) {
     const layout = measureTable(rows, frame, fontSize);
-    const spareHeight = (frame.height - sum(layout.rowHeights)) / rows.length;
+    const spareHeight = (frame.height - sumValues(layout.rowHeights)) / rows.length;
     if (spareHeight < 0) continue;
     const rowHeights = layout.rowHeights.map((height) =>
       Math.max(height, Math.min(height + spareHeight, COMFORTABLE_ROW_HEIGHT)),
@@ -66,7 +66,7 @@ export function layoutTable(rows: string[][], frame: Frame): TableLayout[] {
   let pages: TableLayout[] = [];
   for (const fontSize of CONTINUED_FONT_SIZES) {
     pages = splitTable(measureTable(rows, frame, fontSize));
-    if (pages.every((page) => sum(page.rowHeights) <= frame.height)) break;
+    if (pages.every((page) => sumValues(page.rowHeights) <= frame.height)) break;
   }
   return pages;
 }

@@ -18,7 +18,7 @@ export interface ReplyPlan {
   omittedMessageCount: number;
 }
 
-/** An earlier image whose file is gone is skipped, or it would block the conversation for good. */
+/** An earlier image whose file is gone is skipped, or it would block the conversation permanently. */
 async function readImage(
   { adapters, attachments }: ChatContext,
   image: ImageAttachment,
