@@ -1,41 +1,51 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import { REVEAL_DURATION_MS } from '@/theme/metrics';
 
-// iOS ignores a modal that is presented while another one is leaving, so overlays take turns.
+/** The system removes a modal asynchronously, after React has unmounted it. */
+const DISMISSAL_DURATION_MS = 60;
+
+// iOS ignores a modal that is presented during the dismissal of another, so presentation is serialised.
 const exitingCountStore = createStore<number>(() => 0);
 
 /** Returns whether an overlay is on screen, which lasts through its exit animation. */
 export function useOverlayPresence(isOpen: boolean, onClosed?: () => void): boolean {
-  const [isPresented, setIsPresented] = useState(false);
-  const wasPresented = useRef(false);
+  const [phase, setPhase] = useState<'hidden' | 'presented' | 'dismissing'>('hidden');
+  const isAnimatingOut = phase === 'presented' && !isOpen;
+  const isExiting = isAnimatingOut || phase === 'dismissing';
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
   // A layout effect, so that it precedes the effect of an overlay that opens in the same commit.
   useLayoutEffect(() => {
-    if (isOpen || !isPresented) return;
+    if (!isExiting) return;
     exitingCountStore.setState((count) => count + 1);
-    const timer = setTimeout(() => setIsPresented(false), REVEAL_DURATION_MS);
-    return () => {
-      clearTimeout(timer);
-      exitingCountStore.setState((count) => count - 1);
-    };
-  }, [isOpen, isPresented]);
+    return () => exitingCountStore.setState((count) => count - 1);
+  }, [isExiting]);
 
   useEffect(() => {
     if (!isOpen) return;
     const presentWhenIdle = (): void => {
-      if (exitingCountStore.getState() === 0) setIsPresented(true);
+      if (exitingCountStore.getState() === 0) setPhase('presented');
     };
     presentWhenIdle();
     return exitingCountStore.subscribe(presentWhenIdle);
   }, [isOpen]);
 
   useEffect(() => {
-    if (wasPresented.current && !isPresented) notifyClosed();
-    wasPresented.current = isPresented;
-  }, [isPresented]);
+    if (!isAnimatingOut) return;
+    const timer = setTimeout(() => setPhase('dismissing'), REVEAL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isAnimatingOut]);
 
-  return isPresented;
+  useEffect(() => {
+    if (phase !== 'dismissing') return;
+    const timer = setTimeout(() => {
+      setPhase('hidden');
+      notifyClosed();
+    }, DISMISSAL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
+
+  return phase === 'presented';
 }
