@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { pressButton } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
@@ -32,6 +32,17 @@ test('refuses an invalid address with no request', async () => {
 
   expect(await screen.findByText(/^Enter an address like/)).toBeOnTheScreen();
   expect(adapters.network.requests.filter(({ method }) => method === 'POST')).toEqual([]);
+});
+
+test('announces an invalid address to screen readers', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await renderAppWithServer();
+
+  await requestLink('user');
+
+  await waitFor(() =>
+    expect(announce).toHaveBeenCalledWith(expect.stringMatching(/^Enter an address like/)),
+  );
 });
 
 test('keeps the address when the server fails', async () => {

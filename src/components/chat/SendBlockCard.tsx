@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ModelLoadWarning } from '@/components/modelPicker/ModelLoadWarning';
 import { ModelPicker } from '@/components/modelPicker/ModelPicker';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
@@ -66,6 +67,7 @@ function BlockNotice(props: BlockNoticeProps): ReactElement | null {
     offlineModelName: offlineModel?.name,
     allowanceResetAt: periodEnd === undefined ? undefined : Date.parse(periodEnd),
   });
+  useAnnouncement(description?.title);
   if (!description) {
     return modelId ? <ModelLoadWarning modelId={modelId} onChooseModel={onOpenPicker} /> : null;
   }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends TextInputProps {
   /** Shows `label` as the placeholder instead of above the field. */
@@ -35,6 +36,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <View className={clsx('gap-1.5', className)}>
       {!isLabelHidden && (

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CardHeader } from '@/components/CardHeader';
-import { Banner } from '@/components/ui/Banner';
+import { FailureBanner } from '@/components/forms/FailureBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { OpenRouterKeyUsage } from '@/services/connections/OpenRouterKeyService';
 import { toFailure, type Failure } from '@/types/AppError';
@@ -25,7 +24,6 @@ interface SavedKeyCardProps {
 export function SavedKeyCard(props: SavedKeyCardProps): ReactElement {
   const { keySuffix, usage, onUsageChange, onReplace } = props;
   const { t } = useTranslation(['connections', 'common']);
-  const { translateFailure } = useFormatters();
   const { openRouterKey } = useServices();
   const [isTesting, setIsTesting] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -63,7 +61,7 @@ export function SavedKeyCard(props: SavedKeyCardProps): ReactElement {
           onPress: () => setIsConfirming(true),
         }}
       />
-      {failure && <Banner tone="danger" icon="error-outline" text={translateFailure(failure)} />}
+      <FailureBanner failure={failure} />
       {usage && !failure && <KeyUsageBanner usage={usage} />}
       <View className="flex-row flex-wrap gap-x-2">
         <Button

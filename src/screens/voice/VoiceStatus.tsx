@@ -1,14 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { VoicePhase } from '@/store/voiceStore';
 
 export function VoiceStatus({ phase }: { phase: VoicePhase }): ReactElement {
   const { t } = useTranslation('voice');
   const title = t(`phases.${phase}.title`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <View className="items-center gap-0.5">
       <Text variant="heading">{title}</Text>
