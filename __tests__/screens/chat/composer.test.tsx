@@ -65,6 +65,19 @@ describe('the composer', () => {
     expect(screen.queryByLabelText('Attach an image')).toBeNull();
   });
 
+  test('keeps an unsent attachment when the user leaves the chat', async () => {
+    const chat = await renderFakeChat();
+    chat.adapters.pickers.queueFile('notes.txt', 'Exam date: 14 May');
+    await pressButton('Attach a document');
+    await screen.findByLabelText('Remove notes.txt');
+
+    await pressButton('Back');
+    await waitFor(() => expect(screen.queryByLabelText('Message')).toBeNull());
+    await openChat();
+
+    expect(screen.getByLabelText('Remove notes.txt')).toBeOnTheScreen();
+  });
+
   test('sends the text of an attached document', async () => {
     const chat = await renderFakeChat();
     chat.adapters.pickers.queueFile('notes.txt', 'Exam date: 14 May');

@@ -30,7 +30,9 @@ export function useDraft(conversationId: string, onChange: () => void): Draft {
   const reportError = useReportError();
   const [newText, setNewText] = useState(() => conversations.getDraft(conversationId));
   const [edit, setEdit] = useState<{ messageId: string; text: string } | null>(null);
-  const [attachments, setAttachments] = useState<Attachment[]>([]);
+  const [attachments, setAttachments] = useState(() =>
+    conversations.getDraftAttachments(conversationId),
+  );
   const [readingFileName, setReadingFileName] = useState<string | null>(null);
 
   function saveNewText(text: string): void {
@@ -38,15 +40,21 @@ export function useDraft(conversationId: string, onChange: () => void): Draft {
     conversations.saveDraft(conversationId, text);
   }
 
+  function updateAttachments(update: (current: Attachment[]) => Attachment[]): void {
+    const updatedAttachments = update(conversations.getDraftAttachments(conversationId));
+    setAttachments(updatedAttachments);
+    conversations.saveDraftAttachments(conversationId, updatedAttachments);
+  }
+
   function addAttachment(pick: Promise<Attachment | null>): void {
     pick
-      .then((attachment) => attachment && setAttachments((current) => [...current, attachment]))
+      .then((attachment) => attachment && updateAttachments((current) => [...current, attachment]))
       .catch(reportError)
       .finally(() => setReadingFileName(null));
   }
 
   function dropAttachments(dropped: Attachment[]): void {
-    setAttachments((current) => current.filter((attachment) => !dropped.includes(attachment)));
+    updateAttachments((current) => current.filter((attachment) => !dropped.includes(attachment)));
   }
 
   async function sendDraft(options: ReplyOptions): Promise<SendResult> {
