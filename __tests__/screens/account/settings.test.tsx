@@ -42,6 +42,17 @@ test('sets the default model from the picker', async () => {
   expect(row).toBeOnTheScreen();
 });
 
+test('resets the default model to Automatic', async () => {
+  await renderSignedInApp();
+  await openTab('Settings');
+  await pressButton('Default model, Automatic');
+  fireEvent.press(await screen.findByRole('radio', { name: /^Satchel Swift,/ }));
+
+  await pressButton('Choose the model automatically');
+
+  expect(await screen.findByRole('button', { name: 'Default model, Automatic' })).toBeOnTheScreen();
+});
+
 test('changes the app language', async () => {
   await renderSignedInApp();
   await openTab('Settings');

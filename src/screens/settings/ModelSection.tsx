@@ -25,7 +25,6 @@ export function ModelSection(): ReactElement {
 
   function selectDefaultModel(model: Model): void {
     preferences.setState({ defaultModelId: model.id });
-    setIsPickerOpen(false);
   }
 
   return (
@@ -39,6 +38,15 @@ export function ModelSection(): ReactElement {
           value={defaultModel?.name ?? t('automaticModel')}
           onPress={() => setIsPickerOpen(true)}
         />
+        {defaultModelId !== null && (
+          <SettingsRow
+            icon="restart-alt"
+            tone="neutral"
+            title={t('resetDefaultModel')}
+            trailing={null}
+            onPress={() => preferences.setState({ defaultModelId: null })}
+          />
+        )}
         <SettingsRow
           icon="vpn-key"
           tone="warning"
