@@ -13,6 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import { ChatView } from '@/screens/chat/ChatView';
 import { ConversationsScreen } from '@/screens/conversations/ConversationsScreen';
 
+import { PaneInsets } from './PaneInsets';
 import type { ChatParams, RootParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -32,17 +33,21 @@ function SplitView({ conversationId, messageId, onCloseChat }: SplitViewProps): 
     <View className="flex-1 flex-row bg-canvas">
       {(isSplit || !conversationId) && (
         <View className={clsx(isSplit ? 'w-[42%] max-w-[360px] border-r border-border' : 'flex-1')}>
-          <ConversationsScreen openConversationId={conversationId} onOpenDeleted={onCloseChat} />
+          <PaneInsets hasRightNeighbor={isSplit}>
+            <ConversationsScreen openConversationId={conversationId} onOpenDeleted={onCloseChat} />
+          </PaneInsets>
         </View>
       )}
       {conversationId && (
         <View className="flex-1">
-          <ChatView
-            key={conversationId}
-            conversationId={conversationId}
-            messageId={messageId}
-            onBack={isTablet ? undefined : onCloseChat}
-          />
+          <PaneInsets hasLeftNeighbor={isSplit}>
+            <ChatView
+              key={conversationId}
+              conversationId={conversationId}
+              messageId={messageId}
+              onBack={isTablet ? undefined : onCloseChat}
+            />
+          </PaneInsets>
         </View>
       )}
       {isSplit && !conversationId && (
@@ -73,10 +78,13 @@ export function ChatRoute({
   route,
   navigation,
 }: NativeStackScreenProps<RootParamList, 'Chat'>): ReactElement {
+  const isTablet = useIsTablet();
   return (
     <View className="flex-1 flex-row">
-      {useIsTablet() && <TabBar activeTab="Chats" />}
-      <SplitView {...route.params} onCloseChat={() => navigation.goBack()} />
+      {isTablet && <TabBar activeTab="Chats" />}
+      <PaneInsets hasLeftNeighbor={isTablet}>
+        <SplitView {...route.params} onCloseChat={() => navigation.goBack()} />
+      </PaneInsets>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -44,6 +44,8 @@ function TabButtons({
         className={clsx('items-center gap-0.5 py-1.5', className)}
       >
         <View
+          // Android drops the corner radius of a flattened view that later gains a background.
+          collapsable={false}
           className={clsx(
             'h-[30px] w-[52px] items-center justify-center rounded-full',
             isActive && 'bg-accent-tint',
@@ -75,9 +77,17 @@ export function TabBar({ activeTab }: { activeTab?: string }): ReactElement {
         style={{ paddingTop: top + GUTTER, paddingLeft: left }}
       >
         <Logo size={38} />
-        <View role="tablist" className="w-20 gap-1">
-          <TabButtons activeTab={activeTab} className="px-1" />
-        </View>
+        {/* A phone in landscape is wide enough for the rail, but can be shorter than its tabs. */}
+        <ScrollView
+          alwaysBounceVertical={false}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={{ paddingBottom: bottom }}
+          className="w-20"
+        >
+          <View role="tablist" className="gap-1">
+            <TabButtons activeTab={activeTab} className="px-1" />
+          </View>
+        </ScrollView>
       </View>
     );
   }

@@ -8,6 +8,7 @@ import { PlanScreen } from '@/screens/plan/PlanScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import { ChatsTabRoute } from './ChatRoutes';
+import { PaneInsets } from './PaneInsets';
 import type { TabParamList } from './routes';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
@@ -19,7 +20,11 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
-      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      screenLayout={({ children }) => (
+        <PaneInsets hasLeftNeighbor={isTablet}>
+          <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+        </PaneInsets>
+      )}
       tabBar={({ state }) => <TabBar activeTab={state.routeNames[state.index]} />}
     >
       <Tab.Screen name="Chats" component={ChatsTabRoute} />

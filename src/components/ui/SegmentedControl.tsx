@@ -12,7 +12,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Scrolls sideways when its labels do not fit. */
+/** Scrolls horizontally when its labels do not fit. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -43,8 +43,10 @@ export function SegmentedControl<Value extends string>({
               className="min-h-11 min-w-11 grow py-1"
             >
               <View
+                // Android drops the corner radius of a flattened view that later gains a background.
+                collapsable={false}
                 className={clsx(
-                  'grow items-center justify-center rounded-full px-2.5',
+                  'min-h-9 items-center justify-center rounded-full px-2.5',
                   isSelected && 'bg-primary',
                 )}
               >

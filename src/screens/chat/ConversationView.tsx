@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -76,7 +76,14 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
         style={{ flex: 1 }}
       >
         {guard.blockReason === null && (
-          <ChatBanner conversation={conversation} onChooseModel={actions.openPicker} />
+          // At large text sizes the banner scrolls, so that the composer keeps its height.
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            className="grow-0"
+          >
+            <ChatBanner conversation={conversation} onChooseModel={actions.openPicker} />
+          </ScrollView>
         )}
         <View className="flex-1">
           <ConversationBody

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AdBanner } from '@/components/ads/AdBanner';
@@ -9,9 +10,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ContentColumn, Screen, TabHeader } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { useOpenChat } from '@/hooks/useOpenChat';
-import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
+import { useStartChat } from '@/hooks/useStartChat';
+import { useTabBottomInset } from '@/hooks/useTabBottomInset';
 
 import { ConversationList } from './ConversationList';
 import { SearchResults } from './SearchResults';
@@ -34,16 +35,12 @@ export function ConversationsScreen({
   const { t } = useTranslation(['conversations', 'common']);
   const { conversations } = useServices();
   const isEmpty = useStore(conversations.store, (state) => state.conversations.length === 0);
-  const openChat = useOpenChat();
-  const reportError = useReportError();
+  const startChat = useStartChat();
+  const bottomInset = useTabBottomInset();
   const [query, setQuery] = useState('');
   const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
   const [deletedIds, setDeletedIds] = useState<string[]>([]);
   useHardwareBack(checkedIds !== null, () => setCheckedIds(null));
-
-  function startConversation(): void {
-    conversations.createConversation().then(({ id }) => openChat(id), reportError);
-  }
 
   function handleDeleted(): void {
     setCheckedIds(null);
@@ -52,7 +49,7 @@ export function ConversationsScreen({
 
   function renderContent(): ReactElement {
     if (isEmpty) {
-      const action = { label: t('newChat'), icon: 'add', onPress: startConversation } as const;
+      const action = { label: t('newChat'), icon: 'add', onPress: startChat } as const;
       return (
         <EmptyState
           icon="forum"
@@ -85,9 +82,7 @@ export function ConversationsScreen({
         <TabHeader
           title={t('common:tabs.Chats')}
           trailing={
-            !isEmpty && (
-              <Button label={t('new')} icon="add" size="small" onPress={startConversation} />
-            )
+            !isEmpty && <Button label={t('new')} icon="add" size="small" onPress={startChat} />
           }
         />
       )}
@@ -97,7 +92,9 @@ export function ConversationsScreen({
         </ContentColumn>
       )}
       {renderContent()}
-      <AdBanner />
+      <View style={{ paddingBottom: bottomInset }}>
+        <AdBanner />
+      </View>
       <DeleteConversationsDialog
         conversationIds={deletedIds}
         onClose={() => setDeletedIds([])}

@@ -54,7 +54,7 @@ export function VoiceScreen({
   useVoiceSession(conversationId);
 
   // A notice and an answer are read from the top. The words being dictated come last.
-  function revealLatest(): void {
+  function scrollToLatest(): void {
     if (phase === 'listening') scrollView.current?.scrollToEnd();
     else if (phase === 'thinking' || phase === 'idle') scrollView.current?.scrollTo({ y: 0 });
   }
@@ -65,7 +65,13 @@ export function VoiceScreen({
       <Screen>
         <VoiceGlow />
         <VoiceHeader conversation={conversation} />
-        <ScrollView ref={scrollView} onContentSizeChange={revealLatest} className="flex-1">
+        <ScrollView
+          ref={scrollView}
+          // Touches in the model picker of VoiceBlockCard pass through this ancestor.
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={scrollToLatest}
+          className="flex-1"
+        >
           <ContentColumn className="gap-4 py-5">
             <VoiceNoticeCard />
             <VoiceBlockCard

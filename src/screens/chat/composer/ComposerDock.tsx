@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement, Ref } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,7 +40,7 @@ export function ComposerDock({
   const isReplying = useStore(chat.store, (state) => conversationId in state.activeReplies);
   return (
     <View
-      className="w-full max-w-content shrink self-center px-3 pt-1"
+      className={clsx('w-full max-w-content self-center px-3 pt-1', guard.blockReason && 'shrink')}
       style={{ paddingBottom: bottom + BOTTOM_MARGIN }}
     >
       <ScrollView
