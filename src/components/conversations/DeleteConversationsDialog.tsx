@@ -27,6 +27,12 @@ export function DeleteConversationsDialog({
     onClose();
     onDeleted?.();
   });
+
+  function cancelDeletion(): void {
+    deletion.clearFailure();
+    onClose();
+  }
+
   return (
     <Dialog
       isOpen={count > 0}
@@ -38,7 +44,7 @@ export function DeleteConversationsDialog({
         onPress: deletion.run,
         isLoading: deletion.isPending,
       }}
-      onClose={onClose}
+      onClose={cancelDeletion}
     >
       <FailureBanner failure={deletion.failure} />
     </Dialog>

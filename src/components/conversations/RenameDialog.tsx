@@ -24,23 +24,25 @@ export function RenameDialog({ conversation, onClose }: RenameDialogProps): Reac
   const title = typedTitle ?? conversation?.title ?? '';
   const isEmpty = title.trim() === '';
 
-  function close(): void {
-    setTypedTitle(null);
-    onClose();
-  }
-
   const save = useAsyncAction(async () => {
     if (!conversation || isEmpty) return;
     await conversations.updateConversation(conversation.id, { title: title.trim() });
-    close();
+    setTypedTitle(null);
+    onClose();
   });
+
+  function cancelRename(): void {
+    setTypedTitle(null);
+    save.clearFailure();
+    onClose();
+  }
 
   return (
     <Dialog
       isOpen={conversation !== null}
       title={t('rename.title')}
       action={{ label: t('common:save'), onPress: save.run, isDisabled: isEmpty }}
-      onClose={close}
+      onClose={cancelRename}
     >
       <TextField
         label={t('rename.label')}

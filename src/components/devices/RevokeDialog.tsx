@@ -22,7 +22,7 @@ export function RevokeDialog(props: RevokeDialogProps): ReactElement {
     onClose();
   });
 
-  function cancel(): void {
+  function cancelRevocation(): void {
     revocation.clearFailure();
     onClose();
   }
@@ -38,7 +38,7 @@ export function RevokeDialog(props: RevokeDialogProps): ReactElement {
         isLoading: revocation.isPending,
         onPress: () => revocation.run(),
       }}
-      onClose={cancel}
+      onClose={cancelRevocation}
     >
       <FailureBanner failure={revocation.failure} />
     </Dialog>

@@ -10,6 +10,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMemoryFit } from '@/hooks/useMemoryFit';
 import { useServices } from '@/hooks/useServices';
 import type { Model } from '@/types/model';
@@ -21,8 +22,8 @@ import { useDownloadConfirmation } from './useDownloadConfirmation';
 export function DownloadableRow({ model }: { model: Model }): ReactElement {
   const { t } = useTranslation('models');
   const { formatByteSize } = useFormatters();
-  const { models, localModels, networkState } = useServices();
-  const isOnline = useStore(networkState, (state) => state.isOnline);
+  const { models, localModels } = useServices();
+  const isOnline = useIsOnline();
   const source = useStore(models.store, ({ downloadSources }) =>
     downloadSources.find(({ modelId }) => modelId === model.id),
   );

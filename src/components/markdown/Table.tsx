@@ -1,13 +1,14 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View, type TextStyle } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { Card } from '@/components/ui/Card';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { InlineContent } from './InlineContent';
 import { getNodeText, type MarkdownNode } from './parser/MarkdownNode';
-import { SidewaysScroll } from './SidewaysScroll';
+import { HorizontalScroll } from './HorizontalScroll';
 
 const CHARACTER_WIDTH = 8;
 const CELL_PADDING = 12;
@@ -79,18 +80,18 @@ const Row = memo(
 );
 
 export function Table({ node }: { node: MarkdownNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const rows = node.children.flatMap((section) => section.children);
   const columnWidths = estimateColumnWidths(rows, fontScale);
   return (
     <Card>
-      <SidewaysScroll>
+      <HorizontalScroll>
         <View role="table" className="grow">
           {rows.map((row, rowIndex) => (
             <Row key={rowIndex} node={row} columnWidths={columnWidths} />
           ))}
         </View>
-      </SidewaysScroll>
+      </HorizontalScroll>
     </Card>
   );
 }

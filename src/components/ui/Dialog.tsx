@@ -17,7 +17,7 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** A question with Cancel and one action. */
+/** A modal prompt with Cancel and one action. */
 export function Dialog({
   isOpen,
   title,

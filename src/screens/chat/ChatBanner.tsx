@@ -19,7 +19,7 @@ interface ChatBannerProps {
   onChooseModel: () => void;
 }
 
-/** Shows the most important standing condition of a conversation's model, if there is one. */
+/** Shows the highest-priority persistent state of a conversation's model, if there is one. */
 export function ChatBanner({ conversation, onChooseModel }: ChatBannerProps): ReactElement | null {
   const { t } = useTranslation('chat');
   const { account } = useServices();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FailureState } from '@/components/FailureState';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useTranscript, type OpenTranscript } from '@/hooks/useTranscript';
 
 import { ChatHeader } from './ChatHeader';
@@ -21,17 +21,14 @@ function TranscriptStatus({
   transcript,
   onBack,
 }: Pick<ChatViewProps, 'onBack'> & { transcript: OpenTranscript }): ReactElement {
-  const { t } = useTranslation(['chat', 'common']);
-  const { translateFailure } = useFormatters();
+  const { t } = useTranslation('chat');
   if (transcript.status === 'loading') return <LoadingState />;
-  if (transcript.status === 'failed') {
+  if (transcript.status === 'failed' && transcript.failure) {
     return (
-      <EmptyState
-        icon="error-outline"
-        tone="danger"
+      <FailureState
         title={t('status.failedTitle')}
-        description={transcript.failure ? translateFailure(transcript.failure) : undefined}
-        action={{ label: t('common:retry'), icon: 'refresh', onPress: transcript.reload }}
+        failure={transcript.failure}
+        onRetry={transcript.reload}
       />
     );
   }

@@ -13,9 +13,9 @@ import { ContentColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useServices } from '@/hooks/useServices';
+import { getPromptedMediaKind } from '@/services/models/getPromptedMediaKind';
 import type { Model } from '@/types/model';
 
-import { getPromptedMediaKind } from './getPromptedMediaKind';
 import { getStarterPrompts, STARTER_TILES } from './getStarterPrompts';
 
 interface WelcomeLayoutProps {
@@ -83,7 +83,7 @@ export function ModelSetup(): ReactElement {
   const openTab = useOpenTab();
   const isSignedIn = useStore(account.store, (state) => state.status === 'signedIn');
 
-  function renderWay(
+  function renderSetupOption(
     name: 'local' | 'ollama' | 'signIn' | 'key',
     tile: IconTileProps,
     onPress: () => void,
@@ -101,12 +101,12 @@ export function ModelSetup(): ReactElement {
   return (
     <WelcomeLayout title={t('setup.title')} body={t('setup.body')}>
       <CardGroup>
-        {renderWay('local', { icon: 'memory', tone: 'success' }, () => openTab('Models'))}
+        {renderSetupOption('local', { icon: 'memory', tone: 'success' }, () => openTab('Models'))}
         {!isSignedIn &&
           adapters.serverUrl !== null &&
-          renderWay('signIn', { icon: 'person' }, () => navigation.navigate('SignIn'))}
-        {renderWay('ollama', { icon: 'lan', tone: 'violet' }, () => openTab('Models'))}
-        {renderWay('key', { icon: 'key', tone: 'warning' }, () =>
+          renderSetupOption('signIn', { icon: 'person' }, () => navigation.navigate('SignIn'))}
+        {renderSetupOption('ollama', { icon: 'lan', tone: 'violet' }, () => openTab('Models'))}
+        {renderSetupOption('key', { icon: 'key', tone: 'warning' }, () =>
           navigation.navigate('OpenRouterKey'),
         )}
       </CardGroup>

@@ -1,9 +1,8 @@
 import type { IconName } from '@/components/ui/Icon';
+import { getPromptedMediaKind } from '@/services/models/getPromptedMediaKind';
 import type { Tone } from '@/theme/colors';
 import type { MediaKind } from '@/types/artifact';
 import type { Model } from '@/types/model';
-
-import { getPromptedMediaKind } from './getPromptedMediaKind';
 
 const STARTER_COUNT = 3;
 

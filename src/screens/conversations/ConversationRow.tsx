@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { MenuAction } from '@/components/ui/ActionMenu';
+import { getAccessibilityActionProps } from '@/components/ui/getAccessibilityActionProps';
 import { Icon } from '@/components/ui/Icon';
 import { CheckMark } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
@@ -73,10 +74,7 @@ export function ConversationRow({
       label={labelParts.filter(Boolean).join(', ')}
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
-      accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-      }
+      {...getAccessibilityActionProps(actions)}
       onPress={onPress}
       onLongPress={onLongPress}
       className={clsx(

@@ -23,7 +23,7 @@ export function PairingCard({ cliDevices }: { cliDevices: DeviceToken[] }): Reac
     setPairing({ ...pairingCode, knownDeviceIds: cliDevices.map(({ id }) => id) });
   });
 
-  // A device that was not listed when the code was made has used the code up.
+  // A device that was not listed when the code was created has redeemed the code.
   const newDevice = pairing && cliDevices.find(({ id }) => !pairing.knownDeviceIds.includes(id));
   if (newDevice) {
     setPairing(null);

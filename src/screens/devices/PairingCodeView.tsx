@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatDuration } from '@/components/formatDuration';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -11,10 +12,6 @@ import { useServices } from '@/hooks/useServices';
 import type { PairingCode } from '@/services/account/DeviceService';
 
 const POLL_INTERVAL_MS = 3000;
-
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 /** Shows a code and its command, and polls the device list while the code can be claimed. */
 export function PairingCodeView({ code, expiresAt }: PairingCode): ReactElement {
@@ -45,7 +42,7 @@ export function PairingCodeView({ code, expiresAt }: PairingCode): ReactElement 
           {code}
         </Text>
         <Text variant="caption" tone="accent" isTabular className="text-center">
-          {t('devices.expiresIn', { time: formatCountdown(remainingSeconds) })}
+          {t('devices.expiresIn', { time: formatDuration(remainingSeconds) })}
         </Text>
       </View>
       <View className="gap-1.5">

@@ -8,7 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 
-/** Says what the server does not know yet: unsynced usage first, then an unconfirmed purchase. */
+/** Shows what has not reached the server: unsynced usage first, then an unconfirmed purchase. */
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation('plan');
   const { formatNumber } = useFormatters();

@@ -32,7 +32,7 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
   const { t } = useTranslation(['chat', 'common']);
   const { presets } = useServices();
   const { formatNumber } = useFormatters();
-  const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
+  const [openDialog, setOpenDialog] = useState<'discard' | 'delete' | null>(null);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(presetInputSchema),
     defaultValues: { name: '', systemPrompt: '' },
@@ -45,7 +45,7 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
   }, [preset, reset]);
 
   const change = useAsyncAction(async (applyChange: () => Promise<unknown>) => {
-    await applyChange().finally(() => setQuestion(null));
+    await applyChange().finally(() => setOpenDialog(null));
     onClose();
   });
   const submitForm = handleSubmit((input) =>
@@ -55,7 +55,7 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
   );
 
   function closeEditor(): void {
-    setQuestion(null);
+    setOpenDialog(null);
     change.clearFailure();
     onClose();
   }
@@ -64,9 +64,9 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
     <>
       {/* iOS can leave a modal on screen when it closes together with one above it, so they alternate. */}
       <Sheet
-        isOpen={preset !== null && question === null}
+        isOpen={preset !== null && openDialog === null}
         title={t(presetId ? 'presets.edit' : 'presets.new')}
-        onClose={() => (isDirty ? setQuestion('discard') : closeEditor())}
+        onClose={() => (isDirty ? setOpenDialog('discard') : closeEditor())}
       >
         <View className="gap-3">
           <FormField
@@ -100,20 +100,20 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
             <Button
               variant="destructiveTinted"
               label={t('presets.delete')}
-              onPress={() => setQuestion('delete')}
+              onPress={() => setOpenDialog('delete')}
             />
           )}
         </View>
       </Sheet>
       <Dialog
-        isOpen={question === 'discard'}
+        isOpen={openDialog === 'discard'}
         title={t('presets.discardTitle')}
         message={t('presets.discardBody')}
         action={{ label: t('presets.discard'), variant: 'destructive', onPress: closeEditor }}
-        onClose={() => setQuestion(null)}
+        onClose={() => setOpenDialog(null)}
       />
       <Dialog
-        isOpen={question === 'delete'}
+        isOpen={openDialog === 'delete'}
         title={t('presets.deleteTitle', { name: preset?.name })}
         message={t('presets.deleteBody')}
         action={{
@@ -121,7 +121,7 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
           variant: 'destructive',
           onPress: () => presetId && change.run(() => presets.deletePreset(presetId)),
         }}
-        onClose={() => setQuestion(null)}
+        onClose={() => setOpenDialog(null)}
       />
     </>
   );

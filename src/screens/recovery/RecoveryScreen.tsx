@@ -45,7 +45,7 @@ function RecoveryContent({ adapters, failure, onRetry }: RecoveryScreenProps): R
   );
 }
 
-/** Replaces the app when its services cannot start, so it brings its own providers. */
+/** Replaces the app when its services cannot start, so it mounts its own providers. */
 export function RecoveryScreen(props: RecoveryScreenProps): ReactElement {
   const [i18n] = useState(() => createI18n(resolveLocale(null, props.adapters.device.getLocale())));
   return (

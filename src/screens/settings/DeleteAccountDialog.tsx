@@ -41,7 +41,7 @@ export function DeleteAccountDialog({
     await eraseDeviceData().catch(reportError);
   });
 
-  function cancel(): void {
+  function cancelDeletion(): void {
     deletion.clearFailure();
     setShouldEraseChats(false);
     onClose();
@@ -58,7 +58,7 @@ export function DeleteAccountDialog({
         isLoading: deletion.isPending,
         onPress: () => deletion.run(),
       }}
-      onClose={cancel}
+      onClose={cancelDeletion}
     >
       <Banner tone="warning" icon="storefront" text={t('deletion.subscriptionReminder')} />
       <Card>

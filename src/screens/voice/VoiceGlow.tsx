@@ -4,7 +4,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { useColors } from '@/theme/ThemeScope';
 
-/** The soft light behind the microphone button. */
+/** The radial gradient behind the microphone button. */
 export function VoiceGlow(): ReactElement {
   const { primary } = useColors();
   return (

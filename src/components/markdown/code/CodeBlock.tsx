@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCopyText } from '@/hooks/useCopyText';
 
-import { SidewaysScroll } from '../SidewaysScroll';
+import { HorizontalScroll } from '../HorizontalScroll';
 import { getLanguage } from './languages';
 
 const HighlightedLines = lazy(async () => ({
@@ -69,7 +69,7 @@ export function CodeBlock({ source, info }: CodeBlockProps): ReactElement {
   return (
     <Card>
       <CodeHeader label={language?.label} codeRef={codeRef} />
-      <SidewaysScroll>
+      <HorizontalScroll>
         <View className="px-3.5 py-3">
           {language ? (
             <Suspense fallback={plainCode}>
@@ -83,7 +83,7 @@ export function CodeBlock({ source, info }: CodeBlockProps): ReactElement {
             plainCode
           )}
         </View>
-      </SidewaysScroll>
+      </HorizontalScroll>
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { useColors } from '@/theme/ThemeScope';
-import { MAX_FONT_SCALE } from '@/theme/typography';
 
-import { SidewaysScroll } from '../SidewaysScroll';
+import { HorizontalScroll } from '../HorizontalScroll';
 import { typesetFormula } from './typesetFormula';
 
 /** The x-height of message text. */
@@ -22,23 +22,23 @@ interface FormulaViewProps {
 
 export function FormulaView({ tex, isInline, fallback }: FormulaViewProps): ReactElement {
   const color = useColors().ink;
-  const scale = POINTS_PER_EX * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const scale = POINTS_PER_EX * useFontScale();
   const formula = useMemo(() => typesetFormula(tex, isInline), [tex, isInline]);
   if (!formula) return fallback;
 
   const width = formula.width * scale;
-  const picture = (
+  const image = (
     <View accessible role="img" aria-label={tex} className="grow items-center">
       <SvgXml xml={formula.svg} width={width} height={formula.height * scale} color={color} />
     </View>
   );
-  if (!isInline) return <SidewaysScroll>{picture}</SidewaysScroll>;
+  if (!isInline) return <HorizontalScroll>{image}</HorizontalScroll>;
 
   // A view inside text sits on the baseline, so it is lowered by the formula's depth.
   const depth = formula.depth * scale;
   return (
     <View style={{ width: Math.min(width, MAX_INLINE_WIDTH), transform: [{ translateY: depth }] }}>
-      {width > MAX_INLINE_WIDTH ? <SidewaysScroll>{picture}</SidewaysScroll> : picture}
+      {width > MAX_INLINE_WIDTH ? <HorizontalScroll>{image}</HorizontalScroll> : image}
     </View>
   );
 }

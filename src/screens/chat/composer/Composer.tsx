@@ -6,10 +6,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { TextInput } from '@/components/ui/TextInput';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { getPromptedMediaKind } from '@/services/models/getPromptedMediaKind';
 import type { Model } from '@/types/model';
 
-import { getPromptedMediaKind } from '../getPromptedMediaKind';
 import { DraftAccessories } from './DraftAccessories';
 import type { Draft } from './useDraft';
 
@@ -35,7 +36,8 @@ interface ComposerProps {
 export function Composer(props: ComposerProps): ReactElement {
   const { inputRef, draft, model, isReplying, isSubmitting, onSend, onStop, onStartVoice } = props;
   const { t } = useTranslation('chat');
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasSoftKeyboard = useKeyboardState((state) => state.height >= MIN_SOFT_KEYBOARD_HEIGHT);
   const sendsOnEnter = useIsTablet() && !hasSoftKeyboard;
   const mediaKind = getPromptedMediaKind(model);

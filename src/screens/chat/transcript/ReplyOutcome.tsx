@@ -46,7 +46,7 @@ function MissingCapabilityCard({
   );
 }
 
-function FailureBanner({ messageId, failure }: FailureProps): ReactElement {
+function ReplyFailure({ messageId, failure }: FailureProps): ReactElement {
   const { t } = useTranslation();
   const { translateFailure } = useFormatters();
   const { regenerateReply, chooseModelForReply } = useTranscriptActions();
@@ -73,7 +73,7 @@ interface ReplyOutcomeProps {
   isLast: boolean;
 }
 
-/** Explains a reply that did not end normally, and offers the way forward. */
+/** Explains a reply that did not end normally, and offers Retry or Continue. */
 export function ReplyOutcome({ message, isLast }: ReplyOutcomeProps): ReactElement | null {
   const { t } = useTranslation(['chat', 'common']);
   const { regenerateReply, continueReply } = useTranscriptActions();
@@ -84,7 +84,7 @@ export function ReplyOutcome({ message, isLast }: ReplyOutcomeProps): ReactEleme
     return failure.code === 'missing_capability' && kind ? (
       <MissingCapabilityCard messageId={id} failure={failure} kind={kind} />
     ) : (
-      <FailureBanner messageId={id} failure={failure} />
+      <ReplyFailure messageId={id} failure={failure} />
     );
   }
   if (message.status === 'stopped') {
