@@ -28,7 +28,7 @@ function runCommand(args: string[], environment: Record<string, string>): ChildP
 }
 
 async function exportApp(outputDirectory: string): Promise<void> {
-  const args = ['export', 'dev', '--platform=web', '--no-minify', '--output-dir', outputDirectory];
+  const args = ['export', '--platform=web', '--no-minify', '--output-dir', outputDirectory, 'dev'];
   const child = runCommand(['exec', '--', 'expo', ...args], {
     ...EXPO_ENVIRONMENT,
     EXPO_PUBLIC_SERVER_URL: addresses.serverUrl,
