@@ -36,7 +36,6 @@ const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
 const CURSOR = <CursorSpan key="cursor" />;
 
 const INLINE_RULES: RenderRules = {
-  inline: (_node, children) => children,
   text: (node) => node.content,
   softbreak: () => '\n',
   hardbreak: () => '\n',
@@ -61,6 +60,14 @@ const INLINE_RULES: RenderRules = {
 };
 
 const inlineRenderer = new AstRenderer(INLINE_RULES, {});
+const spanElements = new WeakMap<MarkdownNode, ReactNode>();
+
+/** Returns the same element for the same node, so React skips the finished spans of a growing block. */
+function renderSpan(node: MarkdownNode): ReactNode {
+  const element = spanElements.get(node) ?? inlineRenderer.renderNode(node, []);
+  spanElements.set(node, element);
+  return element;
+}
 
 interface InlineContentProps extends TextProps {
   /** A paragraph, heading or table cell. */
@@ -81,7 +88,7 @@ export function InlineContent({ node, style, ...props }: InlineContentProps): Re
       ]}
       {...props}
     >
-      {inlineNode && inlineRenderer.renderNode(inlineNode, [])}
+      {inlineNode?.children.map(renderSpan)}
     </Text>
   );
 }

@@ -20,6 +20,7 @@ const PENDING_MATH_PATTERN = new RegExp(
   'g',
 );
 const TRAILING_MARKS_PATTERN = /[\s*_~`\\]+$/;
+const INLINE_MARK_PATTERN = /[*_~`[]/;
 const REMEND_OPTIONS: RemendOptions = {
   linkMode: 'text-only',
   comparisonOperators: false,
@@ -58,7 +59,8 @@ function closeOpenMarks(state: StateCore): void {
   const stableContent = token.content
     .replace(PENDING_MATH_PATTERN, (match, pendingMath?: string) => (pendingMath ? '' : match))
     .replace(TRAILING_MARKS_PATTERN, '');
-  token.content = remend(stableContent, REMEND_OPTIONS);
+  const hasMarks = INLINE_MARK_PATTERN.test(stableContent);
+  token.content = hasMarks ? remend(stableContent, REMEND_OPTIONS) : stableContent;
   token.meta = { hasCursor: true };
 }
 
