@@ -64,6 +64,8 @@ export function createSyncTask(
     clearTimeout(retryTimer);
     unsubscribeNetwork();
     unsubscribeLifecycle();
+    // A running attempt still writes to storage, which must not be closed under it.
+    return lastAttempt;
   });
 
   return { run };
