@@ -1,13 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
-import {
-  loadModel,
-  type ChatMessage,
-  type LlamaCompletionOptions,
-  type LlamaCompletionToken,
-} from '@fugood/llama.node';
-
 import type {
   LlamaCompletionParams,
   LlamaCompletionResult,
@@ -16,9 +9,8 @@ import type {
   LlamaOutput,
 } from '@/adapters/Llama';
 
+import { loadModel, type NativeContext, type NativeToken } from './llamaNode';
 import { exposeWorkerApi } from './workerProcess';
-
-type NativeContext = Awaited<ReturnType<typeof loadModel>>;
 
 /** llama.node can resolve a completion before its last token callbacks and its own cleanup run. */
 const SETTLE_DELAY_MS = 10;
@@ -33,9 +25,9 @@ async function runCompletion(
   onToken: (output: LlamaOutput) => void,
   { tokenIntervalMs, signal }: { tokenIntervalMs: number; signal: AbortSignal },
 ): Promise<LlamaCompletionResult> {
-  const tokens: LlamaCompletionToken[] = [];
+  const tokens: NativeToken[] = [];
   let isSettled = false;
-  const completion = context.completion(params as LlamaCompletionOptions, (token) => {
+  const completion = context.completion(params, (token) => {
     tokens.push(token);
   });
   const settlement = Promise.allSettled([completion]).then(async () => {
@@ -51,11 +43,11 @@ async function runCompletion(
       continue;
     }
     deliveredCount += 1;
-    await Promise.all([onToken(token as LlamaOutput), tokenIntervalMs && sleep(tokenIntervalMs)]);
+    await Promise.all([onToken(token), tokenIntervalMs && sleep(tokenIntervalMs)]);
   }
   await settlement;
 
-  const result = (await completion) as unknown as LlamaCompletionResult;
+  const result = await completion;
   if (!signal.aborted) return result;
   // Like llama.rn, an interrupted completion has no parsed fields.
   return {
@@ -100,7 +92,7 @@ async function loadContext(
       context.stopCompletion();
     },
     async countChatTokens({ messages, tools }) {
-      const { prompt } = context.getFormattedChat(messages as ChatMessage[], undefined, { tools });
+      const { prompt } = context.getFormattedChat(messages, undefined, { tools });
       return (await context.tokenize(prompt)).tokens.length;
     },
     initMultimodal: async ({ path, use_gpu }) =>
