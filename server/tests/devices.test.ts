@@ -22,6 +22,17 @@ describe('pairing', () => {
     expect((await user.api.request('POST /devices/pair')).body.error?.code).toBe('plan_required');
   });
 
+  test('refuses a 61st code for one IP address in an hour', async () => {
+    const server = await startTestServer();
+    const users = await Promise.all([1, 2, 3, 4].map(() => server.createUser({ plan: 'pro' })));
+
+    const responses = await Promise.all(
+      Array.from({ length: 61 }, (_, index) => users[index % 4].api.request('POST /devices/pair')),
+    );
+
+    expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+  });
+
   test('accepts the code in lower case and without its hyphen', async () => {
     const { server, user } = await startWithProUser();
     const code = await createPairingCode(user);

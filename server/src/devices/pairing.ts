@@ -17,7 +17,9 @@ const LIFETIME_MINUTES = 10;
 export async function createPairingCode(
   context: ServerContext,
   accountId: string,
+  clientIp: string,
 ): Promise<{ code: string; expiresAt: Date }> {
+  await context.rateLimiter.consume('pairingCodesPerIp', clientIp);
   await context.rateLimiter.consume('pairingCodesPerAccount', accountId);
   const generateGroup = () => generateCode(CODE_ALPHABET, CODE_GROUP_LENGTH);
   const code = `${generateGroup()}-${generateGroup()}`;

@@ -13,7 +13,7 @@ import {
 export const devicesRouter = createRouter()
   .openapi(createPairingCodeRoute, async (c) => {
     const { accountId } = await requireSession(c);
-    const { code, expiresAt } = await createPairingCode(c.var.context, accountId);
+    const { code, expiresAt } = await createPairingCode(c.var.context, accountId, getClientIp(c));
     return c.json({ code, expiresAt: expiresAt.toISOString() }, 200);
   })
   .openapi(claimDeviceRoute, async (c) => {

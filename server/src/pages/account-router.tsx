@@ -5,6 +5,7 @@ import { signOut } from '../auth/authenticate.js';
 import { emailSchema } from '../auth/schemas.js';
 import { listDevices, revokeDevice } from '../devices/devices.js';
 import { createPairingCode } from '../devices/pairing.js';
+import { getClientIp } from '../http/client-ip.js';
 import { ApiError } from '../http/errors.js';
 import type { AppEnv } from '../http/router.js';
 import { getDailyUsage } from '../usage/daily-usage.js';
@@ -43,7 +44,7 @@ export const accountPagesRouter = new Hono<AppEnv>()
   .post('/devices', async (c) => {
     const { context } = c.var;
     const { accountId } = await requireCookieSession(c);
-    const { code } = await createPairingCode(context, accountId);
+    const { code } = await createPairingCode(context, accountId, getClientIp(c));
     const command = `satchel login ${code} --server ${context.config.PUBLIC_URL}`;
     const devices = await listDevices(context, accountId);
     return c.html(<DevicesPage devices={devices} pairingCommand={command} />);

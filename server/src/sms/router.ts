@@ -13,6 +13,6 @@ export const smsRouter = createRouter()
   })
   .openapi(confirmSmsVerificationRoute, async (c) => {
     const { accountId } = await requireSession(c);
-    const { code } = c.req.valid('json');
-    return c.json(await confirmVerificationCode(c.var.context, accountId, code), 200);
+    const request = { accountId, code: c.req.valid('json').code, clientIp: getClientIp(c) };
+    return c.json(await confirmVerificationCode(c.var.context, request), 200);
   });

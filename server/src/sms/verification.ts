@@ -73,9 +73,9 @@ export async function sendVerificationCode(
 /** Links the number. It is unlinked from any other account, since carriers reassign numbers. */
 export async function confirmVerificationCode(
   context: ServerContext,
-  accountId: string,
-  code: string,
+  { accountId, code, clientIp }: { accountId: string; code: string; clientIp: string },
 ): Promise<{ device: Device; smsNumber: string }> {
+  await context.rateLimiter.consume('smsConfirmationsPerIp', clientIp);
   const smsNumber = requireSmppClient(context).phoneNumber;
   const isOwnVerification = eq(smsVerifications.accountId, accountId);
   const [verification] = await context.db

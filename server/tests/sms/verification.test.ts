@@ -107,3 +107,14 @@ test('linking a number unlinks it from its previous account', async () => {
 
   expect(await listDevices(user)).toEqual([]);
 });
+
+test('refuses a 61st confirmation from one IP address in an hour', async () => {
+  const { server } = await startSmsServer();
+  const user = await server.createUser(PRO);
+
+  const responses = await Promise.all(
+    Array.from({ length: 61 }, () => confirmCode(user, '000000')),
+  );
+
+  expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+});
