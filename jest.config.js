@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/jest';
@@ -67,6 +69,8 @@ function createPhoneProject(platform, { watchPlugins, ...preset }) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core free, which on two cores runs everything in one process.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     createNodeProject('node', 'services|db|api|cli|i18n|store|types|dev|faults'),
     createNodeProject('interop', 'interop'),

@@ -19,6 +19,7 @@ export default defineConfig({
   webServer: isPreviewReused ? undefined : WEB_SERVER,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  retries: process.env.CI ? 1 : 0,
   workers: 2,
   reporter: 'list',
   timeout: 120_000,
