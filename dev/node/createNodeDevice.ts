@@ -32,17 +32,18 @@ export function createNodeDevice(deviceDirectory: string, tokenIntervalMs = 0): 
   mkdirSync(deviceDirectory, { recursive: true });
   const dataDirectory = path.join(deviceDirectory, DEVICE_LAYOUT.dataDirectory);
   const sqlite = createNodeSqlite(path.join(deviceDirectory, DEVICE_LAYOUT.databaseFile));
+  const keyValue = createNodeKeyValueStore(path.join(deviceDirectory, DEVICE_LAYOUT.keyValueFile));
   const llama = createNodeLlama(tokenIntervalMs);
   const pdf = createNodePdf(dataDirectory);
   return {
     deviceDirectory,
     dataDirectory,
     files: createNodeFileSystem(dataDirectory),
-    keyValue: createNodeKeyValueStore(path.join(deviceDirectory, DEVICE_LAYOUT.keyValueFile)),
+    keyValue,
     secrets: createNodeSecretStore(path.join(deviceDirectory, DEVICE_LAYOUT.secretsFile)),
     llama,
     pdf,
     sqlite,
-    dispose: () => [sqlite, llama, pdf].forEach((adapter) => adapter.dispose()),
+    dispose: () => [sqlite, keyValue, llama, pdf].forEach((adapter) => adapter.dispose()),
   };
 }

@@ -12,7 +12,21 @@ export function writeKeyValueFile(filePath: string, entries: KeyValueEntries): v
   renameSync(`${filePath}.tmp`, filePath);
 }
 
-export function createNodeKeyValueStore(filePath: string): MemoryKeyValueStore {
+export interface NodeKeyValueStore extends MemoryKeyValueStore {
+  /** Stops saving, as the end of the process does. A response may still arrive after that. */
+  dispose(): void;
+}
+
+export function createNodeKeyValueStore(filePath: string): NodeKeyValueStore {
   const savedEntries = existsSync(filePath) ? JSON.parse(readFileSync(filePath, 'utf8')) : {};
-  return createMemoryKeyValueStore(savedEntries, (entries) => writeKeyValueFile(filePath, entries));
+  let isDisposed = false;
+  const store = createMemoryKeyValueStore(savedEntries, (entries) => {
+    if (!isDisposed) writeKeyValueFile(filePath, entries);
+  });
+  return {
+    ...store,
+    dispose() {
+      isDisposed = true;
+    },
+  };
 }
