@@ -76,8 +76,9 @@ function PickerContent({
       />
       {items.length > 0 ? (
         <PickerList
+          // A new list starts at its top, and FlashList throws on a late layout of a filtered-out row.
+          key={JSON.stringify(filter)}
           items={items}
-          filter={filter}
           selectedModelId={selectedModelId}
           onPressItem={handlePressItem}
         />

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { DownloadableRow } from '@/components/localModels/DownloadableRow';
 import { TransferRow } from '@/components/localModels/TransferRow';
 import { CardSlice } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import type { ModelFilter, PickerItem, PickerSection } from '@/services/models/listPickerItems';
+import type { PickerItem, PickerSection } from '@/services/models/listPickerItems';
 import { GUTTER } from '@/theme/metrics';
 
 import { PickerRow } from './PickerRow';
@@ -18,8 +18,6 @@ type Row = SectionedRow<PickerSection, PickerItem>;
 
 interface PickerListProps {
   items: PickerItem[];
-  /** The list returns to its top when this changes. */
-  filter: ModelFilter;
   selectedModelId: string | null;
   onPressItem: (item: PickerItem) => void;
 }
@@ -31,19 +29,9 @@ function getRowType(row: Row): 'section' | 'model' | 'downloadable' | 'transfer'
   return downloadState === 'none' ? 'downloadable' : 'transfer';
 }
 
-export function PickerList({
-  items,
-  filter,
-  selectedModelId,
-  onPressItem,
-}: PickerListProps): ReactElement {
+export function PickerList({ items, selectedModelId, onPressItem }: PickerListProps): ReactElement {
   const { t } = useTranslation('models');
   const { bottom } = useSafeAreaInsets();
-  const list = useRef<FlashListRef<Row>>(null);
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
 
   function renderRow({ item: row, index }: { item: Row; index: number }): ReactElement {
     if (row.type === 'section') {
@@ -69,7 +57,6 @@ export function PickerList({
 
   return (
     <FlashList
-      ref={list}
       data={groupIntoSections(items, (item) => item.section)}
       renderItem={renderRow}
       keyExtractor={(row) => (row.type === 'section' ? row.section : row.item.model.id)}

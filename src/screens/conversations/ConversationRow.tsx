@@ -12,6 +12,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useModel } from '@/hooks/useModel';
 import { useServices } from '@/hooks/useServices';
@@ -19,6 +20,8 @@ import type { ConversationSummary } from '@/services/chat/ConversationService';
 import { isOfflineModel } from '@/services/models/getAvailability';
 
 import { ConversationTile } from './ConversationTile';
+
+const LARGE_FONT_SCALE = 1.3;
 
 export interface ConversationRowProps {
   conversation: ConversationSummary;
@@ -55,6 +58,7 @@ export function ConversationRow({
   const { formatListTime } = useFormatters();
   const { id, artifactCount } = conversation;
   const isReplying = useStore(useServices().chat.store, (state) => id in state.activeReplies);
+  const hasLargeText = useFontScale() >= LARGE_FONT_SCALE;
   const model = useModel(conversation.modelId);
   const worksOffline = model ? isOfflineModel(model) : false;
   const title = conversation.title || t('common:untitledConversation');
@@ -97,7 +101,7 @@ export function ConversationRow({
             </Text>
           )}
         </View>
-        <View className="flex-row items-center gap-1.5">
+        <View className={clsx('flex-row items-center gap-1.5', hasLargeText && 'flex-wrap')}>
           <Text variant="caption" tone="secondary" numberOfLines={1} className="shrink">
             {modelName}
           </Text>
