@@ -27,7 +27,7 @@ describe('pairing', () => {
     const users = await Promise.all([1, 2, 3, 4].map(() => server.createUser({ plan: 'pro' })));
 
     const responses = await Promise.all(
-      Array.from({ length: 61 }, (_, index) => users[index % 4].api.request('POST /devices/pair')),
+      Array.from({ length: 61 }, (_, index) => users[index % 4]!.api.request('POST /devices/pair')),
     );
 
     expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
