@@ -47,7 +47,7 @@ describe('sign-in', () => {
     expect(account.store.getState()).toMatchObject({ status: 'signedIn', account: server.account });
   });
 
-  test('reports a refused link as invalid_sign_in_link', async () => {
+  test('reports a rejected link as invalid_sign_in_link', async () => {
     const { account } = await launchSignedOut();
 
     await expect(account.signInWithLink('used')).rejects.toMatchObject({
@@ -64,7 +64,7 @@ describe('sign-in', () => {
 });
 
 describe('launch', () => {
-  test('restores the stored account while the server does not answer', async () => {
+  test('restores the stored account while the server does not respond', async () => {
     const services = await launchSignedIn();
     services.server.faults.set('GET /account', 'stall');
 
@@ -79,9 +79,7 @@ describe('launch', () => {
 
     const { account } = await relaunchServices(services);
 
-    await expect(waitUntil(() => account.store.getState().account?.plan === 'pro')).resolves.toBe(
-      true,
-    );
+    expect(await waitUntil(() => account.store.getState().account?.plan === 'pro')).toBe(true);
   });
 
   test('returns to sign-in when the stored account has no token', async () => {

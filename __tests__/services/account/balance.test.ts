@@ -2,12 +2,14 @@ import { hasReplyTokens, isAllowanceLow, rollOverAccount } from '@/services/acco
 
 import { createTestAccount } from '../../support/accountFixtures';
 
-const atNoon = (date: string): string => `${date}T12:00:00.000Z`;
+function toNoonTimestamp(date: string): string {
+  return `${date}T12:00:00.000Z`;
+}
 
 describe('rollOverAccount', () => {
   const account = createTestAccount({
-    periodStart: atNoon('2027-01-04'),
-    periodEnd: atNoon('2027-02-04'),
+    periodStart: toNoonTimestamp('2027-01-04'),
+    periodEnd: toNoonTimestamp('2027-02-04'),
     allowanceUsedTokens: 100_000,
     prepaidTokens: 500,
   });
@@ -29,9 +31,13 @@ describe('rollOverAccount', () => {
     ['2027-01-31', '2027-02-28', '2027-03-01', '2027-03-31'],
     ['2027-02-28', '2027-03-31', '2027-04-02', '2027-04-30'],
   ])('moves the period %s to %s, on %s, to end on %s', (start, end, today, expectedEnd) => {
-    const stale = { ...account, periodStart: atNoon(start), periodEnd: atNoon(end) };
+    const expiredAccount = {
+      ...account,
+      periodStart: toNoonTimestamp(start),
+      periodEnd: toNoonTimestamp(end),
+    };
 
-    const { periodEnd } = rollOverAccount(stale, Date.parse(atNoon(today)));
+    const { periodEnd } = rollOverAccount(expiredAccount, Date.parse(toNoonTimestamp(today)));
 
     expect(periodEnd.slice(0, 10)).toBe(expectedEnd);
   });
@@ -49,8 +55,11 @@ describe('hasReplyTokens', () => {
     );
   });
 
-  test('is true for a spent allowance whose period has ended', () => {
-    const period = { periodStart: atNoon('2020-01-04'), periodEnd: atNoon('2020-02-04') };
+  test('is true for an exhausted allowance whose period has ended', () => {
+    const period = {
+      periodStart: toNoonTimestamp('2020-01-04'),
+      periodEnd: toNoonTimestamp('2020-02-04'),
+    };
 
     expect(hasReplyTokens(createTestAccount({ allowanceUsedTokens: 300_000, ...period }))).toBe(
       true,

@@ -10,7 +10,7 @@ async function createTask() {
   return { ...context, synchronize, task: createSyncTask(context, synchronize) };
 }
 
-const UNREACHABLE = new AppError('server_unreachable', 'connection refused');
+const UNREACHABLE_ERROR = new AppError('server_unreachable', 'connection refused');
 
 afterEach(() => jest.useRealTimers());
 
@@ -19,19 +19,21 @@ test('doubles the retry delay up to 5 minutes', async () => {
   const attemptTimes: number[] = [];
   synchronize.mockImplementation(async () => {
     attemptTimes.push(Date.now());
-    throw UNREACHABLE;
+    throw UNREACHABLE_ERROR;
   });
 
   await task.run();
   await jest.advanceTimersByTimeAsync(1_200_000);
 
-  const delays = attemptTimes.slice(1).map((time, index) => (time - attemptTimes[index]!) / 1000);
-  expect(delays).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
+  const delaySeconds = attemptTimes
+    .slice(1)
+    .map((time, index) => (time - attemptTimes[index]!) / 1000);
+  expect(delaySeconds).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
 });
 
 test('stops retrying after a success', async () => {
   const { task, synchronize } = await createTask();
-  synchronize.mockRejectedValueOnce(UNREACHABLE);
+  synchronize.mockRejectedValueOnce(UNREACHABLE_ERROR);
 
   await task.run();
   await jest.advanceTimersByTimeAsync(600_000);
@@ -72,7 +74,7 @@ test('runs on foreground', async () => {
 
 test('cancels its retry on disposal', async () => {
   const { task, synchronize, dispose } = await createTask();
-  synchronize.mockRejectedValue(UNREACHABLE);
+  synchronize.mockRejectedValue(UNREACHABLE_ERROR);
   await task.run();
 
   await dispose();

@@ -50,5 +50,5 @@ test('refreshes the account when the server refuses pairing for the plan', async
 
   await expect(devices.createPairingCode()).rejects.toMatchObject({ code: 'paid_plan_required' });
 
-  await waitUntil(() => account.store.getState().account?.plan === 'free');
+  expect(await waitUntil(() => account.store.getState().account?.plan === 'free')).toBe(true);
 });

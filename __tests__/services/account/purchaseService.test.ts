@@ -17,15 +17,18 @@ test.each([
   ['failed', { status: 'failed', failure: { code: 'payment_failed' } }, 0],
   ['forged', { status: 'failed', failure: { code: 'invalid_receipt' } }, 0],
   ['unavailable', { status: 'unavailable' }, 0],
-] as const)('the outcome %s ends as %j with %i prepaid', async (outcome, checkout, tokens) => {
-  const { purchases, account, adapters } = await launchSignedIn();
-  adapters.billing.setOutcome(outcome);
+] as const)(
+  'the outcome %s ends as %j with %i prepaid tokens',
+  async (outcome, checkout, tokens) => {
+    const { purchases, account, adapters } = await launchSignedIn();
+    adapters.billing.setOutcome(outcome);
 
-  await purchases.purchaseProduct(productId);
+    await purchases.purchaseProduct(productId);
 
-  expect(purchases.store.getState().checkout).toMatchObject(checkout);
-  expect(account.store.getState().account?.prepaidTokens).toBe(tokens);
-});
+    expect(purchases.store.getState().checkout).toMatchObject(checkout);
+    expect(account.store.getState().account?.prepaidTokens).toBe(tokens);
+  },
+);
 
 test('ignores a second purchase while one is being paid', async () => {
   const { purchases, adapters, server } = await launchSignedIn();
@@ -55,7 +58,7 @@ describe('stored receipts', () => {
     ['paid', 0],
     ['forged', 0],
     ['pending', 1],
-  ] as const)('the outcome %s leaves %i', async (outcome, receiptCount) => {
+  ] as const)('the outcome %s leaves a receipt count of %i', async (outcome, receiptCount) => {
     const { purchases, adapters } = await launchSignedIn();
     adapters.billing.setOutcome(outcome);
 
@@ -64,7 +67,7 @@ describe('stored receipts', () => {
     expect(purchases.store.getState().receipts).toHaveLength(receiptCount);
   });
 
-  test('the transaction stays unfinished until the server answers', async () => {
+  test('the transaction stays unfinished until the server responds', async () => {
     const { purchases, adapters, server } = await launchSignedIn();
     server.faults.set('POST /purchases', 'serverError');
 
@@ -79,11 +82,11 @@ describe('stored receipts', () => {
     server.faults.set('POST /purchases', 'stall');
     void purchases.purchaseProduct(productId);
     await waitUntil(() => purchases.store.getState().checkout?.status === 'verifying');
-    const killedDevice = snapshotDevice(adapters);
+    const deviceSnapshot = snapshotDevice(adapters);
     await dispose();
     server.faults.clear();
 
-    const relaunched = await launchAccountServices(killedDevice);
+    const relaunched = await launchAccountServices(deviceSnapshot);
     await waitUntil(() => relaunched.purchases.store.getState().receipts.length === 0);
 
     expect(server.account.prepaidTokens).toBe(packTokens);
@@ -118,7 +121,7 @@ describe('stored receipts', () => {
 });
 
 describe('restorePurchases', () => {
-  test('submits the receipts that the store holds', async () => {
+  test('submits the receipts that the store returns', async () => {
     const { purchases, adapters, server } = await launchSignedIn();
     await adapters.billing.purchase(productId, server.account.id);
 
@@ -167,6 +170,7 @@ describe('refreshPurchases', () => {
 
     await purchases.purchaseProduct(productId);
 
+    expect(purchases.store.getState().checkout?.status).toBe('unavailable');
     expect(await adapters.billing.restore()).toEqual([]);
   });
 });

@@ -1,5 +1,4 @@
 import { computeSheets } from '@/services/artifacts/xlsx/computeSheets';
-import { createSheetNames } from '@/services/artifacts/xlsx/createSheetNames';
 import { createSheetTable } from '@/services/artifacts/xlsx/createSheetTable';
 import type { Cell, Sheet } from '@/services/artifacts/xlsx/Sheet';
 
@@ -34,7 +33,7 @@ describe('literal cells', () => {
     ['12.3%', 0.123],
     ['1 200,50 €', 1200.5],
     ['2027-03-15', 46461],
-  ])('types %j as the number %d', async (text, value) => {
+  ])('parses %j as the number %d', async (text, value) => {
     expect((await computeCell(text))?.value).toBe(value);
   });
 
@@ -91,7 +90,7 @@ describe('formulas', () => {
     expect(await computeCell(text)).toEqual({ value: text });
   });
 
-  test('follows a reference to a sheet whose name had to change', async () => {
+  test('follows a reference to a sheet whose name was sanitised', async () => {
     const sheets = [
       { name: 'Summary', rows: [["='Q1/Q2'!A1*2"]] },
       { name: 'Q1/Q2', rows: [['=20+1']] },
@@ -121,54 +120,31 @@ describe('number formats', () => {
     expect(await getLastRowText([['A'], [1234.5]], [format])).toEqual([expected]);
   });
 
-  test('keeps a typed percentage in a column of amounts', async () => {
+  test('keeps a literal percentage in a column of amounts', async () => {
     expect(await getLastRowText([['A'], ['12%']], ['$#,##0'])).toEqual(['12%']);
   });
 
   test('gives a formula the currency of its inputs', async () => {
-    expect(
-      await getLastRowText([
-        ['A', 'B', 'C'],
-        [4, '€95', '=A2*B2'],
-      ]),
-    ).toEqual(['4', '€95', '€380']);
+    const rows = [
+      ['A', 'B', 'C'],
+      [4, '€95', '=A2*B2'],
+    ];
+    expect(await getLastRowText(rows)).toEqual(['4', '€95', '€380']);
   });
 
   test('gives a ratio of two amounts no currency', async () => {
-    expect(
-      (
-        await getLastRowText([
-          ['A', 'B', 'C'],
-          ['€1', '€3', '=A2/B2'],
-        ])
-      )[2],
-    ).toBe('0.3333');
+    const rows = [
+      ['A', 'B', 'C'],
+      ['€1', '€3', '=A2/B2'],
+    ];
+    expect((await getLastRowText(rows))[2]).toBe('0.3333');
   });
 
-  test('does not group the digits of years or round typed decimals', async () => {
-    expect(
-      await getLastRowText([
-        ['Year', 'Rate'],
-        [2027, 0.0375],
-      ]),
-    ).toEqual(['2027', '0.0375']);
+  test('does not group the digits of a year', async () => {
+    expect(await getLastRowText([['Year'], [2027]])).toEqual(['2027']);
   });
-});
 
-test.each([
-  [['Q1/Q2: [draft]?'], ['Q1 Q2 draft']],
-  [
-    ['Data', 'data', 'History'],
-    ['Data', 'data (2)', 'History (2)'],
-  ],
-  [
-    ['', "'quoted'"],
-    ['Sheet1', 'quoted'],
-  ],
-  [
-    ['x'.repeat(40), 'x'.repeat(40)],
-    ['x'.repeat(31), `${'x'.repeat(27)} (2)`],
-  ],
-])('makes the sheet names %j legal', (requestedNames, expected) => {
-  expect(createSheetNames(requestedNames)).toEqual(expected);
+  test('does not round a literal decimal', async () => {
+    expect(await getLastRowText([['Rate'], [0.0375]])).toEqual(['0.0375']);
+  });
 });

@@ -10,7 +10,7 @@ import { createCall } from './support/renderContent';
 import { FRUITS, INVOICE } from './support/sampleContent';
 
 const FRUIT_CALL = createCall('csv', FRUITS, 'fruits.csv');
-const IMAGE: MediaInput = {
+const IMAGE_INPUT: MediaInput = {
   kind: 'image',
   mimeType: 'image/jpeg',
   bytes: new Uint8Array([1, 2]),
@@ -23,8 +23,8 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-function listAll(from = services) {
-  return from.artifacts.listArtifacts(ARTIFACT_KINDS, 50);
+function listAllArtifacts({ artifacts } = services) {
+  return artifacts.listArtifacts(ARTIFACT_KINDS, 50);
 }
 
 async function listStoredFiles(): Promise<string[]> {
@@ -43,10 +43,10 @@ describe('storage', () => {
 
   test('opens a PDF after the data directory has moved', async () => {
     const artifact = await addArtifact(services, createCall('pdf', INVOICE));
-    const moved = await createTestServices(snapshotDevice(services.adapters));
+    const movedServices = await createTestServices(snapshotDevice(services.adapters));
     await services.adapters.files.deletePath(artifact.localPath);
-    await moved.artifacts.openExternally((await listAll(moved))[0]!);
-    expect(moved.adapters.sharing.viewedFiles[0]?.bytes).toHaveLength(artifact.bytes);
+    await movedServices.artifacts.openExternally((await listAllArtifacts(movedServices))[0]!);
+    expect(movedServices.adapters.sharing.viewedFiles[0]?.bytes).toHaveLength(artifact.bytes);
   });
 
   test('numbers the versions of a file name within its conversation', async () => {
@@ -62,16 +62,17 @@ describe('storage', () => {
   });
 
   test('lists the requested kinds, newest first, up to the limit', async () => {
-    for (const name of ['a', 'b', 'c'])
-      await addArtifact(services, createCall('csv', FRUITS, name));
-    await addArtifact(services, IMAGE);
-    const listed = await services.artifacts.listArtifacts(['csv'], 2);
-    expect(listed.map(({ fileName }) => fileName)).toEqual(['c.csv', 'b.csv']);
+    for (const fileName of ['a', 'b', 'c']) {
+      await addArtifact(services, createCall('csv', FRUITS, fileName));
+    }
+    await addArtifact(services, IMAGE_INPUT);
+    const artifacts = await services.artifacts.listArtifacts(['csv'], 2);
+    expect(artifacts.map(({ fileName }) => fileName)).toEqual(['c.csv', 'b.csv']);
   });
 
   test('deletes the file with its row', async () => {
     await services.artifacts.deleteArtifact(await addArtifact(services, FRUIT_CALL));
-    expect([await listAll(), await listStoredFiles()]).toEqual([[], []]);
+    expect([await listAllArtifacts(), await listStoredFiles()]).toEqual([[], []]);
   });
 
   test('reports a full disk and leaves no partial file', async () => {
@@ -91,7 +92,7 @@ describe('a missing file', () => {
     await expect(services.artifacts.shareArtifact(artifact)).rejects.toMatchObject({
       code: 'file_missing',
     });
-    expect(await listAll()).toHaveLength(1);
+    expect(await listAllArtifacts()).toHaveLength(1);
   });
 
   test('is restored from its stored content', async () => {
@@ -109,7 +110,7 @@ describe('media', () => {
     [undefined, 'a-red-kite.jpg'],
     ['kite.png', 'kite.jpg'],
   ])('names an image requested as %s by its actual type', async (fileName, expected) => {
-    expect((await addArtifact(services, { ...IMAGE, fileName })).fileName).toBe(expected);
+    expect((await addArtifact(services, { ...IMAGE_INPUT, fileName })).fileName).toBe(expected);
   });
 
   test.each([
@@ -121,7 +122,9 @@ describe('media', () => {
       'file_media_too_large',
     ],
   ])('rejects %s', async (_name, createChange, code) => {
-    await expect(addArtifact(services, { ...IMAGE, ...createChange() })).rejects.toMatchObject({
+    await expect(
+      addArtifact(services, { ...IMAGE_INPUT, ...createChange() }),
+    ).rejects.toMatchObject({
       code,
     });
   });
@@ -130,25 +133,28 @@ describe('media', () => {
 describe('saving a reply', () => {
   const MARKDOWN = '# Packing list\n\n- **Passport**\n- Charger';
 
-  test('attaches a Word document named after the first line', async () => {
+  test('attaches a Word document with the text of the reply', async () => {
     await services.artifacts.saveReply(await addReply(services, MARKDOWN), 'docx');
-    const [artifact] = await listAll();
+    const [artifact] = await listAllArtifacts();
     const file = readPackage(await services.adapters.files.readBytes(artifact!.localPath));
-    expect([artifact?.fileName, getTexts(file.findElements('word/document.xml', 'w:p'))]).toEqual([
-      'packing-list.docx',
-      ['Packing list', 'Passport', 'Charger'],
-    ]);
+    const paragraphs = getTexts(file.findElements('word/document.xml', 'w:p'));
+    expect(paragraphs).toEqual(['Packing list', 'Passport', 'Charger']);
+  });
+
+  test('names the file after the first line', async () => {
+    await services.artifacts.saveReply(await addReply(services, MARKDOWN), 'docx');
+    expect(await listAllArtifacts()).toMatchObject([{ fileName: 'packing-list.docx' }]);
   });
 
   test('attaches a PDF with selectable text', async () => {
     await services.artifacts.saveReply(await addReply(services, MARKDOWN), 'pdf');
-    const [artifact] = await listAll();
+    const [artifact] = await listAllArtifacts();
     expect(await services.adapters.pdf.extractText(artifact!.localPath)).toMatch(
       /Packing list\s+Passport\s+Charger/,
     );
   });
 
-  test('tells subscribers which message changed', async () => {
+  test('notifies subscribers with the message id', async () => {
     const listener = jest.fn();
     const reply = await addReply(services, MARKDOWN);
     services.artifacts.subscribe(listener);
@@ -162,7 +168,7 @@ describe('saving a reply', () => {
     ).rejects.toMatchObject({ code: 'file_reply_empty' });
   });
 
-  test('leaves no file when the reply was deleted meanwhile', async () => {
+  test('leaves no file when the reply was deleted before the insert', async () => {
     await expect(
       services.artifacts.saveReply({ id: 'deleted', text: MARKDOWN }, 'docx'),
     ).rejects.toThrow();

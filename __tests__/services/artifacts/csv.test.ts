@@ -4,7 +4,7 @@ async function renderText(content: unknown): Promise<string> {
   return Buffer.from((await renderContent('csv', content)).bytes).toString('utf8');
 }
 
-describe('reading what a model wrote', () => {
+describe('parsing', () => {
   test.each([
     ['commas', 'fruit,price\napple,1.20'],
     ['semicolons', 'fruit;price\napple;1.20'],
@@ -55,7 +55,7 @@ describe('reading what a model wrote', () => {
     ]);
   });
 
-  test('keeps a one-column list whole when an item contains a separator', () => {
+  test('does not split a one-column list when an item contains a separator', () => {
     expect(createCall('csv', 'city\nParis\nRome; Italy\nOslo').content).toEqual([
       ['city'],
       ['Paris'],

@@ -8,32 +8,35 @@ async function renderPackage(content: unknown, locale = 'en-GB'): Promise<Office
   return readPackage((await renderContent('docx', content, { locale })).bytes);
 }
 
-function getValues(file: OfficePackage, name: string): (string | undefined)[] {
-  return file.findElements(BODY_PATH, name).map(({ attributes }) => attributes['w:val']);
+function getValAttributes(file: OfficePackage, elementName: string): (string | undefined)[] {
+  return file.findElements(BODY_PATH, elementName).map(({ attributes }) => attributes['w:val']);
 }
 
-test('preserves markup characters and removes control characters and empty bullets', async () => {
-  const file = await renderPackage({
-    title: 'R&D <2027>',
-    blocks: [{ type: 'bullets', items: ['a\u000Bb', ''] }],
-  });
-  expect(getTexts(file.findElements(BODY_PATH, 'w:p'))).toEqual(['R&D <2027>', 'ab']);
+test.each([
+  ['preserves markup characters', ['R&D <2027>'], ['R&D <2027>']],
+  ['removes control characters', ['a\u000Bb'], ['ab']],
+  ['removes empty bullets', ['a', ''], ['a']],
+])('%s', async (_name, items, expectedTexts) => {
+  const file = await renderPackage({ title: 'Q&A <1>', blocks: [{ type: 'bullets', items }] });
+  expect(getTexts(file.findElements(BODY_PATH, 'w:p'))).toEqual(['Q&A <1>', ...expectedTexts]);
 });
 
 test('uses only styles that the document defines', async () => {
   const file = await renderPackage(REPORT);
-  const styleIds = file
+  const definedStyleIds = file
     .findElements('word/styles.xml', 'w:style')
     .map(({ attributes }) => attributes['w:styleId']);
-  expect(styleIds).toEqual(expect.arrayContaining(getValues(file, 'w:pStyle')));
+  const usedStyleIds = getValAttributes(file, 'w:pStyle');
+  expect(usedStyleIds).not.toEqual([]);
+  expect(definedStyleIds).toEqual(expect.arrayContaining(usedStyleIds));
 });
 
 test("gives the title and headings Word's own styles", async () => {
   const file = await renderPackage('# A\n## B\n### C');
-  expect(getValues(file, 'w:pStyle')).toEqual(['Title', 'Heading1', 'Heading2']);
+  expect(getValAttributes(file, 'w:pStyle')).toEqual(['Title', 'Heading1', 'Heading2']);
 });
 
-test('turns inline marks into bold and italic runs', async () => {
+test('converts inline marks to bold and italic runs', async () => {
   const file = await renderPackage({ blocks: ['a **b** *c*'] });
   const runs = file
     .findElements(BODY_PATH, 'w:r')
@@ -48,11 +51,11 @@ test('turns inline marks into bold and italic runs', async () => {
 
 test('restarts the numbers of each numbered list', async () => {
   const list = { type: 'numbered', items: ['a', 'b'] };
-  const [first, second, third] = getValues(
+  const [firstId, secondId, thirdId] = getValAttributes(
     await renderPackage({ blocks: [list, list] }),
     'w:numId',
   );
-  expect([second === first, third === first]).toEqual([true, false]);
+  expect([secondId === firstId, thirdId === firstId]).toEqual([true, false]);
 });
 
 test('puts a page number field in the footer', async () => {
@@ -96,11 +99,11 @@ test.each([
   ],
   ['the type as a field name', { heading: 'A' }, { type: 'heading', text: 'A', level: 1 }],
   [
-    'typed bullet markers',
+    'literal bullet markers',
     { type: 'bullet_list', text: '- a\n  - b' },
     { type: 'bullets', items: ['a', '  b'] },
   ],
-  ['typed numbers', { numbered: ['1. a', '2) b'] }, { type: 'numbered', items: ['a', 'b'] }],
+  ['literal list numbers', { numbered: ['1. a', '2) b'] }, { type: 'numbered', items: ['a', 'b'] }],
   [
     'nested items',
     { type: 'list', items: [{ text: 'a', items: ['b'] }] },
@@ -138,17 +141,22 @@ test('rejects JSON after prose instead of printing it', () => {
   expect(parseContent('docx', 'Here it is: {"blocks": ["a"]}').isValid).toBe(false);
 });
 
-test('converts Markdown, and continues a list after a code block', () => {
-  const markdown =
-    '# Plan\n\n1. One\n   - Inner\n\n   ```\n   run()\n   ```\n2. Two\n\n> Note\n\n| a |\n|---|\n| 1 |';
+test('converts Markdown to a title and blocks', () => {
+  const markdown = '# Plan\n\n> Note\n\n| a |\n|---|\n| 1 |';
   expect(createCall('docx', markdown).content).toEqual({
     title: 'Plan',
     blocks: [
-      { type: 'numbered', items: ['One', '  Inner'], start: 1 },
-      { type: 'code', text: 'run()' },
-      { type: 'numbered', items: ['Two'], start: 2 },
       { type: 'quote', text: 'Note' },
       { type: 'table', rows: [['a'], ['1']] },
     ],
   });
+});
+
+test('continues a numbered Markdown list after a code block', () => {
+  const markdown = '1. One\n   - Inner\n\n   ```\n   run()\n   ```\n2. Two';
+  expect(createCall('docx', markdown).content.blocks).toEqual([
+    { type: 'numbered', items: ['One', '  Inner'], start: 1 },
+    { type: 'code', text: 'run()' },
+    { type: 'numbered', items: ['Two'], start: 2 },
+  ]);
 });

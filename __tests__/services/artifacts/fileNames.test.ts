@@ -15,7 +15,7 @@ test.each([
   expect(sanitizeFileName(fileName, 'xlsx')).toBe(expected);
 });
 
-test('cuts a long name between code points, within 255 bytes', () => {
+test('truncates a long name between code points, within 255 bytes', () => {
   expect(sanitizeFileName('🎉'.repeat(300), 'xlsx')).toBe(`${'🎉'.repeat(60)}.xlsx`);
 });
 

@@ -12,18 +12,19 @@ test('numbers only the top level of a list, from its start', () => {
   ]);
 });
 
-test('aligns numeric columns right and escapes pipes', () => {
-  expect(
-    formatBlocks('', [
-      {
-        type: 'table',
-        rows: [
-          ['a', 'b'],
-          ['x|y', '1'],
-        ],
-      },
-    ]),
-  ).toEqual(['| a | b |\n| --- | ---: |\n| x\\|y | 1 |']);
+test('aligns numeric columns right', () => {
+  const rows = [
+    ['a', 'b'],
+    ['x', '1'],
+  ];
+  expect(formatBlocks('', [{ type: 'table', rows }])).toEqual([
+    '| a | b |\n| --- | ---: |\n| x | 1 |',
+  ]);
+});
+
+test('escapes a pipe in a cell', () => {
+  const rows = [['a'], ['x|y']];
+  expect(formatBlocks('', [{ type: 'table', rows }])).toEqual(['| a |\n| --- |\n| x\\|y |']);
 });
 
 test('splits a long table into sections that each have the header', () => {

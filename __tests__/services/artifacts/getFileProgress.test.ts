@@ -1,14 +1,14 @@
 import { getFileProgress } from '@/services/artifacts/getFileProgress';
 
-test('knows nothing before the kind arrives', () => {
+test('returns empty progress until the kind is complete', () => {
   expect(getFileProgress('{"kind":"xl')).toEqual({ kind: null, fileName: null, itemCount: 0 });
 });
 
-test('withholds a file name until it is complete', () => {
+test('returns a null fileName until the name is complete', () => {
   expect(getFileProgress('{"kind":"csv","fileName":"fru').fileName).toBeNull();
 });
 
-test('shows the name that the file will have', () => {
+test('returns the sanitised fileName', () => {
   expect(getFileProgress('{"kind":"xlsx","fileName":"a/b",').fileName).toBe('a b.xlsx');
 });
 

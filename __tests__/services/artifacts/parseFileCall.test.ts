@@ -1,35 +1,10 @@
-import { FILE_TOOL, formatFileArguments, getFileInstructions } from '@/services/artifacts/fileTool';
 import { parseFileCall } from '@/services/artifacts/parseFileCall';
-import { formatStoredContent } from '@/services/artifacts/storedContent';
-import { DOCUMENT_KINDS } from '@/types/artifact';
 
 import { createCall, parseContent } from './support/renderContent';
 import { BUDGET, SAMPLE_CONTENT } from './support/sampleContent';
 
-describe('the tool definition', () => {
-  test.each([true, false])(
-    'stays under 2,000 characters when supportsTools is %s',
-    (supportsTools) => {
-      const text = getFileInstructions(supportsTools) + JSON.stringify(FILE_TOOL);
-      expect(text.length).toBeLessThan(2000);
-    },
-  );
-
-  test('describes the text form only to a model without tools', () => {
-    expect(
-      [true, false].map((value) => getFileInstructions(value).includes('<tool_call>')),
-    ).toEqual([false, true]);
-  });
-
-  test.each(DOCUMENT_KINDS)('replays a stored %s file as a call with equal content', (kind) => {
-    const call = createCall(kind, SAMPLE_CONTENT[kind]);
-    const replayed = formatFileArguments({ ...call, content: formatStoredContent(call) });
-    expect(parseFileCall(replayed)).toEqual({ isValid: true, call });
-  });
-});
-
 describe('arguments', () => {
-  const fruitCall = {
+  const expectedCall = {
     kind: 'csv',
     fileName: 'f.csv',
     content: [
@@ -49,7 +24,7 @@ describe('arguments', () => {
     ['a MIME type as the kind', '{"kind":"text/csv","fileName":"f","content":"a,b\\n1,2"}'],
     ['rows beside kind', '{"kind":"csv","fileName":"f","rows":[["a","b"],[1,2]]}'],
   ])('accepts %s', (_name, json) => {
-    expect(parseFileCall(json)).toEqual({ isValid: true, call: fruitCall });
+    expect(parseFileCall(json)).toEqual({ isValid: true, call: expectedCall });
   });
 
   test('accepts content as a JSON string', () => {

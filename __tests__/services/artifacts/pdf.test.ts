@@ -35,7 +35,7 @@ test('keeps text styles and removes styles that load a resource', async () => {
   expect(body).toBe('<p style="color:red;">a</p>');
 });
 
-test('keeps a web link and empties any other', async () => {
+test('keeps a web link and removes the href of any other', async () => {
   const body = await renderBody(
     '<p><a href="https://example.com">a</a><a href="javascript:run()">b</a></p>',
   );

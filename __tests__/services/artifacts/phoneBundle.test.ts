@@ -75,10 +75,10 @@ test('imports no document library before first use', async () => {
     const imports = metafile.inputs[path]?.imports.filter(({ kind }) => kind !== 'dynamic-import');
     imports?.forEach((entry) => evaluatedPaths.add(entry.path));
   }
-  const isLibrary = (path: string) =>
+  const isLibraryPath = (path: string) =>
     /node_modules\/(exceljs|docx|pptxgenjs|fast-formula-parser|@formulajs|numfmt|xss|htmlparser2)\//.test(
       path,
     );
-  expect(Object.keys(metafile.inputs).some(isLibrary)).toBe(true);
-  expect([...evaluatedPaths].filter(isLibrary)).toEqual([]);
+  expect(Object.keys(metafile.inputs).some(isLibraryPath)).toBe(true);
+  expect([...evaluatedPaths].filter(isLibraryPath)).toEqual([]);
 });

@@ -16,13 +16,15 @@ function layoutSlides(slides: unknown[], title = ''): SlideLayout[] {
 }
 
 describe('the file', () => {
-  test('preserves markup characters and removes control characters and empty bullets', async () => {
-    const file = await renderPackage({
-      title: 'R&D <2027>',
-      slides: [{ title: 'R&D <2027>', bullets: ['a\u000Bb', '', 'c'] }],
-    });
+  test.each([
+    ['preserves markup characters', ['R&D <2027>'], ['R&D <2027>']],
+    ['removes control characters', ['a\u000Bb'], ['ab']],
+    ['removes empty bullets', ['a', '', 'c'], ['a', 'c']],
+  ])('%s', async (_name, bullets, expectedTexts) => {
+    const slides = [{ title: 'Q&A <1>', bullets }];
+    const file = await renderPackage({ title: 'R&D <2027>', slides });
     const paragraphs = getTexts(file.findElements('ppt/slides/slide2.xml', 'a:p'));
-    expect(paragraphs).toEqual(['R&D <2027>', 'ab', 'c', '2']);
+    expect(paragraphs).toEqual(['Q&A <1>', ...expectedTexts, '2']);
   });
 
   test('is 16:9', async () => {
@@ -63,17 +65,19 @@ describe('the file', () => {
 });
 
 describe('the layout', () => {
-  const createBullets = (count: number) =>
-    Array.from({ length: count }, (_, index) => `Point ${index}`);
+  const createBullets = (bulletCount: number) =>
+    Array.from({ length: bulletCount }, (_, index) => `Point ${index}`);
 
-  test('shrinks bullets before it adds a slide', () => {
-    const sizes = [3, 10].map((count) =>
-      layoutSlides([{ bullets: createBullets(count) }]).map((slide) => slide.bullets?.fontSize),
+  test('reduces the font size of bullets before it adds a slide', () => {
+    const fontSizes = [3, 10].map((bulletCount) =>
+      layoutSlides([{ bullets: createBullets(bulletCount) }]).map(
+        (slide) => slide.bullets?.fontSize,
+      ),
     );
-    expect(sizes).toEqual([[24], [18]]);
+    expect(fontSizes).toEqual([[24], [18]]);
   });
 
-  test('spreads too many bullets evenly over numbered slides', () => {
+  test('distributes overflowing bullets evenly over numbered slides', () => {
     const slides = layoutSlides([{ title: 'A', bullets: createBullets(12) }]);
     expect(slides.map(({ title, bullets }) => [title.text, bullets?.items.length])).toEqual([
       ['A (1/2)', 6],
@@ -81,7 +85,7 @@ describe('the layout', () => {
     ]);
   });
 
-  test('loses no word of a bullet that is taller than a slide', () => {
+  test('keeps every word of a bullet that is taller than a slide', () => {
     const text = createBullets(400).join(' ');
     const parts = layoutSlides([{ bullets: [text] }]).flatMap(
       ({ bullets }) => bullets?.items ?? [],

@@ -16,141 +16,24 @@ import {
 import { formatStoredContent, parseStoredContent } from '@/services/artifacts/storedContent';
 import { ARTIFACT_KINDS, DOCUMENT_KINDS } from '@/types/artifact';
 
+import {
+  anyContentByKind,
+  anyText,
+  generateList,
+  generateValidContent,
+} from './support/contentArbitraries';
 import { readPackage } from './support/readPackage';
 import { createCall, parseContent, renderContent } from './support/renderContent';
 import { SAMPLE_CONTENT } from './support/sampleContent';
 
 const SEED = 2027;
-const FRAGMENTS = [
-  ...[
-    '&',
-    '<',
-    '>',
-    '"',
-    "'",
-    ']]>',
-    '&amp;',
-    '&#11;',
-    '$&',
-    '_x000B_',
-    '{numbering}',
-    '\\',
-    '|',
-    ',',
-    ';',
-  ],
-  ...['**', '*', '`', '[a](https://example.com/?a&b)', '# ', '- ', '1. ', ' ', '\n', '\r\n', '\t'],
-  ...[
-    '\u0000',
-    '\u000B',
-    '\uD800',
-    '\uFFFE',
-    'é',
-    '日本語',
-    'مرحبا',
-    '🎉',
-    'word',
-    'Total',
-    '007',
-    '-5',
-    '12%',
-  ],
-];
-const FORMULA_FRAGMENTS = [
-  'SUM(',
-  'IF(',
-  'MAX(',
-  'TEXT(',
-  'DATE(',
-  ')',
-  'A1',
-  'B2',
-  'A1:B3',
-  'Sheet1!',
-  '+',
-  '/',
-  '&',
-  ',',
-  '0',
-  '2',
-  '"a"',
-];
-
-const joinFragments = (fragments: string[], maxLength: number) =>
-  fc.array(fc.constantFrom(...fragments), { maxLength }).map((parts) => parts.join(''));
-const text = fc.oneof(joinFragments(FRAGMENTS, 8), fc.string({ unit: 'binary', maxLength: 12 }));
-const number = fc.oneof(fc.integer(), fc.double({ noNaN: true, noDefaultInfinity: true }));
-const list = <Item>(item: fc.Arbitrary<Item>, maxLength = 4) =>
-  fc.array(item, { minLength: 1, maxLength });
-const table = list(list(text));
-const formula = joinFragments(FORMULA_FRAGMENTS, 6).map((expression) => `=${expression}`);
-const cell = fc.oneof(text, number, formula, fc.boolean(), fc.constant(null));
-
-const chart = fc.integer({ min: 1, max: 4 }).chain((count) => {
-  const length = { minLength: count, maxLength: count };
-  return fc.record({
-    type: fc.constantFrom('bar', 'line', 'pie'),
-    labels: fc.array(text, length),
-    series: list(fc.record({ name: text, values: fc.array(number, length) }), 2),
-  });
-});
-const block = fc.oneof(
-  fc.record({ type: fc.constantFrom('heading', 'paragraph', 'quote', 'code'), text }),
-  fc.record({ type: fc.constantFrom('bullets', 'numbered'), items: list(text) }),
-  fc.record({ type: fc.constant('table'), rows: table }),
-);
-const slide = fc.record(
-  { title: text, bullets: list(text), table, chart, notes: text },
-  { requiredKeys: [] },
-);
-const HTML_FRAGMENTS = [
-  ...[
-    '<p>',
-    '</p>',
-    '<table>',
-    '<tr>',
-    '<th>',
-    '<td colspan="2">',
-    '<script>',
-    '</script>',
-    '<style>',
-    '<!--',
-    '-->',
-  ],
-  ...[
-    '<img src=a>',
-    '<a href="',
-    '<svg>',
-    '<math>',
-    '<p style="background:url(a)"',
-    ' onload=a ',
-    '<![CDATA[',
-    '</body>',
-  ],
-];
-
-const CONTENT = {
-  csv: table,
-  xlsx: fc.record({
-    sheets: list(fc.record({ name: text, rows: list(list(cell)), formats: list(text) }), 3),
-  }),
-  docx: fc.record({ title: text, blocks: list(block) }),
-  pptx: fc.record({ title: text, slides: list(slide, 3) }),
-  pdf: joinFragments([...HTML_FRAGMENTS, ...FRAGMENTS], 20).map((html) => `<p>a</p>${html}`),
-};
-
-function getValidContent(kind: keyof typeof CONTENT): fc.Arbitrary<unknown> {
-  return (CONTENT[kind] as fc.Arbitrary<unknown>).filter(
-    (content) => parseContent(kind, content).isValid,
-  );
-}
 
 function assertProperty<Value>(
   arbitrary: fc.Arbitrary<Value>,
   numRuns: number,
-  check: (value: Value) => unknown,
+  checkValue: (value: Value) => unknown,
 ) {
-  const property = fc.asyncProperty(arbitrary, async (value) => void (await check(value)));
+  const property = fc.asyncProperty(arbitrary, async (value) => void (await checkValue(value)));
   return fc.assert(property, { seed: SEED, numRuns });
 }
 
@@ -158,23 +41,23 @@ test.each([
   ['xlsx', 'xl/workbook.xml'],
   ['docx', 'word/document.xml'],
   ['pptx', 'ppt/presentation.xml'],
-] as const)('any valid %s content gives a well-formed package', (kind, mainPart) =>
-  assertProperty(getValidContent(kind), 40, async (content) => {
+] as const)('any valid %s content produces a well-formed package', (kind, mainPart) =>
+  assertProperty(generateValidContent(kind), 40, async (content) => {
     expect(readPackage((await renderContent(kind, content)).bytes).paths).toContain(mainPart);
   }),
 );
 
-test('any valid CSV content gives RFC 4180 records of equal length', () =>
-  assertProperty(getValidContent('csv'), 200, async (content) => {
+test('any valid CSV content produces RFC 4180 records of equal length', () =>
+  assertProperty(generateValidContent('csv'), 200, async (content) => {
     const rows = createCall('csv', content).content;
-    const field = '(?:"(?:[^"]|"")*"|[^",\\r\\n]*)';
-    const record = `${field}(?:,${field}){${(rows[0]?.length ?? 0) - 1}}\\r\\n`;
+    const fieldPattern = '(?:"(?:[^"]|"")*"|[^",\\r\\n]*)';
+    const recordPattern = `${fieldPattern}(?:,${fieldPattern}){${(rows[0]?.length ?? 0) - 1}}\\r\\n`;
     const csvText = new TextDecoder().decode((await renderContent('csv', content)).bytes);
-    expect(csvText).toMatch(new RegExp(`^(?:${record}){${rows.length}}$`));
+    expect(csvText).toMatch(new RegExp(`^(?:${recordPattern}){${rows.length}}$`));
   }));
 
-test('any valid PDF content gives a page that runs and loads nothing', () =>
-  assertProperty(getValidContent('pdf'), 200, async (content) => {
+test('any valid PDF content produces a page that runs and loads nothing', () =>
+  assertProperty(generateValidContent('pdf'), 200, async (content) => {
     const page = new TextDecoder().decode((await renderContent('pdf', content)).bytes);
     const elements = DomUtils.findAll(
       () => true,
@@ -183,18 +66,19 @@ test('any valid PDF content gives a page that runs and loads nothing', () =>
     const markup = elements
       .map(({ name, attribs }) => `<${name} ${JSON.stringify(attribs)}`)
       .join();
+    expect(markup).toContain('<p ');
     expect(markup).not.toMatch(/<(script|style|img|svg|math) |"(src|on\w+)":|url\(/);
   }));
 
 test.each(DOCUMENT_KINDS)('any valid %s content opens in the viewer after it is stored', (kind) =>
-  assertProperty(getValidContent(kind), 100, async (content) => {
+  assertProperty(generateValidContent(kind), 100, async (content) => {
     const storedContent = formatStoredContent(createCall(kind, content));
     await expect(loadDocumentView(kind, storedContent, 'en')).resolves.toHaveProperty('type');
   }),
 );
 
 test('stored CSV rows read back unchanged', () =>
-  assertProperty(getValidContent('csv'), 200, (content) => {
+  assertProperty(generateValidContent('csv'), 200, (content) => {
     const call = createCall('csv', content);
     expect(parseStoredContent('csv', formatStoredContent(call)).content).toEqual(call.content);
   }));
@@ -217,25 +101,26 @@ function measureOverflow({ bullets, figure }: SlideLayout): number {
 
 test('no bullet list or table is taller than its frame', () => {
   const repeatText = (maxCount: number) =>
-    fc.tuple(text, fc.nat(maxCount)).map(([part, count]) => part.repeat(count));
-  const longSlide = fc.record({
-    bullets: list(repeatText(80), 12),
-    table: list(list(repeatText(12), 10), 12),
+    fc.tuple(anyText, fc.nat(maxCount)).map(([part, repeatCount]) => part.repeat(repeatCount));
+  const anyLongSlide = fc.record({
+    bullets: generateList(repeatText(80), 12),
+    table: generateList(generateList(repeatText(12), 10), 12),
   });
-  const deck = longSlide
+  const anyDeck = anyLongSlide
     .map((item) => ({ slides: [item] }))
     .filter((content) => parseContent('pptx', content).isValid);
-  return assertProperty(deck, 60, (content) => {
+  return assertProperty(anyDeck, 60, (content) => {
     const { slides } = layoutDeck(createCall('pptx', content).content);
+    expect(slides).not.toEqual([]);
     expect(Math.max(...slides.map(measureOverflow))).toBeLessThan(0.01);
   });
 });
 
-test('any JSON value as content gives a result, never an exception', () =>
+test('any JSON value as content produces a result, never an exception', () =>
   assertProperty(
     fc.tuple(
       fc.constantFrom(...ARTIFACT_KINDS),
-      fc.oneof(fc.jsonValue(), text, ...Object.values(CONTENT)),
+      fc.oneof(fc.jsonValue(), anyText, ...Object.values(anyContentByKind)),
     ),
     1000,
     ([kind, content]) => {
@@ -243,16 +128,19 @@ test('any JSON value as content gives a result, never an exception', () =>
     },
   ));
 
-test.each(DOCUMENT_KINDS)(
-  'every truncation of a %s call is rejected and has a progress',
-  (kind) => {
-    const json = JSON.stringify({ kind, fileName: 'a', content: SAMPLE_CONTENT[kind] });
-    return assertProperty(fc.nat(json.length - 1), 100, (length) => {
-      const prefix = json.slice(0, length);
-      expect([parseFileCall(prefix).isValid, getFileProgress(prefix).itemCount >= 0]).toEqual([
-        false,
-        true,
-      ]);
-    });
-  },
-);
+describe.each(DOCUMENT_KINDS)('a truncated %s call', (kind) => {
+  const json = JSON.stringify({ kind, fileName: 'a', content: SAMPLE_CONTENT[kind] });
+  const anyPrefix = fc.nat(json.length - 1).map((length) => json.slice(0, length));
+
+  test('is rejected', () =>
+    assertProperty(anyPrefix, 100, (prefix) => {
+      expect(parseFileCall(prefix).isValid).toBe(false);
+    }));
+
+  test('has an itemCount between 0 and that of the complete call', () =>
+    assertProperty(anyPrefix, 100, (prefix) => {
+      const { itemCount } = getFileProgress(prefix);
+      expect(itemCount).toBeGreaterThanOrEqual(0);
+      expect(itemCount).toBeLessThanOrEqual(getFileProgress(json).itemCount);
+    }));
+});

@@ -46,13 +46,16 @@ test('stores text, boolean and error results with their types', async () => {
   ]);
 });
 
-test('stores a formula that leaves the workbook as a string', async () => {
+test('stores a formula with an external reference as a string', async () => {
   expect(readCells(await renderRows([['=WEBSERVICE("x")']])).A1).toEqual({ t: 's', v: '0' });
 });
 
-test('preserves markup characters and removes control characters', async () => {
-  const file = await renderRows([['R&D <2027>', 'a\u000Bb', '']], 'R&D <2027>');
-  expect(getTexts(file.findElements('xl/sharedStrings.xml', 't'))).toEqual(['R&D <2027>', 'ab']);
+test.each([
+  ['preserves markup characters', 'R&D <2027>', 'R&D <2027>'],
+  ['removes control characters', 'a\u000Bb', 'ab'],
+])('%s', async (_name, cellText, expectedText) => {
+  const file = await renderRows([[cellText, '']], 'R&D <2027>');
+  expect(getTexts(file.findElements('xl/sharedStrings.xml', 't'))).toEqual([expectedText]);
 });
 
 test('freezes the header row', async () => {

@@ -19,9 +19,9 @@ test('reads the text layer of every page offline', async () => {
 });
 
 test('reports a PDF without a text layer as a scan', async () => {
-  const attachment = attachPrintedPdf('<svg><circle cx="50" cy="50" r="40" /></svg>');
+  const textPromise = attachPrintedPdf('<svg><circle cx="50" cy="50" r="40" /></svg>');
 
-  await expect(attachment).rejects.toMatchObject({ code: 'attachment_scanned' });
+  await expect(textPromise).rejects.toMatchObject({ code: 'attachment_scanned' });
 });
 
 test('reports a password-protected PDF', async () => {

@@ -4,18 +4,18 @@ import { MAX_DOCUMENT_BYTES } from '@/services/attachments/limits';
 import { createTestAdapters } from '../../support/createTestAdapters';
 import { attachFile } from './attachFile';
 
-const CSV = 'produit;prix\ncafé crème;3,50\nthé à la menthe;2,80';
+const CSV_TEXT = 'produit;prix\ncafé crème;3,50\nthé à la menthe;2,80';
 
 test.each([
-  ['UTF-8', Buffer.from(CSV)],
-  ['UTF-8 with a byte order mark', Buffer.from(`\uFEFF${CSV}`)],
-  ['UTF-16 LE', Buffer.from(`\uFEFF${CSV}`, 'utf16le')],
-  ['UTF-16 BE', Buffer.from(`\uFEFF${CSV}`, 'utf16le').swap16()],
-  ['Windows-1252', Buffer.from(CSV, 'latin1')],
-  ['CRLF line endings', Buffer.from(CSV.replaceAll('\n', '\r\n'))],
-  ['CR line endings', Buffer.from(CSV.replaceAll('\n', '\r'))],
+  ['UTF-8', Buffer.from(CSV_TEXT)],
+  ['UTF-8 with a byte order mark', Buffer.from(`\uFEFF${CSV_TEXT}`)],
+  ['UTF-16 LE', Buffer.from(`\uFEFF${CSV_TEXT}`, 'utf16le')],
+  ['UTF-16 BE', Buffer.from(`\uFEFF${CSV_TEXT}`, 'utf16le').swap16()],
+  ['Windows-1252', Buffer.from(CSV_TEXT, 'latin1')],
+  ['CRLF line endings', Buffer.from(CSV_TEXT.replaceAll('\n', '\r\n'))],
+  ['CR line endings', Buffer.from(CSV_TEXT.replaceAll('\n', '\r'))],
 ])('reads a semicolon CSV saved with %s', async (_, bytes) => {
-  expect(await attachFile('prix.csv', bytes)).toBe(CSV);
+  expect(await attachFile('prix.csv', bytes)).toBe(CSV_TEXT);
 });
 
 test('reads the euro sign and curly quotes of Windows-1252', async () => {
@@ -39,18 +39,18 @@ test.each([
 });
 
 test('rejects a file over MAX_DOCUMENT_BYTES', async () => {
-  const attachment = attachFile('large.txt', new Uint8Array(MAX_DOCUMENT_BYTES + 1));
+  const attachmentPromise = attachFile('large.txt', new Uint8Array(MAX_DOCUMENT_BYTES + 1));
 
-  await expect(attachment).rejects.toMatchObject({ code: 'attachment_too_large' });
+  await expect(attachmentPromise).rejects.toMatchObject({ code: 'attachment_too_large' });
 });
 
 test('rejects an oversized file whose picker reports a size of 0', async () => {
   const adapters = createTestAdapters();
   adapters.pickers.queueFile('large.txt', new Uint8Array(MAX_DOCUMENT_BYTES + 1)).bytes = 0;
 
-  const attachment = createAttachmentService({ adapters }).pickDocument();
+  const attachmentPromise = createAttachmentService({ adapters }).pickDocument();
 
-  await expect(attachment).rejects.toMatchObject({ code: 'attachment_too_large' });
+  await expect(attachmentPromise).rejects.toMatchObject({ code: 'attachment_too_large' });
 });
 
 test('reports a full disk instead of a damaged file', async () => {

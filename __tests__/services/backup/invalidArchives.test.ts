@@ -21,9 +21,9 @@ beforeAll(async () => {
   await runCleanups();
 });
 
-function editEntries(edit: (entries: Unzipped) => void): Uint8Array {
+function editEntries(applyEdit: (entries: Unzipped) => void): Uint8Array {
   const entries = unzipSync(validBytes);
-  edit(entries);
+  applyEdit(entries);
   return zipSync(entries);
 }
 
@@ -36,13 +36,13 @@ function editManifest(changes: object): Uint8Array {
 
 /** Edits the oldest conversation, which has the artifact and is imported after the others. */
 function editReply(
-  changes: (reply: ArchivedConversation['messages'][number]) => object,
+  getChanges: (reply: ArchivedConversation['messages'][number]) => object,
 ): Uint8Array {
-  const name = `conversations/${validData.conversations.at(-1)?.id}.json`;
+  const entryName = `conversations/${validData.conversations.at(-1)?.id}.json`;
   return editEntries((entries) => {
-    const conversation = JSON.parse(strFromU8(entries[name] ?? new Uint8Array()));
-    Object.assign(conversation.messages[1], changes(conversation.messages[1]));
-    entries[name] = strToU8(JSON.stringify(conversation));
+    const conversation = JSON.parse(strFromU8(entries[entryName] ?? new Uint8Array()));
+    Object.assign(conversation.messages[1], getChanges(conversation.messages[1]));
+    entries[entryName] = strToU8(JSON.stringify(conversation));
   });
 }
 
@@ -110,14 +110,14 @@ test.each<[string, string, () => Uint8Array]>([
   await expectEmptyDevice(engine);
 });
 
-test('refuses an archive that does not fit the disk', async () => {
+test('rejects an archive that exceeds the free disk space', async () => {
   const engine = await launchEngine();
   engine.adapters.files.setFreeBytes(validBytes.length + 100);
 
   await expect(importBytes(engine, validBytes)).rejects.toMatchObject({ code: 'backup_no_space' });
 });
 
-test("takes neither a path nor an extension from a file's name", async () => {
+test('ignores the path and the extension in an archived fileName', async () => {
   const engine = await launchEngine();
 
   await importBytes(engine, editArtifact({ fileName: '../../a.html', localPath: '../a' }));
@@ -127,7 +127,7 @@ test("takes neither a path nor an extension from a file's name", async () => {
   ]);
 });
 
-test('replaces an error code that this version does not know', async () => {
+test('replaces an unknown error code with unexpected', async () => {
   const engine = await launchEngine();
 
   await importBytes(
@@ -139,7 +139,7 @@ test('replaces an error code that this version does not know', async () => {
   expect(conversations.at(-1)?.messages[1]?.failure).toEqual({ code: 'unexpected' });
 });
 
-test('either imports the exact data or throws an AppError, for any damaged byte', async () => {
+test('either imports the exact data or throws an AppError, for any corrupted byte', async () => {
   const engine = await launchEngine();
   const offsets = fc.noBias(fc.nat(validBytes.length - 1));
 

@@ -41,7 +41,9 @@ export async function launchWithSampleData(): Promise<Engine> {
 
 export async function exportBytes(engine: Engine): Promise<Uint8Array> {
   await engine.backup.exportConversations();
-  return engine.adapters.sharing.sharedFiles.at(-1)?.bytes ?? new Uint8Array();
+  const archive = engine.adapters.sharing.sharedFiles.at(-1);
+  if (!archive) throw new Error('exportConversations shared no file');
+  return archive.bytes;
 }
 
 export function importBytes(engine: Engine, bytes: Uint8Array): Promise<ImportSummary | null> {
@@ -54,9 +56,9 @@ export function findChatId(engine: Engine, title: string): string {
   return conversations.find((conversation) => conversation.title === title)?.id ?? '';
 }
 
-/** Returns what the user sees. A file's content replaces its id and path, which import assigns anew. */
+/** Returns what the user sees. A file's content replaces its id and path, which import regenerates. */
 export async function readVisibleData(engine: Engine) {
-  async function describeFile({ id, ...file }: { id: string; localPath?: string }) {
+  async function readFileWithContent({ id, ...file }: { id: string; localPath?: string }) {
     const { localPath, ...fields } = file;
     const bytes = localPath ? await engine.adapters.files.readBytes(localPath) : undefined;
     return { ...fields, content: new TextDecoder().decode(bytes) };
@@ -66,8 +68,8 @@ export async function readVisibleData(engine: Engine) {
   for (const conversation of engine.conversations.store.getState().conversations) {
     const messages = [];
     for (const message of await readMessages(engine, conversation.id)) {
-      const artifacts = await Promise.all(message.artifacts.map(describeFile));
-      const attachments = await Promise.all(message.attachments.map(describeFile));
+      const artifacts = await Promise.all(message.artifacts.map(readFileWithContent));
+      const attachments = await Promise.all(message.attachments.map(readFileWithContent));
       messages.push({ ...message, artifacts, attachments });
     }
     conversations.push({ ...conversation, messages });

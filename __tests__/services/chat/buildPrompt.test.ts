@@ -26,9 +26,9 @@ async function countCharacters(prompt: Prompt): Promise<number> {
 
 describe('contents', () => {
   test.each([
-    [TOOL_MODEL, [FILE_TOOL]],
-    [PLAIN_MODEL, []],
-  ])('sends tools only to a model that supports them (%#)', async (model, tools) => {
+    ['the file tool to a model with tool support', TOOL_MODEL, [FILE_TOOL]],
+    ['no tools to a model without tool support', PLAIN_MODEL, []],
+  ])('sends %s', async (_name, model, tools) => {
     expect((await buildPrompt({ model, history: [QUESTION] })).tools).toEqual(tools);
   });
 
@@ -84,31 +84,34 @@ describe('trimming', () => {
       expect.objectContaining({ role: 'system' }),
       ...history.slice(prompt.omittedMessageCount),
     ]);
+    expect(prompt.tools).toEqual([FILE_TOOL]);
     expect(estimatePromptTokens(prompt)).toBeLessThanOrEqual(2048 * 0.75);
   });
 
   test('repeats at least 85% of the prompt prefix over 40 turns of 300 tokens', async () => {
     const model = { ...TOOL_MODEL, contextTokens: 8192 };
     const history = createHistory(79, 120);
-    let previous = { text: '', omittedCount: 0 };
-    let reusedCount = 0;
-    let totalCount = 0;
+    let previousPrompt = { text: '', omittedCount: 0 };
+    let reusedCharacterCount = 0;
+    let totalCharacterCount = 0;
 
     for (let length = 1; length <= history.length; length += 2) {
       const { messages, tools, omittedMessageCount } = await buildPrompt({
         model,
         history: history.slice(0, length),
-        previousOmittedCount: previous.omittedCount,
+        previousOmittedCount: previousPrompt.omittedCount,
         countTokens: countCharacters,
       });
       const text = JSON.stringify({ tools, messages });
-      reusedCount += [...text].findIndex((character, index) => character !== previous.text[index]);
-      totalCount += text.length;
-      previous = { text, omittedCount: omittedMessageCount };
+      reusedCharacterCount += [...text].findIndex(
+        (character, index) => character !== previousPrompt.text[index],
+      );
+      totalCharacterCount += text.length;
+      previousPrompt = { text, omittedCount: omittedMessageCount };
     }
 
-    expect(previous.omittedCount).toBeGreaterThan(0);
-    expect(reusedCount / totalCount).toBeGreaterThanOrEqual(0.85);
+    expect(previousPrompt.omittedCount).toBeGreaterThan(0);
+    expect(reusedCharacterCount / totalCharacterCount).toBeGreaterThanOrEqual(0.85);
   });
 
   test('keeps a long previous turn that still fits', async () => {
@@ -124,14 +127,15 @@ describe('trimming', () => {
   });
 
   test.each([
-    ['message_too_long', { history: createHistory(1, 12_000) }],
-    ['message_too_long', { history: [{ ...QUESTION, text: '語'.repeat(1500) }] }],
+    ['message_too_long', 'Latin text', { history: createHistory(1, 12_000) }],
+    ['message_too_long', 'CJK text', { history: [{ ...QUESTION, text: '語'.repeat(1500) }] }],
     [
       'attachment_exceeds_context',
+      'a document',
       { history: [{ ...QUESTION, attachments: [createDocument('x'.repeat(12_000))] }] },
     ],
-    ['context_too_small', { history: [QUESTION], presetPrompt: 'x'.repeat(8000) }],
-  ])('throws %s when the last turn alone does not fit (%#)', async (code, input) => {
+    ['context_too_small', 'a preset', { history: [QUESTION], presetPrompt: 'x'.repeat(8000) }],
+  ])('throws %s when %s alone exceeds the context', async (code, _name, input) => {
     await expect(buildPrompt({ model: SMALL_MODEL, ...input })).rejects.toMatchObject({ code });
   });
 });

@@ -1,5 +1,6 @@
 import { waitUntil } from '../../support/waitUntil';
-import { createCallEvent, createTextEvent, FINISH, FRUIT_CSV } from './support/fakeProvider';
+import { FRUITS } from '../artifacts/support/sampleContent';
+import { createCallEvent, createTextEvent, FINISH } from './support/fakeProvider';
 import {
   launchChat,
   readMessages,
@@ -13,11 +14,11 @@ import { PLAIN_MODEL } from './support/testModels';
 const INVALID_CALL = createCallEvent({ kind: 'xlsx', fileName: 'budget.xlsx', content: {} });
 const TEXT_CALL = JSON.stringify({
   name: 'create_file',
-  parameters: { kind: 'csv', fileName: 'fruits.csv', content: FRUIT_CSV },
+  parameters: { kind: 'csv', fileName: 'fruits.csv', content: FRUITS },
 });
 
 describe('a valid call', () => {
-  test('gives a file that is still readable after the data directory moves', async () => {
+  test('creates a file that is still readable after the data directory moves', async () => {
     const { engine, chatId } = await launchChat();
     engine.provider.queueReply(createCallEvent(), FINISH);
     await sendText(engine, chatId, 'Make a CSV');
@@ -26,7 +27,7 @@ describe('a valid call', () => {
 
     const [artifact] = (await readMessages(relaunched, chatId))[1]?.artifacts ?? [];
     const bytes = await relaunched.adapters.files.readBytes(artifact?.localPath ?? '');
-    expect(new TextDecoder().decode(bytes).trim().split('\r\n')).toEqual(FRUIT_CSV.split('\n'));
+    expect(new TextDecoder().decode(bytes).trim().split('\r\n')).toEqual(FRUITS.split('\n'));
   });
 
   test('works in the text form for a model that is sent no tools', async () => {
@@ -49,7 +50,7 @@ describe('a valid call', () => {
     expect(reply.artifacts).toMatchObject([{ fileName: 'fruits.csv' }, { fileName: 'b.csv' }]);
   });
 
-  test('makes the next version from the stored content', async () => {
+  test('creates the next version from the stored content', async () => {
     const { engine, chatId } = await launchChat();
     engine.provider.queueReply(createCallEvent(), FINISH);
     engine.provider.queueReply(createCallEvent({ content: 'fruit\nkiwi' }), FINISH);
@@ -76,7 +77,7 @@ describe('a valid call', () => {
     });
   });
 
-  test('keeps the text when the disk has no room for the file', async () => {
+  test('keeps the text when the disk is full', async () => {
     const { engine, chatId } = await launchChat();
     engine.provider.queueReply(createTextEvent('Here it is.'), createCallEvent(), FINISH);
     engine.adapters.files.setFreeBytes(0);
@@ -112,10 +113,10 @@ describe('an invalid call', () => {
     return { engine, reply: await sendText(engine, chatId, 'Make a file') };
   }
 
-  test('goes back to the model with the validation error', async () => {
+  test('is returned to the model with the validation error', async () => {
     const { engine, reply } = await repairCall();
 
-    expect(engine.provider.requests[1]?.messages.pop()).toMatchObject({
+    expect(engine.provider.requests[1]?.messages.at(-1)).toMatchObject({
       role: 'tool',
       text: expect.stringContaining('sheets'),
     });
@@ -125,21 +126,23 @@ describe('an invalid call', () => {
   test('records a usage event for each request', async () => {
     const { engine, reply } = await repairCall();
 
-    const [first, second] = engine.provider.requests.map((request) => request.requestId);
+    const [firstRequestId, secondRequestId] = engine.provider.requests.map(
+      (request) => request.requestId,
+    );
     expect(await readUsageEvents(engine)).toMatchObject([
-      { id: first, outputTokens: 10 },
-      { id: second, outputTokens: 20 },
+      { id: firstRequestId, outputTokens: 10 },
+      { id: secondRequestId, outputTokens: 20 },
     ]);
     expect(reply.outputTokens).toBe(30);
   });
 
-  test('is answered as a user message for a model without tools', async () => {
+  test('is reported in a user message for a model without tools', async () => {
     const { engine, chatId } = await launchChat(PLAIN_MODEL);
     engine.provider.queueReply(createTextEvent(TEXT_CALL.slice(0, -20)), FINISH);
 
     await sendText(engine, chatId, 'Make a CSV');
 
-    expect(engine.provider.requests[1]?.messages.pop()).toMatchObject({
+    expect(engine.provider.requests[1]?.messages.at(-1)).toMatchObject({
       role: 'user',
       text: expect.stringContaining('JSON'),
     });
@@ -148,7 +151,7 @@ describe('an invalid call', () => {
   test.each([
     ['another invalid call', INVALID_CALL],
     ['text', createTextEvent('Sorry.')],
-  ])('fails when the repair gives %s', async (_, repairEvent) => {
+  ])('fails when the repair returns %s', async (_, repairEvent) => {
     const { engine, chatId } = await launchChat();
     engine.provider.queueReply(INVALID_CALL, FINISH);
     engine.provider.queueReply(repairEvent, FINISH);
@@ -170,7 +173,7 @@ describe('an invalid call', () => {
     expect(reply.artifacts).toMatchObject([{ fileName: 'fruits.csv' }, { fileName: 'b.csv' }]);
   });
 
-  test('is not repaired when the length limit cut it off', async () => {
+  test('is not repaired when the length limit truncated it', async () => {
     const { engine, chatId } = await launchChat();
     const truncatedCall = createTextEvent(TEXT_CALL.slice(0, -20));
     engine.provider.queueReply(truncatedCall, { type: 'finish', reason: 'length' });
@@ -187,6 +190,7 @@ describe('an invalid call', () => {
 
     const reply = await sendText(engine, chatId, 'Make a CSV');
 
+    expect(engine.provider.requests).toHaveLength(1);
     expect(reply.failure?.code).toBe('file_content_too_large');
   });
 });

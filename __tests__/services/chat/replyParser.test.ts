@@ -3,17 +3,17 @@ import fc from 'fast-check';
 import { ReplyParser, type ParsedReply } from '@/services/chat/reply/ReplyParser';
 
 const CALL_ARGUMENTS = { kind: 'csv', fileName: 'f.csv', content: 'a,b\n1,2' };
-const CALL = JSON.stringify({ name: 'create_file', parameters: CALL_ARGUMENTS });
+const CALL_JSON = JSON.stringify({ name: 'create_file', parameters: CALL_ARGUMENTS });
 const PARSED_CALL = { name: 'create_file', arguments: JSON.stringify(CALL_ARGUMENTS) };
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 1000 };
 
-function parseChunks(chunks: string[]): ParsedReply & { frames: string[] } {
+function parseChunks(chunks: string[]): ParsedReply & { snapshotTexts: string[] } {
   const parser = new ReplyParser();
-  const frames = chunks.map((text) => {
+  const snapshotTexts = chunks.map((text) => {
     parser.push({ type: 'text', text });
     return parser.getSnapshot().text;
   });
-  return { ...parser.finish(), frames };
+  return { ...parser.finish(), snapshotTexts };
 }
 
 function parseByCharacter(text: string): ReturnType<typeof parseChunks> {
@@ -21,12 +21,12 @@ function parseByCharacter(text: string): ReturnType<typeof parseChunks> {
 }
 
 describe('reasoning', () => {
-  test('separates tags that are split across chunks, with no fragment in any frame', () => {
+  test('separates tags that are split across chunks, with no fragment in any snapshot', () => {
     expect(parseChunks(['<thi', 'nk>2+2</th', 'ink>4'])).toEqual({
       text: '4',
       reasoning: '2+2',
       calls: [],
-      frames: ['', '', '4'],
+      snapshotTexts: ['', '', '4'],
     });
   });
 
@@ -36,12 +36,12 @@ describe('reasoning', () => {
     ['a closing tag alone', 'a</think>Yes', 'a'],
     ['upper-case tags', '<THINK>a</THINK>Yes', 'a'],
     ['a repeated closing tag', '<think>a</think>Yes</think>', 'a'],
-    ['a call inside the reasoning', `<think>${CALL}</think>Yes`, CALL],
+    ['a call inside the reasoning', `<think>${CALL_JSON}</think>Yes`, CALL_JSON],
   ])('extracts the answer after %s', (_, source, reasoning) => {
     expect(parseByCharacter(source)).toMatchObject({ text: 'Yes', reasoning, calls: [] });
   });
 
-  test('keeps a separate reasoning field out of the answer', () => {
+  test('excludes a separate reasoning field from the answer', () => {
     const parser = new ReplyParser();
     parser.push({ type: 'reasoning', text: '2+2' });
     parser.push({ type: 'text', text: '\n\n4' });
@@ -62,7 +62,7 @@ describe('plain text', () => {
     ['a tag in inline code', 'Use `<think>` and `</think>`.'],
     ['ordinary JSON', '{"name":"Ada"}'],
     ['fenced ordinary JSON', '```json\n{"name": "Ada"}\n```'],
-    ['a call inside a program', `\`\`\`python\nsend(${CALL})\n\`\`\``],
+    ['a call inside a program', `\`\`\`python\nsend(${CALL_JSON})\n\`\`\``],
     ['comparisons and links', 'a < b, [docs](https://example.com) <'],
     ['surrounding whitespace', ' a \n'],
   ])('leaves %s unchanged', (_, source) => {
@@ -72,31 +72,31 @@ describe('plain text', () => {
 
 describe('calls written as text', () => {
   test.each([
-    ['bare', CALL],
-    ['fenced', `\`\`\`json\n${CALL}\n\`\`\``],
-    ['tagged', `<tool_call>\n${CALL}\n</tool_call>`],
-    ['tagged without a closing tag', `<tool_call>${CALL}`],
-    ['fenced inside the tag', `<tool_call>\n\`\`\`json\n${CALL}\n\`\`\`\n</tool_call>`],
-    ['tagged inside a fence', `\`\`\`xml\n<tool_call>${CALL}</tool_call>\n\`\`\``],
-    ['indented', JSON.stringify(JSON.parse(CALL), null, 2)],
-    ['in an array', `[TOOL_CALLS][${CALL}]`],
-    ['in a function wrapper', `{"type":"function","function":${CALL}}`],
+    ['bare', CALL_JSON],
+    ['fenced', `\`\`\`json\n${CALL_JSON}\n\`\`\``],
+    ['tagged', `<tool_call>\n${CALL_JSON}\n</tool_call>`],
+    ['tagged without a closing tag', `<tool_call>${CALL_JSON}`],
+    ['fenced inside the tag', `<tool_call>\n\`\`\`json\n${CALL_JSON}\n\`\`\`\n</tool_call>`],
+    ['tagged inside a fence', `\`\`\`xml\n<tool_call>${CALL_JSON}</tool_call>\n\`\`\``],
+    ['indented', JSON.stringify(JSON.parse(CALL_JSON), null, 2)],
+    ['in an array', `[TOOL_CALLS][${CALL_JSON}]`],
+    ['in a function wrapper', `{"type":"function","function":${CALL_JSON}}`],
     ['with its arguments as a string', JSON.stringify(PARSED_CALL)],
   ])('reads a call that is %s and shows none of it', (_, source) => {
-    const { calls, frames, text } = parseByCharacter(source);
+    const { calls, snapshotTexts, text } = parseByCharacter(source);
 
     expect(calls).toEqual([PARSED_CALL]);
-    expect(frames.join('') + text).toBe('');
+    expect(snapshotTexts.join('') + text).toBe('');
   });
 
   test('reads several calls and keeps the text around them', () => {
-    const reply = parseByCharacter(`Here:\n<tool_call>${CALL}</tool_call>${CALL}Enjoy.`);
+    const reply = parseByCharacter(`Here:\n<tool_call>${CALL_JSON}</tool_call>${CALL_JSON}Enjoy.`);
 
     expect(reply).toMatchObject({ text: 'Here:\nEnjoy.', calls: [PARSED_CALL, PARSED_CALL] });
   });
 
   test('returns a truncated call as a call, not as text', () => {
-    const source = CALL.slice(0, -10);
+    const source = CALL_JSON.slice(0, -10);
 
     expect(parseByCharacter(source)).toMatchObject({
       text: '',
@@ -105,7 +105,7 @@ describe('calls written as text', () => {
   });
 
   test('ends a call with unbalanced braces at its closing tag', () => {
-    const reply = parseByCharacter(`<tool_call>${CALL.slice(0, -1)}</tool_call>Done`);
+    const reply = parseByCharacter(`<tool_call>${CALL_JSON.slice(0, -1)}</tool_call>Done`);
 
     expect(reply).toMatchObject({ text: 'Done', calls: [{ name: 'create_file' }] });
   });
@@ -121,18 +121,18 @@ test('joins interleaved tool call fragments by index', () => {
 });
 
 describe('properties', () => {
-  const fragments = fc.oneof(
-    fc.constantFrom('<think>', '</think>', '</thinking>', '<tool_call>', '</tool_call>', CALL),
+  const anyFragment = fc.oneof(
+    fc.constantFrom('<think>', '</think>', '</thinking>', '<tool_call>', '</tool_call>', CALL_JSON),
     fc.constantFrom('```', '```json', '`', '~~~', '\n', ' ', '{', '}', '[', ']', '"', '\\', '<'),
     fc.constantFrom('{"name":"create_file"', '<thi', '[TOOL_CALLS]'),
     fc.string({ unit: 'binary', maxLength: 4 }),
   );
-  const sources = fc.array(fragments, { maxLength: 14 });
+  const anyChunks = fc.array(anyFragment, { maxLength: 14 });
 
   test('gives the same result for every chunking', () => {
     fc.assert(
-      fc.property(sources, (chunks) => {
-        const { frames, ...expected } = parseChunks([chunks.join('')]);
+      fc.property(anyChunks, (chunks) => {
+        const { snapshotTexts, ...expected } = parseChunks([chunks.join('')]);
 
         expect(parseChunks(chunks)).toMatchObject(expected);
         expect(parseByCharacter(chunks.join(''))).toMatchObject(expected);
@@ -143,7 +143,7 @@ describe('properties', () => {
 
   test('recovers any content from a call, including markup', () => {
     fc.assert(
-      fc.property(sources, (chunks) => {
+      fc.property(anyChunks, (chunks) => {
         const callArguments = { ...CALL_ARGUMENTS, content: chunks.join('') };
         const call = JSON.stringify({ name: 'create_file', arguments: callArguments });
 

@@ -56,7 +56,7 @@ test.each([
   expect(await searchTexts([text], query)).toEqual([]);
 });
 
-test('shortens a long message around the match', async () => {
+test('truncates a long message around the match', async () => {
   const [excerpt] = await searchTexts(
     [`${'before '.repeat(99)}needle${' after'.repeat(99)}`],
     'needle',
@@ -91,12 +91,12 @@ test('finds the current title only', async () => {
   expect(await conversations.searchConversations('porto')).toMatchObject([{ messageId: null }]);
 });
 
-test('finds and highlights any text by itself', async () => {
+test('finds and highlights any text with that text as the query', async () => {
   const engine = await launchEngine();
-  const texts = fc.oneof(fc.string(), fc.string({ unit: 'binary' })).map((text) => `${text} x`);
+  const anyText = fc.oneof(fc.string(), fc.string({ unit: 'binary' })).map((text) => `${text} x`);
 
   await fc.assert(
-    fc.asyncProperty(texts, async (text) => {
+    fc.asyncProperty(anyText, async (text) => {
       const { chatId } = await engine.database.transaction((session) =>
         seedConversation(session, [text]),
       );

@@ -4,14 +4,14 @@ import type { Model } from '@/types/model';
 
 import { createFakeFetch, type RequestHandler } from '../providers/support/wire';
 
-function listWith(handleRequest: RequestHandler): Promise<Model[]> {
+function listModels(handleRequest: RequestHandler): Promise<Model[]> {
   const connection = { baseUrl: 'http://ollama.example:11434', token: null };
   const client = createOllamaClient(createFakeFetch(handleRequest).fetch, connection);
   return listOllamaModels(client, new AbortController().signal);
 }
 
 function listOneModel(tag: object, details: object, showStatus = 200): Promise<Model[]> {
-  return listWith(({ path }) =>
+  return listModels(({ path }) =>
     path === '/api/tags'
       ? Response.json({ models: [{ name: 'studio:latest', ...tag }] })
       : Response.json(details, { status: showStatus }),
@@ -36,14 +36,14 @@ test.each([
   [2048, 2048],
   [131_072, 8192],
 ])('gives a model trained on %d tokens a context of %d', async (trainedTokens, contextTokens) => {
-  const info = { 'general.architecture': 'llama', 'llama.context_length': trainedTokens };
+  const modelInfo = { 'general.architecture': 'llama', 'llama.context_length': trainedTokens };
 
-  const [model] = await listOneModel({}, { model_info: info });
+  const [model] = await listOneModel({}, { model_info: modelInfo });
 
   expect(model).toMatchObject({ contextTokens, maxContextTokens: trainedTokens });
 });
 
-test('hides an embedding model', async () => {
+test('omits an embedding model', async () => {
   expect(await listOneModel({}, { capabilities: ['embedding'] })).toEqual([]);
 });
 
@@ -63,7 +63,9 @@ test.each([
   [403, 'ollama_forbidden'],
   [502, 'ollama_busy'],
 ])('maps a web page with HTTP %d to %s', async (status, code) => {
-  await expect(listWith(() => new Response('<html>', { status }))).rejects.toMatchObject({ code });
+  await expect(listModels(() => new Response('<html>', { status }))).rejects.toMatchObject({
+    code,
+  });
 });
 
 test.each([
@@ -82,5 +84,5 @@ test.each([
 ])('maps the transport error "%s" to %s', async (message, code) => {
   const error = new Error('fetch failed', { cause: new Error(message) });
 
-  await expect(listWith(() => Promise.reject(error))).rejects.toMatchObject({ code });
+  await expect(listModels(() => Promise.reject(error))).rejects.toMatchObject({ code });
 });

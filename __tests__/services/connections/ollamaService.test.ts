@@ -3,7 +3,7 @@ import { createOllamaService, RETRY_DELAY_MS } from '@/services/connections/crea
 import { createTestContext } from '../../support/createTestContext';
 import { startHttpServer } from '../../support/startHttpServer';
 import { waitUntil } from '../../support/waitUntil';
-import { installFakeClock } from '../providers/support/replies';
+import { installFakeClock } from '../support/installFakeClock';
 import { startMockOllama } from './startMockOllama';
 
 const PROXY = { prefix: '/ollama', token: 'proxy-token' };
@@ -14,20 +14,20 @@ async function createService() {
 }
 
 async function createConnectedService(options?: typeof PROXY) {
-  const mock = await startMockOllama(options);
+  const mockOllama = await startMockOllama(options);
   const { context, ollama } = await createService();
-  await ollama.connectServer({ url: mock.url, token: options?.token });
-  return { context, ollama, mock };
+  await ollama.connectServer({ url: mockOllama.url, token: options?.token });
+  return { context, ollama, mockOllama };
 }
 
 describe('connectServer', () => {
-  test('saves the normalised URL of a server that answers', async () => {
-    const mock = await startMockOllama();
+  test('saves the normalised URL of a reachable server', async () => {
+    const mockOllama = await startMockOllama();
     const { context, ollama } = await createService();
 
-    await ollama.connectServer({ url: ` ${mock.url}/api/tags ` });
+    await ollama.connectServer({ url: ` ${mockOllama.url}/api/tags ` });
 
-    expect(context.preferences.getState().ollamaUrl).toBe(mock.url);
+    expect(context.preferences.getState().ollamaUrl).toBe(mockOllama.url);
   });
 
   test('lists the models behind a proxy with a path prefix and a token', async () => {
@@ -46,30 +46,30 @@ describe('connectServer', () => {
   });
 
   test('reuses the saved token for the same origin', async () => {
-    const { ollama, mock } = await createConnectedService(PROXY);
+    const { ollama, mockOllama } = await createConnectedService(PROXY);
 
-    await ollama.connectServer({ url: mock.url });
+    await ollama.connectServer({ url: mockOllama.url });
 
-    expect(await ollama.getConnection()).toEqual({ baseUrl: mock.url, token: PROXY.token });
+    expect(await ollama.getConnection()).toEqual({ baseUrl: mockOllama.url, token: PROXY.token });
   });
 
   test('does not send the saved token to another origin', async () => {
     const { ollama } = await createConnectedService(PROXY);
-    const otherMock = await startMockOllama();
+    const otherMockOllama = await startMockOllama();
 
-    await ollama.connectServer({ url: otherMock.url });
+    await ollama.connectServer({ url: otherMockOllama.url });
 
-    expect(otherMock.authorizationHeaders).toEqual([undefined, undefined]);
+    expect(otherMockOllama.authorizationHeaders).toEqual([undefined, undefined]);
   });
 
   test('keeps the saved server when a new one refuses the connection', async () => {
-    const { context, ollama, mock } = await createConnectedService();
+    const { context, ollama, mockOllama } = await createConnectedService();
     const { url, server } = await startHttpServer();
     server.close();
 
     await expect(ollama.connectServer({ url })).rejects.toMatchObject({ code: 'ollama_refused' });
 
-    expect(context.preferences.getState().ollamaUrl).toBe(mock.url);
+    expect(context.preferences.getState().ollamaUrl).toBe(mockOllama.url);
   });
 
   test.each([
@@ -106,8 +106,8 @@ describe('launch', () => {
 
 describe('refreshModels', () => {
   test('keeps the models and records the failure when the server is down', async () => {
-    const { ollama, mock } = await createConnectedService();
-    mock.failureStatus = 503;
+    const { ollama, mockOllama } = await createConnectedService();
+    mockOllama.failureStatus = 503;
 
     await ollama.refreshModels();
 
@@ -118,21 +118,21 @@ describe('refreshModels', () => {
     });
   });
 
-  test('checks again by itself until the server is back', async () => {
-    const { ollama, mock } = await createConnectedService();
+  test('retries after RETRY_DELAY_MS when the server was down', async () => {
+    const { ollama, mockOllama } = await createConnectedService();
     installFakeClock();
-    mock.failureStatus = 503;
+    mockOllama.failureStatus = 503;
     await ollama.refreshModels();
 
-    mock.failureStatus = null;
+    mockOllama.failureStatus = null;
     await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
 
     expect(await waitUntil(() => ollama.store.getState().isReachable)).toBe(true);
   });
 
   test('lists a new model when the app returns to the foreground', async () => {
-    const { context, ollama, mock } = await createConnectedService();
-    mock.models['new:7b'] = {};
+    const { context, ollama, mockOllama } = await createConnectedService();
+    mockOllama.models['new:7b'] = {};
 
     context.adapters.lifecycle.emit('foreground');
 
@@ -162,10 +162,10 @@ describe('removeServer', () => {
 
   test('discards the result of a check that was in progress', async () => {
     const { ollama } = await createConnectedService();
-    const refresh = ollama.refreshModels();
+    const refreshPromise = ollama.refreshModels();
 
     await ollama.removeServer();
-    await refresh;
+    await refreshPromise;
 
     expect(ollama.store.getState()).toMatchObject({ models: [], failure: null });
   });

@@ -5,9 +5,9 @@ import { createTestContext } from '../../support/createTestContext';
 import { startMockKeyEndpoint, VALID_KEY } from './startMockKeyEndpoint';
 
 async function createService() {
-  const mock = await startMockKeyEndpoint();
-  const context = await createTestContext(createTestAdapters({ openRouterBaseUrl: mock.url }));
-  return { mock, context, service: await createOpenRouterKeyService(context) };
+  const { url } = await startMockKeyEndpoint();
+  const context = await createTestContext(createTestAdapters({ openRouterBaseUrl: url }));
+  return { context, service: await createOpenRouterKeyService(context) };
 }
 
 test('saves a pasted key without its whitespace and invisible characters', async () => {

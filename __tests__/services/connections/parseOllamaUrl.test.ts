@@ -36,7 +36,7 @@ test.each([
   expect(parseOllamaUrl(input)).toBeNull();
 });
 
-test('returns its own result unchanged, so a saved URL never drifts', () => {
+test('is idempotent', () => {
   const parts = ['http://', 'https://', 'a', '.', ':', '80', '/', '/api', '/v1', '?', '@', '[::1]'];
   const inputs = fc.oneof(fc.string(), fc.string({ unit: fc.constantFrom(...parts) }));
   fc.assert(

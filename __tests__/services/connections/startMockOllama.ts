@@ -7,7 +7,7 @@ export interface MockOllama {
   url: string;
   /** The body of `/api/show` by model name. */
   models: Record<string, object>;
-  /** When set, every request is answered with this status. */
+  /** When set, every response has this status. */
   failureStatus: number | null;
   authorizationHeaders: (string | undefined)[];
 }

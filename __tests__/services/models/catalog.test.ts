@@ -1,13 +1,14 @@
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
+
 import { toModel } from '@/services/models/toModel';
 
 import { createTestAdapters, snapshotDevice } from '../../support/createTestAdapters';
+import { OLLAMA_MODEL } from './support/catalogModels';
 import { createModelFixture } from './support/createModelFixture';
 import { computeSha256, createGgufFixture } from './support/ggufFixtures';
 import { createModelEntry, FREE_ENTRY, ONLINE_ENTRIES, PAID_ENTRY } from './support/modelEntries';
 import { startFileServer } from './support/startFileServer';
 import { startListingServer } from './support/startListingServer';
-
-const OLLAMA_MODEL = toModel(createModelEntry('ollama:studio'));
 
 async function createListingFixture(entries = ONLINE_ENTRIES) {
   const server = await startListingServer(entries);
@@ -23,10 +24,11 @@ async function createRefreshedFixture(entries = ONLINE_ENTRIES) {
 
 describe('the server listing', () => {
   test('is not requested for a local profile that has not opened a model list', async () => {
-    const { adapters, importModel } = await createListingFixture();
+    const { adapters } = await createListingFixture();
 
     adapters.lifecycle.emit('foreground');
-    await importModel();
+    // The sync task reaches `fetch` through microtasks only.
+    await flushMicrotasks();
 
     expect(adapters.network.requests).toEqual([]);
   });
@@ -74,15 +76,19 @@ describe('the server listing', () => {
   test('gives a listed download its id, name and capabilities', async () => {
     const content = createGgufFixture();
     const { url } = await startFileServer(content);
-    const listed = { name: 'Listed', capabilities: ['code' as const] };
-    const entry = createModelEntry('local:a', { ...listed, url, sha256: computeSha256(content) });
-    const { catalog, localModels, waitForOutcome } = await createRefreshedFixture([entry]);
+    const listedFields = { name: 'Listed', capabilities: ['code' as const] };
+    const entry = createModelEntry('local:a', {
+      ...listedFields,
+      url,
+      sha256: computeSha256(content),
+    });
+    const { catalog, localModels, waitForTransferEnd } = await createRefreshedFixture([entry]);
 
     catalog.store.getState().downloadSources.forEach(localModels.downloadModel);
-    await waitForOutcome(entry.id);
+    await waitForTransferEnd(entry.id);
 
     expect(catalog.store.getState()).toMatchObject({
-      models: [{ id: entry.id, ...listed, downloadState: 'ready' }],
+      models: [{ id: entry.id, ...listedFields, downloadState: 'ready' }],
       downloadSources: [],
     });
   });

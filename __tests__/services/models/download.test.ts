@@ -39,25 +39,25 @@ describe('inspecting a URL', () => {
 
 describe('downloading a model', () => {
   test('ends in an available model that is named by its metadata', async () => {
-    const { startDownload, waitForOutcome, catalog } = await createModelFixture();
+    const { startDownload, waitForTransferEnd, catalog } = await createModelFixture();
     const modelId = startDownload((await startFileServer(MODEL_FILE)).url);
 
-    await waitForOutcome(modelId);
+    await waitForTransferEnd(modelId);
 
     expect(catalog.getAvailability(modelId)).toEqual({ isAvailable: true });
     expect(catalog.getModel(modelId)).toMatchObject({ name: 'Compact 3B', fileSize: 320_000 });
   });
 
   test('is unavailable and has no file at its final path while it is partial', async () => {
-    const { startDownload, getRecord, catalog, adapters } = await createModelFixture();
+    const { startDownload, getModelRecord, catalog, adapters } = await createModelFixture();
     const server = await startFileServer(MODEL_FILE, { stallOffset: 128_000 });
     const modelId = startDownload(server.url);
-    await waitUntil(() => getRecord(modelId).weights.bytes);
+    await waitUntil(() => getModelRecord(modelId).weights.bytes);
 
     await catalog.refreshModels();
 
     expect(catalog.getAvailability(modelId)).toMatchObject({ reason: 'not_downloaded' });
-    expect(await adapters.files.getSize(getRecord(modelId).weights.path)).toBeNull();
+    expect(await adapters.files.getSize(getModelRecord(modelId).weights.path)).toBeNull();
   });
 
   test.each([
@@ -66,20 +66,20 @@ describe('downloading a model', () => {
     ['gguf_truncated', MODEL_FILE.subarray(0, 200_000)],
     ['gguf_projector_only', createProjectorFixture()],
   ])('fails with %s and keeps no file', async (code, content) => {
-    const { startDownload, waitForOutcome, adapters } = await createModelFixture();
+    const { startDownload, waitForTransferEnd, adapters } = await createModelFixture();
 
-    const status = await waitForOutcome(startDownload((await startFileServer(content)).url));
+    const status = await waitForTransferEnd(startDownload((await startFileServer(content)).url));
 
     expect(status).toMatchObject({ state: 'failed', failure: { code } });
     expect(await adapters.files.listDirectory('models')).toEqual([]);
   });
 
   test('fails when the SHA-256 differs from the listed one', async () => {
-    const { startDownload, waitForOutcome } = await createModelFixture();
+    const { startDownload, waitForTransferEnd } = await createModelFixture();
     const { url } = await startFileServer(MODEL_FILE);
     const sha256 = computeSha256(createGgufFixture());
 
-    expect(await waitForOutcome(startDownload(url, { sha256 }))).toMatchObject({
+    expect(await waitForTransferEnd(startDownload(url, { sha256 }))).toMatchObject({
       failure: { code: 'gguf_checksum_mismatch' },
     });
   });
@@ -89,18 +89,19 @@ describe('downloading a model', () => {
     [404, 'download_not_found'],
     [500, 'download_failed'],
   ])('fails on status %i with %s', async (status, code) => {
-    const { startDownload, waitForOutcome } = await createModelFixture();
+    const { startDownload, waitForTransferEnd } = await createModelFixture();
     const { url } = await startFileServer(MODEL_FILE, { status });
 
-    expect(await waitForOutcome(startDownload(url))).toMatchObject({ failure: { code } });
+    expect(await waitForTransferEnd(startDownload(url))).toMatchObject({ failure: { code } });
   });
 
   test('keeps the second of two files with the same name when the first is deleted', async () => {
-    const { startDownload, waitForOutcome, readWeights, localModels } = await createModelFixture();
+    const { startDownload, waitForTransferEnd, readWeights, localModels } =
+      await createModelFixture();
     const secondFile = createGgufFixture({ seed: 1 });
     const firstId = startDownload((await startFileServer(createGgufFixture())).url);
     const secondId = startDownload((await startFileServer(secondFile)).url);
-    await Promise.all([firstId, secondId].map(waitForOutcome));
+    await Promise.all([firstId, secondId].map(waitForTransferEnd));
 
     await localModels.deleteFile(firstId, 'weights');
 
@@ -120,9 +121,9 @@ describe('downloading a model', () => {
   });
 
   test('excludes the model directory from backups', async () => {
-    const { startDownload, waitForOutcome, adapters } = await createModelFixture();
+    const { startDownload, waitForTransferEnd, adapters } = await createModelFixture();
 
-    await waitForOutcome(startDownload((await startFileServer(MODEL_FILE)).url));
+    await waitForTransferEnd(startDownload((await startFileServer(MODEL_FILE)).url));
 
     expect(adapters.files.backupExcludedPaths).toEqual(['models']);
   });
@@ -130,11 +131,11 @@ describe('downloading a model', () => {
   test('holds background work only while it runs', async () => {
     const { startDownload, localModels, adapters } = await createModelFixture();
     const modelId = startDownload((await startFileServer(MODEL_FILE, { stallOffset: 0 })).url);
-    const runningCount = adapters.lifecycle.getBackgroundWorkCount();
+    const countWhileRunning = adapters.lifecycle.getBackgroundWorkCount();
 
     await localModels.pauseDownload(modelId, 'weights');
 
-    expect([runningCount, adapters.lifecycle.getBackgroundWorkCount()]).toEqual([1, 0]);
+    expect([countWhileRunning, adapters.lifecycle.getBackgroundWorkCount()]).toEqual([1, 0]);
   });
 });
 
@@ -145,33 +146,33 @@ describe('running out of space', () => {
   };
 
   test('fails before it writes a file that cannot fit', async () => {
-    const { startDownload, waitForOutcome, adapters } = await createModelFixture();
+    const { startDownload, waitForTransferEnd, adapters } = await createModelFixture();
     adapters.files.setFreeBytes(319_999);
 
-    const status = await waitForOutcome(startDownload((await startFileServer(MODEL_FILE)).url));
+    const status = await waitForTransferEnd(startDownload((await startFileServer(MODEL_FILE)).url));
 
     expect(status).toEqual(expectedStatus);
     expect(await adapters.files.listDirectory('models')).toEqual([]);
   });
 
   test('fails when the disk fills during the download', async () => {
-    const { startDownload, waitForOutcome, adapters } = await createModelFixture();
+    const { startDownload, waitForTransferEnd, adapters } = await createModelFixture();
     jest.spyOn(adapters.files, 'appendBytes').mockRejectedValue(new AppError('disk_full', 'full'));
 
-    const status = await waitForOutcome(startDownload((await startFileServer(MODEL_FILE)).url));
+    const status = await waitForTransferEnd(startDownload((await startFileServer(MODEL_FILE)).url));
 
     expect(status).toEqual(expectedStatus);
   });
 
   test('succeeds on retry once space is free', async () => {
-    const { startDownload, waitForOutcome, localModels, adapters } = await createModelFixture();
+    const { startDownload, waitForTransferEnd, localModels, adapters } = await createModelFixture();
     adapters.files.setFreeBytes(0);
     const modelId = startDownload((await startFileServer(MODEL_FILE)).url);
-    await waitForOutcome(modelId);
+    await waitForTransferEnd(modelId);
     adapters.files.setFreeBytes(null);
 
     localModels.resumeDownload(modelId, 'weights');
 
-    expect(await waitForOutcome(modelId)).toEqual({ state: 'ready' });
+    expect(await waitForTransferEnd(modelId)).toEqual({ state: 'ready' });
   });
 });

@@ -1,12 +1,13 @@
 import { createTestAdapters, snapshotDevice } from '../../support/createTestAdapters';
 import { waitUntil } from '../../support/waitUntil';
+import { installFakeClock } from '../support/installFakeClock';
 import { createModelFixture } from './support/createModelFixture';
 import { computeSha256, createGgufFixture } from './support/ggufFixtures';
 import { type FileServerOptions, startFileServer } from './support/startFileServer';
 
 const SMALL_FILE = createGgufFixture({ fileSize: 320_000 });
 const REPLACEMENT_FILE = createGgufFixture({ fileSize: 320_000, seed: 1 });
-const LARGE_SIZE = 500_000_000;
+const LARGE_FILE_BYTES = 500_000_000;
 
 /** Starts a download, and resolves when the app has read the 60% that the server sends. */
 async function startStalledDownload(content = SMALL_FILE, options?: Partial<FileServerOptions>) {
@@ -17,13 +18,13 @@ async function startStalledDownload(content = SMALL_FILE, options?: Partial<File
   let readByteCount = 0;
   adapters.network.fetch = async (input, init) => {
     const response = await fetch(input, init);
-    const counter = new TransformStream<Uint8Array, Uint8Array>({
+    const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
       transform(chunk, controller) {
         readByteCount += chunk.length;
         controller.enqueue(chunk);
       },
     });
-    return new Response(response.body?.pipeThrough(counter), response);
+    return new Response(response.body?.pipeThrough(byteCounter), response);
   };
   const fixture = await createModelFixture(adapters);
   const modelId = fixture.startDownload(server.url);
@@ -36,11 +37,9 @@ async function startInterruptedDownload(content?: Buffer, options?: Partial<File
   const download = await startStalledDownload(content, options);
   download.server.stallOffset = null;
   download.server.closeConnections();
-  await download.waitForOutcome(download.modelId);
+  await download.waitForTransferEnd(download.modelId);
   return download;
 }
-
-afterEach(() => jest.useRealTimers());
 
 describe('after a restart', () => {
   const content = createGgufFixture({ fileSize: 10_000_000 });
@@ -48,9 +47,9 @@ describe('after a restart', () => {
   test('an interrupted download is paused at the bytes received', async () => {
     const { adapters, modelId } = await startInterruptedDownload(content);
 
-    const { getRecord, localModels } = await createModelFixture(snapshotDevice(adapters));
+    const { getModelRecord, localModels } = await createModelFixture(snapshotDevice(adapters));
 
-    const { status, path, bytes } = getRecord(modelId).weights;
+    const { status, path, bytes } = getModelRecord(modelId).weights;
     const receivedBytes = localModels.transferStore.getState()[path]?.receivedBytes;
     expect([status.state, receivedBytes, bytes]).toEqual(['paused', 6_000_000, 10_000_000]);
   });
@@ -58,21 +57,24 @@ describe('after a restart', () => {
   test('resuming requests the remaining range and completes the same file', async () => {
     const { adapters, context, modelId, server } = await startInterruptedDownload(content);
     await context.dispose();
-    const { localModels, waitForOutcome, readWeights } = await createModelFixture(adapters);
+    const { localModels, waitForTransferEnd, readWeights } = await createModelFixture(adapters);
 
     localModels.resumeDownload(modelId, 'weights');
-    await waitForOutcome(modelId);
+    await waitForTransferEnd(modelId);
 
     expect(server.requests[1]).toMatchObject({ range: 'bytes=6000000-', 'if-range': '"v1"' });
     expect(computeSha256(await readWeights(modelId))).toBe(computeSha256(content));
   });
 
-  test('a download that was running when the process died is paused', async () => {
+  test('a download that was running when the process was killed is paused', async () => {
     const { adapters, modelId } = await startStalledDownload();
 
-    const { getRecord } = await createModelFixture(snapshotDevice(adapters));
+    const { getModelRecord } = await createModelFixture(snapshotDevice(adapters));
 
-    expect(getRecord(modelId).weights.status).toEqual({ state: 'paused', isInterrupted: true });
+    expect(getModelRecord(modelId).weights.status).toEqual({
+      state: 'paused',
+      isInterrupted: true,
+    });
   });
 });
 
@@ -88,24 +90,24 @@ describe('when the server cannot continue the same file', () => {
     ],
     ['has a file shorter than the offset', { content: shorterFile }],
   ])('rewrites the partial file if it %s', async (_, changes) => {
-    const { localModels, modelId, server, waitForOutcome, readWeights } =
+    const { localModels, modelId, server, waitForTransferEnd, readWeights } =
       await startInterruptedDownload();
     Object.assign(server, changes);
 
     localModels.resumeDownload(modelId, 'weights');
-    await waitForOutcome(modelId);
+    await waitForTransferEnd(modelId);
 
     expect(computeSha256(await readWeights(modelId))).toBe(computeSha256(server.content));
   });
 
   test('does not send a weak ETag in If-Range', async () => {
-    const { localModels, modelId, server, waitForOutcome } = await startInterruptedDownload(
+    const { localModels, modelId, server, waitForTransferEnd } = await startInterruptedDownload(
       SMALL_FILE,
       { etag: 'W/"v1"' },
     );
 
     localModels.resumeDownload(modelId, 'weights');
-    await waitForOutcome(modelId);
+    await waitForTransferEnd(modelId);
 
     expect(server.requests[1]).not.toHaveProperty('if-range');
   });
@@ -113,65 +115,74 @@ describe('when the server cannot continue the same file', () => {
 
 describe('resuming automatically', () => {
   test('resumes when the app returns to the foreground', async () => {
-    const { adapters, modelId, waitForOutcome } = await startInterruptedDownload();
+    const { adapters, modelId, waitForTransferEnd } = await startInterruptedDownload();
 
     adapters.lifecycle.emit('foreground');
 
-    expect(await waitForOutcome(modelId)).toEqual({ state: 'ready' });
+    expect(await waitForTransferEnd(modelId)).toEqual({ state: 'ready' });
   });
 
   test('resumes on reconnect', async () => {
-    const { adapters, modelId, server, waitForOutcome } = await startStalledDownload();
+    const { adapters, modelId, server, waitForTransferEnd } = await startStalledDownload();
     adapters.network.setAirplaneMode(true);
-    await waitForOutcome(modelId);
+    await waitForTransferEnd(modelId);
     server.stallOffset = null;
 
     adapters.network.setAirplaneMode(false);
 
-    expect(await waitForOutcome(modelId)).toEqual({ state: 'ready' });
+    expect(await waitForTransferEnd(modelId)).toEqual({ state: 'ready' });
   });
 
-  test('reconnects by itself after the connection stalls', async () => {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-    const { modelId, server, waitForOutcome } = await startStalledDownload();
+  test('retries after the connection stalls', async () => {
+    installFakeClock();
+    const { modelId, server, waitForTransferEnd } = await startStalledDownload();
     server.stallOffset = null;
     await jest.advanceTimersByTimeAsync(30_000);
-    await waitForOutcome(modelId);
+    await waitForTransferEnd(modelId);
 
     await jest.advanceTimersByTimeAsync(5_000);
 
-    expect(await waitForOutcome(modelId)).toEqual({ state: 'ready' });
+    expect(await waitForTransferEnd(modelId)).toEqual({ state: 'ready' });
   });
 
-  test('leaves a download that the user paused', async () => {
-    const { adapters, localModels, modelId, getRecord } = await startStalledDownload();
+  test('does not resume a download that the user paused', async () => {
+    const { adapters, localModels, modelId, getModelRecord } = await startStalledDownload();
     await localModels.pauseDownload(modelId, 'weights');
 
     adapters.lifecycle.emit('foreground');
 
-    expect(getRecord(modelId).weights.status).toEqual({ state: 'paused', isInterrupted: false });
+    expect(getModelRecord(modelId).weights.status).toEqual({
+      state: 'paused',
+      isInterrupted: false,
+    });
   });
 
-  test('pauses a large download that began on Wi-Fi when mobile data takes over', async () => {
-    const { adapters, modelId, getRecord } = await startStalledDownload(SMALL_FILE, {
-      announcedSize: LARGE_SIZE,
+  test('pauses a large download that began on Wi-Fi when the connection becomes metered', async () => {
+    const { adapters, modelId, getModelRecord } = await startStalledDownload(SMALL_FILE, {
+      announcedSize: LARGE_FILE_BYTES,
     });
 
     adapters.network.setMetered(true);
     adapters.lifecycle.emit('foreground');
 
-    expect(getRecord(modelId).weights.status).toEqual({ state: 'paused', isInterrupted: true });
+    expect(getModelRecord(modelId).weights.status).toEqual({
+      state: 'paused',
+      isInterrupted: true,
+    });
   });
 
-  test('keeps a large download running on mobile data once the user has resumed it', async () => {
-    const { adapters, localModels, modelId, getRecord } = await startStalledDownload(SMALL_FILE, {
-      announcedSize: LARGE_SIZE,
-    });
+  test('keeps a large download running on a metered connection once the user has resumed it', async () => {
+    const { adapters, localModels, modelId, getModelRecord } = await startStalledDownload(
+      SMALL_FILE,
+      {
+        announcedSize: LARGE_FILE_BYTES,
+      },
+    );
     adapters.network.setMetered(true);
     localModels.resumeDownload(modelId, 'weights');
 
     adapters.lifecycle.emit('foreground');
 
-    expect(getRecord(modelId).weights.status).toEqual({ state: 'downloading' });
+    expect(getModelRecord(modelId).weights.status).toEqual({ state: 'downloading' });
   });
 });

@@ -21,7 +21,7 @@ async function describeFile(file: Uint8Array) {
 }
 
 /** Resolves to null, or to what the parser threw. */
-function getError(file: Uint8Array): Promise<unknown> {
+function getParseError(file: Uint8Array): Promise<unknown> {
   return describeFile(file).then(
     () => null,
     (error: unknown) => error,
@@ -55,14 +55,14 @@ describe('describing a model', () => {
 });
 
 describe('rejecting a file', () => {
-  const setVersion = (version: number) => createGgufFixture().fill(version, 4, 5);
+  const createFileWithVersion = (version: number) => createGgufFixture().fill(version, 4, 5);
 
   test.each([
     ['gguf_web_page', 'an HTML page', Buffer.from('\n<html><body>Sign in</body></html>')],
     ['gguf_wrong_format', 'a ZIP archive', Buffer.from('PK\u0003\u0004')],
     ['gguf_wrong_format', 'an empty file', Buffer.alloc(0)],
-    ['gguf_unsupported', 'version 1', setVersion(1)],
-    ['gguf_unsupported', 'version 4', setVersion(4)],
+    ['gguf_unsupported', 'version 1', createFileWithVersion(1)],
+    ['gguf_unsupported', 'version 4', createFileWithVersion(4)],
     ['gguf_projector_only', 'a projector', createProjectorFixture()],
     ['gguf_split', 'a shard', createGgufFixture({ metadata: { 'split.count': 3 } })],
     [
@@ -108,12 +108,12 @@ describe('properties', () => {
   const validFile = createGgufFixture({ fileSize: 1024 });
 
   test('returns the scalar values that were encoded', async () => {
-    const scalar = fc.oneof(
+    const anyScalar = fc.oneof(
       fc.record({ type: fc.constant('uint32' as const), value: fc.nat() }),
       fc.record({ type: fc.constant('bool' as const), value: fc.boolean() }),
       fc.record({ type: fc.constant('string' as const), value: fc.string({ unit: 'grapheme' }) }),
     );
-    const property = fc.asyncProperty(fc.dictionary(fc.string(), scalar), async (metadata) => {
+    const property = fc.asyncProperty(fc.dictionary(fc.string(), anyScalar), async (metadata) => {
       const actual = await readMetadata(encodeGguf(metadata, {}));
       const expected = Object.entries(metadata).map(([key, { value }]) => [key, value]);
       expect(Object.entries(actual)).toEqual(expected);
@@ -123,7 +123,7 @@ describe('properties', () => {
 
   test('reports every proper prefix as truncated', async () => {
     for (let length = 4; length < validFile.length; length++) {
-      expect(await getError(validFile.subarray(0, length))).toMatchObject({
+      expect(await getParseError(validFile.subarray(0, length))).toMatchObject({
         code: 'gguf_truncated',
       });
     }
@@ -132,17 +132,20 @@ describe('properties', () => {
   test('throws an AppError for arbitrary bytes after the magic and version', async () => {
     const property = fc.asyncProperty(fc.uint8Array({ maxLength: 200 }), async (bytes) => {
       const file = Buffer.concat([validFile.subarray(0, 8), bytes]);
-      expect(await getError(file)).toBeInstanceOf(AppError);
+      expect(await getParseError(file)).toBeInstanceOf(AppError);
     });
     await fc.assert(property, PROPERTY_OPTIONS);
   });
 
   test('throws nothing but an AppError when header bytes are corrupted', async () => {
-    const edits = fc.array(fc.tuple(fc.nat(480), fc.nat(255)), { minLength: 1, maxLength: 6 });
-    const property = fc.asyncProperty(edits, async (byteEdits) => {
+    const anyByteEdits = fc.array(fc.tuple(fc.nat(480), fc.nat(255)), {
+      minLength: 1,
+      maxLength: 6,
+    });
+    const property = fc.asyncProperty(anyByteEdits, async (byteEdits) => {
       const file = Buffer.from(validFile);
       for (const [offset, value] of byteEdits) file[offset] = value;
-      const error = await getError(file);
+      const error = await getParseError(file);
       expect(error === null || error instanceof AppError).toBe(true);
     });
     await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 3000 });

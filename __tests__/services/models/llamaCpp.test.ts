@@ -1,18 +1,19 @@
 import { generateScriptedGguf } from '../../../dev/gguf/generateScriptedGguf';
 import { SCRIPTED_GREETING } from '../../../dev/gguf/scriptedReplies';
 import { waitUntil } from '../../support/waitUntil';
+import { getEvents, getText } from '../providers/support/replies';
 import { createModelFixture } from './support/createModelFixture';
 import { startFileServer } from './support/startFileServer';
-import { getCatalogModel, startReply } from './support/startReply';
+import { getCatalogModel, startLocalReply } from './support/startLocalReply';
 
-const ENDLESS_PROMPT = { messages: [{ role: 'user' as const, text: 'Never stop' }] };
+const NEVER_STOP_REQUEST = { messages: [{ role: 'user' as const, text: 'Never stop' }] };
 
 /** Downloads the scripted model, which real llama.cpp then runs. */
 async function createScriptedFixture() {
   const fixture = await createModelFixture();
   const { url } = await startFileServer(generateScriptedGguf());
   const modelId = fixture.localModels.downloadModel(await fixture.localModels.inspectUrl(url));
-  await fixture.waitForOutcome(modelId);
+  await fixture.waitForTransferEnd(modelId);
   return { ...fixture, modelId };
 }
 
@@ -20,30 +21,30 @@ test('streams a reply from a downloaded model in airplane mode', async () => {
   const fixture = await createScriptedFixture();
   fixture.adapters.network.setAirplaneMode(true);
 
-  const reply = startReply(fixture, fixture.modelId);
-  await reply.outcome;
+  const reply = startLocalReply(fixture);
+  await reply.completion;
 
-  expect(reply.getText()).toBe(SCRIPTED_GREETING);
-  expect(reply.events.filter(({ type }) => type === 'text').length).toBeGreaterThan(1);
+  expect(getText(reply)).toBe(SCRIPTED_GREETING);
+  expect(getEvents(reply, 'text').length).toBeGreaterThan(1);
 });
 
 test('answers a request that immediately follows a stop', async () => {
   const fixture = await createScriptedFixture();
-  const endlessReply = startReply(fixture, fixture.modelId, ENDLESS_PROMPT);
-  await waitUntil(endlessReply.getText);
+  const firstReply = startLocalReply(fixture, NEVER_STOP_REQUEST);
+  await waitUntil(() => getText(firstReply));
 
-  endlessReply.stop();
-  const reply = startReply(fixture, fixture.modelId);
-  await reply.outcome;
+  firstReply.stop();
+  const reply = startLocalReply(fixture);
+  await reply.completion;
 
-  expect(reply.getText()).toBe(SCRIPTED_GREETING);
+  expect(getText(reply)).toBe(SCRIPTED_GREETING);
 });
 
 test('stops at maxOutputTokens and reports that count', async () => {
   const fixture = await createScriptedFixture();
 
-  const reply = startReply(fixture, fixture.modelId, { ...ENDLESS_PROMPT, maxOutputTokens: 12 });
-  await reply.outcome;
+  const reply = startLocalReply(fixture, { ...NEVER_STOP_REQUEST, maxOutputTokens: 12 });
+  await reply.completion;
 
   expect(reply.events.slice(-2)).toMatchObject([{ outputTokens: 12 }, { reason: 'length' }]);
 });
@@ -56,6 +57,6 @@ test('counts prompt tokens with the tokenizer of the model', async () => {
       tools: [],
     });
 
-  // The scripted tokenizer spends one token per byte.
+  // The scripted tokenizer produces one token per byte.
   expect((await countTokens('x'.repeat(101))) - (await countTokens('x'))).toBe(100);
 });

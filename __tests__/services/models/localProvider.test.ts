@@ -1,8 +1,9 @@
 import type { LlamaOutput } from '@/adapters/Llama';
 
 import { waitUntil } from '../../support/waitUntil';
+import { getEvents, getText } from '../providers/support/replies';
 import { createFakeLlamaFixture } from './support/createFakeLlamaFixture';
-import { startReply } from './support/startReply';
+import { startLocalReply } from './support/startLocalReply';
 
 function createCallOutput(argumentsText: string): LlamaOutput {
   const call = { name: 'create_file', arguments: argumentsText };
@@ -12,7 +13,7 @@ function createCallOutput(argumentsText: string): LlamaOutput {
 /** Starts a reply and resolves once its completion is running. */
 async function startCompletion() {
   const fixture = await createFakeLlamaFixture();
-  const reply = startReply(fixture, fixture.modelId);
+  const reply = startLocalReply(fixture);
   return { ...fixture, reply, completion: await fixture.waitForCompletion() };
 }
 
@@ -27,7 +28,7 @@ describe('streaming', () => {
     completion.emit({});
     completion.emit({ reasoning_content: 'Hmm.', content: 'Hello' });
     completion.finish();
-    await reply.outcome;
+    await reply.completion;
 
     expect(reply.events.filter(({ type }) => type !== 'phase')).toEqual([
       { type: 'reasoning', text: 'Hm' },
@@ -44,9 +45,9 @@ describe('streaming', () => {
 
     completion.emit(createCallOutput('{'));
     completion.finish(createCallOutput('{"kind":"csv"}'));
-    await reply.outcome;
+    await reply.completion;
 
-    expect(reply.events.filter(({ type }) => type === 'toolCall')).toEqual([
+    expect(getEvents(reply, 'toolCall')).toEqual([
       { type: 'toolCall', index: 0, name: 'create_file', arguments: '{' },
       { type: 'toolCall', index: 0, arguments: '"kind":"csv"}' },
     ]);
@@ -56,9 +57,9 @@ describe('streaming', () => {
     const { reply, completion } = await startCompletion();
 
     completion.finish({ text: 'unparsed' });
-    await reply.outcome;
+    await reply.completion;
 
-    expect(reply.getText()).toBe('unparsed');
+    expect(getText(reply)).toBe('unparsed');
   });
 
   test.each([
@@ -70,7 +71,7 @@ describe('streaming', () => {
     const { reply, completion } = await startCompletion();
 
     completion.finish(result);
-    await reply.outcome;
+    await reply.completion;
 
     expect(reply.events.at(-1)).toEqual({ type: 'finish', reason });
   });
@@ -83,17 +84,17 @@ describe('streaming', () => {
 
     completion.fail(new Error(message));
 
-    expect(await reply.outcome).toMatchObject({ code });
+    expect((await reply.completion).failure).toMatchObject({ code });
   });
 
   test('holds background work only while it runs', async () => {
     const { reply, completion, adapters } = await startCompletion();
-    const runningCount = adapters.lifecycle.getBackgroundWorkCount();
+    const countWhileRunning = adapters.lifecycle.getBackgroundWorkCount();
 
     completion.finish();
-    await reply.outcome;
+    await reply.completion;
 
-    expect([runningCount, adapters.lifecycle.getBackgroundWorkCount()]).toEqual([1, 0]);
+    expect([countWhileRunning, adapters.lifecycle.getBackgroundWorkCount()]).toEqual([1, 0]);
   });
 });
 
@@ -102,13 +103,13 @@ describe('stopping', () => {
     const { reply, completion, llama } = await startCompletion();
     llama.finishesOnStop = false;
     completion.emit({ content: 'Kept' });
-    await waitUntil(reply.getText);
+    await waitUntil(() => getText(reply));
 
     reply.stop();
     ['Kept a', 'Kept a b', 'Kept a b c'].forEach((content) => completion.emit({ content }));
-    await reply.outcome;
+    await reply.completion;
 
-    expect([reply.getText(), completion.isSettled]).toEqual(['Kept', false]);
+    expect([getText(reply), completion.isSettled]).toEqual(['Kept', false]);
     completion.finish();
   });
 
@@ -125,28 +126,29 @@ describe('stopping', () => {
 
   test('starts the next completion only after the stopped one has settled', async () => {
     const fixture = await startCompletion();
-    const { reply, completion, llama, modelId } = fixture;
+    const { reply, completion, llama } = fixture;
     const settledStates: boolean[] = [];
     llama.finishesOnStop = false;
-    llama.onCompletion = (next) => {
+    llama.onCompletion = (nextCompletion) => {
       settledStates.push(completion.isSettled);
-      next.finish();
+      nextCompletion.finish();
     };
     reply.stop();
 
-    const nextReply = startReply(fixture, modelId);
+    const nextReply = startLocalReply(fixture);
     await waitUntil(() => fixture.adapters.lifecycle.getBackgroundWorkCount() === 2);
     completion.finish();
 
-    expect([await nextReply.outcome, settledStates]).toEqual([null, [true]]);
+    expect([(await nextReply.completion).failure, settledStates]).toEqual([null, [true]]);
   });
 
-  test('starts no completion when the stop comes during the load', async () => {
+  test('starts no completion when the stop arrives during the load', async () => {
     const fixture = await createFakeLlamaFixture();
     fixture.llama.onLoad = () => reply.stop();
 
-    const reply = startReply(fixture, fixture.modelId);
+    const reply = startLocalReply(fixture);
     await waitUntil(() => fixture.localModels.runtimeStore.getState().loadedModel);
+    await waitUntil(() => fixture.adapters.lifecycle.getBackgroundWorkCount() === 0);
 
     expect(fixture.llama.completions).toEqual([]);
   });
@@ -160,7 +162,7 @@ describe('the idle timeout', () => {
     await jest.advanceTimersByTimeAsync(300_000);
     completion.finish({ content: 'Done' });
 
-    expect([await reply.outcome, reply.getText()]).toEqual([null, 'Done']);
+    expect([(await reply.completion).failure, getText(reply)]).toEqual([null, 'Done']);
   });
 
   test('fails the reply and stops the engine after 60 s without a token', async () => {
@@ -170,7 +172,7 @@ describe('the idle timeout', () => {
 
     await jest.advanceTimersByTimeAsync(60_000);
 
-    expect(await reply.outcome).toMatchObject({ code: 'reply_timeout' });
+    expect((await reply.completion).failure).toMatchObject({ code: 'reply_timeout' });
     expect(completion.stopCount).toBe(1);
   });
 });

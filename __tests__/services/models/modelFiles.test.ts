@@ -1,4 +1,4 @@
-import { snapshotDevice } from '../../support/createTestAdapters';
+import { snapshotDevice, type TestAdapters } from '../../support/createTestAdapters';
 import { waitUntil } from '../../support/waitUntil';
 import { createModelFixture, type ModelFixture } from './support/createModelFixture';
 import { createGgufFixture, createProjectorFixture } from './support/ggufFixtures';
@@ -8,7 +8,7 @@ async function downloadProjector(fixture: ModelFixture, modelId: string, content
   const { url } = await startFileServer(content);
   fixture.localModels.downloadProjector(modelId, await fixture.localModels.inspectUrl(url));
   return waitUntil(() => {
-    const status = fixture.getRecord(modelId).projector?.status;
+    const status = fixture.getModelRecord(modelId).projector?.status;
     return status?.state !== 'downloading' && status;
   });
 }
@@ -24,11 +24,11 @@ describe('importing a model', () => {
   });
 
   test('uses the file name when the metadata has no name', async () => {
-    const { importModel, getRecord } = await createModelFixture();
+    const { importModel, getModelRecord } = await createModelFixture();
 
     const modelId = await importModel(createGgufFixture({ metadata: { 'general.name': '' } }));
 
-    expect(getRecord(modelId).name).toBe('imported');
+    expect(getModelRecord(modelId).name).toBe('imported');
   });
 
   test('adds nothing when the user cancels the picker', async () => {
@@ -40,10 +40,10 @@ describe('importing a model', () => {
   });
 
   test('fails with not_enough_space when the file cannot fit', async () => {
-    const { importModel, getRecord, adapters } = await createModelFixture();
+    const { importModel, getModelRecord, adapters } = await createModelFixture();
     adapters.files.setFreeBytes(100);
 
-    const { status } = getRecord(await importModel()).weights;
+    const { status } = getModelRecord(await importModel()).weights;
 
     expect(status).toMatchObject({ failure: { code: 'not_enough_space' } });
   });
@@ -59,7 +59,7 @@ describe('a vision projector', () => {
     expect(fixture.catalog.getModel(modelId)?.capabilities).toEqual(['vision']);
   });
 
-  test('is refused if the file is a chat model', async () => {
+  test('is rejected if the file is a chat model', async () => {
     const fixture = await createModelFixture();
     const modelId = await fixture.importModel();
 
@@ -110,27 +110,27 @@ describe('at launch', () => {
     const modelId = await importModel();
     await adapters.files.deletePath('models');
 
-    const { getRecord } = await createModelFixture(snapshotDevice(adapters));
+    const { getModelRecord } = await createModelFixture(snapshotDevice(adapters));
 
-    expect(getRecord(modelId)).toMatchObject({
+    expect(getModelRecord(modelId)).toMatchObject({
       name: 'Compact 3B',
       weights: { status: { state: 'failed', failure: { code: 'model_file_missing' } } },
     });
   });
 
   test('a model whose file has changed size is not ready', async () => {
-    const { importModel, getRecord, adapters } = await createModelFixture();
+    const { importModel, getModelRecord, adapters } = await createModelFixture();
     const modelId = await importModel();
-    await adapters.files.writeBytes(getRecord(modelId).weights.path, new Uint8Array(10));
+    await adapters.files.writeBytes(getModelRecord(modelId).weights.path, new Uint8Array(10));
 
     const { catalog } = await createModelFixture(snapshotDevice(adapters));
 
     expect(catalog.getModel(modelId)?.downloadState).toBe('failed');
   });
 
-  test('files that no model owns are deleted', async () => {
-    const { importModel, getRecord, adapters } = await createModelFixture();
-    const { path } = getRecord(await importModel()).weights;
+  test('files that no record references are deleted', async () => {
+    const { importModel, getModelRecord, adapters } = await createModelFixture();
+    const { path } = getModelRecord(await importModel()).weights;
     await adapters.files.writeBytes('models/orphan.gguf.part', new Uint8Array(10));
 
     const relaunched = await createModelFixture(snapshotDevice(adapters));
@@ -141,31 +141,31 @@ describe('at launch', () => {
 
   test('an interrupted import has failed and leaves no file', async () => {
     const { importModel, adapters } = await createModelFixture();
-    let killedDevice = adapters;
+    let deviceSnapshot!: TestAdapters;
     jest.spyOn(adapters.files, 'excludeFromBackup').mockImplementation(async () => {
-      killedDevice = snapshotDevice(adapters);
+      deviceSnapshot = snapshotDevice(adapters);
     });
     const modelId = await importModel();
 
-    const { getRecord } = await createModelFixture(killedDevice);
+    const { getModelRecord } = await createModelFixture(deviceSnapshot);
 
-    expect(getRecord(modelId).weights.status).toMatchObject({
+    expect(getModelRecord(modelId).weights.status).toMatchObject({
       failure: { code: 'model_import_interrupted' },
     });
-    expect(await killedDevice.files.listDirectory('models')).toEqual([]);
+    expect(await deviceSnapshot.files.listDirectory('models')).toEqual([]);
   });
 
-  test('a file that was renamed just before the process died is ready', async () => {
+  test('a file that was renamed just before the process was killed is ready', async () => {
     const { importModel, adapters } = await createModelFixture();
     const { movePath } = adapters.files;
-    let killedDevice = adapters;
+    let deviceSnapshot!: TestAdapters;
     jest.spyOn(adapters.files, 'movePath').mockImplementation(async (source, destination) => {
       await movePath(source, destination);
-      killedDevice = snapshotDevice(adapters);
+      deviceSnapshot = snapshotDevice(adapters);
     });
     const modelId = await importModel();
 
-    const { catalog } = await createModelFixture(killedDevice);
+    const { catalog } = await createModelFixture(deviceSnapshot);
 
     expect(catalog.getAvailability(modelId)).toEqual({ isAvailable: true });
   });

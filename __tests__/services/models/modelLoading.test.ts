@@ -1,11 +1,12 @@
-import { snapshotDevice } from '../../support/createTestAdapters';
+import { snapshotDevice, type TestAdapters } from '../../support/createTestAdapters';
 import { waitUntil } from '../../support/waitUntil';
+import { getText } from '../providers/support/replies';
 import { createFakeLlamaFixture } from './support/createFakeLlamaFixture';
 import { createModelFixture } from './support/createModelFixture';
 import { createProjectorFixture } from './support/ggufFixtures';
-import { getCatalogModel, startReply } from './support/startReply';
+import { getCatalogModel, startLocalReply } from './support/startLocalReply';
 
-/** A fixture whose completions finish at once. */
+/** A fixture whose completions finish immediately. */
 async function createLoadFixture() {
   const fixture = await createFakeLlamaFixture();
   fixture.llama.onCompletion = (completion) => completion.finish({ content: 'Hello' });
@@ -13,19 +14,22 @@ async function createLoadFixture() {
 }
 
 describe('loading', () => {
-  test('passes an explicit context size and asks for the GPU', async () => {
+  test.each([
+    ['an explicit context size', { n_ctx: 8192 }],
+    ['every layer for the GPU', { n_gpu_layers: 999 }],
+  ])('requests %s', async (_name, expectedParams) => {
     const fixture = await createLoadFixture();
 
-    await startReply(fixture, fixture.modelId).outcome;
+    await startLocalReply(fixture).completion;
 
-    expect(fixture.llama.loads).toMatchObject([{ n_ctx: 8192, n_gpu_layers: 999 }]);
+    expect(fixture.llama.loads).toMatchObject([expectedParams]);
   });
 
   test('reports its progress as a phase', async () => {
     const fixture = await createLoadFixture();
 
-    const reply = startReply(fixture, fixture.modelId);
-    await reply.outcome;
+    const reply = startLocalReply(fixture);
+    await reply.completion;
 
     expect(reply.events).toContainEqual({ type: 'phase', phase: 'loadingModel', progress: 0.5 });
   });
@@ -33,8 +37,8 @@ describe('loading', () => {
   test('reuses the context for the next reply', async () => {
     const fixture = await createLoadFixture();
 
-    await startReply(fixture, fixture.modelId).outcome;
-    await startReply(fixture, fixture.modelId).outcome;
+    await startLocalReply(fixture).completion;
+    await startLocalReply(fixture).completion;
 
     expect(fixture.llama.loads).toHaveLength(1);
   });
@@ -44,18 +48,18 @@ describe('loading', () => {
     const openContextCounts: number[] = [];
     fixture.llama.onLoad = () => void openContextCounts.push(fixture.llama.openContextCount);
 
-    await startReply(fixture, fixture.modelId).outcome;
-    await startReply(fixture, await fixture.importModel()).outcome;
+    await startLocalReply(fixture).completion;
+    await startLocalReply({ ...fixture, modelId: await fixture.importModel() }).completion;
 
     expect(openContextCounts).toEqual([0, 0]);
   });
 
   test('loads again when the context size changes', async () => {
     const fixture = await createLoadFixture();
-    await startReply(fixture, fixture.modelId).outcome;
+    await startLocalReply(fixture).completion;
 
     fixture.catalog.setContextTokens(fixture.modelId, 2048);
-    await startReply(fixture, fixture.modelId).outcome;
+    await startLocalReply(fixture).completion;
 
     expect(fixture.llama.loads.map((load) => load.n_ctx)).toEqual([8192, 2048]);
   });
@@ -64,9 +68,9 @@ describe('loading', () => {
     const fixture = await createLoadFixture();
     fixture.llama.onLoad = () => Promise.reject(new Error('Failed to load model'));
 
-    const error = await startReply(fixture, fixture.modelId).outcome;
+    const { failure } = await startLocalReply(fixture).completion;
 
-    expect(error).toMatchObject({ code: 'model_load_failed' });
+    expect(failure).toMatchObject({ code: 'model_load_failed' });
   });
 
   test('releases the context when the projector does not match', async () => {
@@ -74,13 +78,22 @@ describe('loading', () => {
     const { adapters, localModels, llama, modelId } = fixture;
     adapters.pickers.queueFile('mmproj.gguf', createProjectorFixture());
     await localModels.importProjector(modelId);
-    await waitUntil(() => fixture.getRecord(modelId).projector?.status.state === 'ready');
+    await waitUntil(() => fixture.getModelRecord(modelId).projector?.status.state === 'ready');
     llama.isProjectorAccepted = false;
 
-    const error = await startReply(fixture, modelId).outcome;
+    const { failure } = await startLocalReply(fixture).completion;
 
-    expect(error).toMatchObject({ code: 'model_projector_mismatch' });
+    expect(failure).toMatchObject({ code: 'model_projector_mismatch' });
     expect(llama.openContextCount).toBe(0);
+  });
+
+  test('leaves the model available after a later kill', async () => {
+    const fixture = await createLoadFixture();
+    await startLocalReply(fixture).completion;
+
+    const { catalog } = await createModelFixture(snapshotDevice(fixture.adapters));
+
+    expect(catalog.getAvailability(fixture.modelId)).toEqual({ isAvailable: true });
   });
 
   test('counts prompt tokens without loading weights', async () => {
@@ -107,12 +120,12 @@ describe('a model that is too large for memory', () => {
     return { ...fixture, model };
   }
 
-  test('is not loaded, and the error has both figures', async () => {
+  test('is not loaded, and the error has the required and usable bytes', async () => {
     const fixture = await createOversizedFixture();
 
-    const error = await startReply(fixture, fixture.modelId, { model: fixture.model }).outcome;
+    const { failure } = await startLocalReply(fixture, { model: fixture.model }).completion;
 
-    expect(error).toMatchObject({
+    expect(failure).toMatchObject({
       code: 'model_memory_low',
       params: { requiredBytes: 3.2e9, usableBytes: 2e9 },
     });
@@ -123,22 +136,24 @@ describe('a model that is too large for memory', () => {
     const fixture = await createOversizedFixture();
     fixture.localModels.updateLoadPolicy(fixture.modelId, { approvedMemoryBytes: 3.2e9 });
 
-    await startReply(fixture, fixture.modelId, { model: fixture.model }).outcome;
+    await startLocalReply(fixture, { model: fixture.model }).completion;
 
     expect(fixture.llama.loads).toHaveLength(1);
   });
 });
 
-describe('after the process dies during a load', () => {
+describe('after the process is killed during a load', () => {
   async function relaunchAfterCrash() {
     const fixture = await createLoadFixture();
     const { llama, modelId } = fixture;
-    let killedDevice = fixture.adapters;
-    llama.onLoad = () => void (killedDevice = { ...snapshotDevice(fixture.adapters), llama });
-    await startReply(fixture, modelId).outcome;
+    let deviceSnapshot!: TestAdapters;
+    llama.onLoad = () => {
+      deviceSnapshot = { ...snapshotDevice(fixture.adapters), llama };
+    };
+    await startLocalReply(fixture).completion;
     llama.loads = [];
     llama.onLoad = () => {};
-    return { ...(await createModelFixture(killedDevice)), llama, modelId };
+    return { ...(await createModelFixture(deviceSnapshot)), llama, modelId };
   }
 
   test('the model is unavailable with the reason load_crashed', async () => {
@@ -150,9 +165,9 @@ describe('after the process dies during a load', () => {
   test('a request names the model and does not load it', async () => {
     const fixture = await relaunchAfterCrash();
 
-    const error = await startReply(fixture, fixture.modelId).outcome;
+    const { failure } = await startLocalReply(fixture).completion;
 
-    expect(error).toMatchObject({ code: 'model_load_crashed', params: { name: 'Compact 3B' } });
+    expect(failure).toMatchObject({ code: 'model_load_crashed', params: { name: 'Compact 3B' } });
     expect(fixture.llama.loads).toEqual([]);
   });
 
@@ -160,25 +175,16 @@ describe('after the process dies during a load', () => {
     const fixture = await relaunchAfterCrash();
     fixture.localModels.updateLoadPolicy(fixture.modelId, { hasCrashed: false, isCpuOnly: true });
 
-    await startReply(fixture, fixture.modelId).outcome;
+    await startLocalReply(fixture).completion;
 
     expect(fixture.llama.loads).toMatchObject([{ n_gpu_layers: 0 }]);
   });
 });
 
 describe('unloading', () => {
-  test('a model that loaded normally is available after a kill', async () => {
-    const fixture = await createLoadFixture();
-    await startReply(fixture, fixture.modelId).outcome;
-
-    const { catalog } = await createModelFixture(snapshotDevice(fixture.adapters));
-
-    expect(catalog.getAvailability(fixture.modelId)).toEqual({ isAvailable: true });
-  });
-
   test('a memory warning releases an idle model', async () => {
     const fixture = await createLoadFixture();
-    await startReply(fixture, fixture.modelId).outcome;
+    await startLocalReply(fixture).completion;
 
     fixture.adapters.lifecycle.emit('memoryWarning');
     await waitUntil(() => fixture.localModels.runtimeStore.getState().loadedModel === null);
@@ -188,30 +194,30 @@ describe('unloading', () => {
 
   test('a memory warning fails a running reply after its partial text', async () => {
     const fixture = await createFakeLlamaFixture();
-    const reply = startReply(fixture, fixture.modelId);
+    const reply = startLocalReply(fixture);
     (await fixture.waitForCompletion()).emit({ content: 'Partial' });
 
     fixture.adapters.lifecycle.emit('memoryWarning');
 
-    expect(await reply.outcome).toMatchObject({ code: 'model_memory_warning' });
-    expect(reply.getText()).toBe('Partial');
+    expect((await reply.completion).failure).toMatchObject({ code: 'model_memory_warning' });
+    expect(getText(reply)).toBe('Partial');
   });
 
   test('deleting a model ends its reply and releases its context', async () => {
     const fixture = await createFakeLlamaFixture();
-    const reply = startReply(fixture, fixture.modelId);
+    const reply = startLocalReply(fixture);
     await fixture.waitForCompletion();
 
     await fixture.localModels.deleteFile(fixture.modelId, 'weights');
 
-    expect(await reply.outcome).toMatchObject({ code: 'model_unloaded' });
+    expect((await reply.completion).failure).toMatchObject({ code: 'model_unloaded' });
     expect(fixture.llama.openContextCount).toBe(0);
   });
 
   test('deleting another model does not wait for the running reply', async () => {
     const fixture = await createFakeLlamaFixture();
     const otherModelId = await fixture.importModel();
-    startReply(fixture, fixture.modelId);
+    startLocalReply(fixture);
     const completion = await fixture.waitForCompletion();
 
     await fixture.localModels.deleteFile(otherModelId, 'weights');

@@ -15,19 +15,19 @@ test('rejects a read that never settles when the signal aborts', async () => {
     START_OF_FILE,
     controller.signal,
   );
-  const read = download.readChunk();
+  const chunkPromise = download.readChunk();
 
   controller.abort();
 
-  await expect(read).rejects.toMatchObject({ code: 'download_interrupted' });
+  await expect(chunkPromise).rejects.toMatchObject({ code: 'download_interrupted' });
 });
 
 test('rejects a read that never settles after 30 s', async () => {
   const download = await openDownload(fetchWithStalledBody, MODEL_URL, START_OF_FILE);
   jest.useFakeTimers();
-  const read = download.readChunk();
+  const chunkPromise = download.readChunk();
 
   jest.advanceTimersByTime(30_000);
 
-  await expect(read).rejects.toMatchObject({ code: 'download_interrupted' });
+  await expect(chunkPromise).rejects.toMatchObject({ code: 'download_interrupted' });
 });

@@ -4,7 +4,8 @@ import {
   type ReplyWriter,
 } from '@/services/providers/createReplyStream';
 
-import { getText, installFakeClock, recordEvents, type RecordedReply } from './support/replies';
+import { installFakeClock } from '../support/installFakeClock';
+import { getText, recordEvents, type RecordedReply } from './support/replies';
 
 /** Starts a stream whose producer never settles, and returns its writer. */
 function openStream(): { reply: RecordedReply; writer: ReplyWriter } {
@@ -73,14 +74,14 @@ test('leaves no timer after a stop', async () => {
 });
 
 test('does not run the producer when the signal is already aborted', async () => {
-  const produce = jest.fn();
+  const produceReply = jest.fn();
 
-  await recordEvents(() => createReplyStream(AbortSignal.abort(), produce)).completion;
+  await recordEvents(() => createReplyStream(AbortSignal.abort(), produceReply)).completion;
 
-  expect(produce).not.toHaveBeenCalled();
+  expect(produceReply).not.toHaveBeenCalled();
 });
 
-test('aborts the producer when the consumer leaves its loop', async () => {
+test('aborts the producer when the consumer breaks out of its loop', async () => {
   let producerSignal: AbortSignal | undefined;
   const stream = createReplyStream(new AbortController().signal, (writer) => {
     producerSignal = writer.signal;

@@ -1,13 +1,13 @@
 import { createOllamaProvider } from '@/services/providers/ollama/createOllamaProvider';
 import type { ReplyRequest } from '@/types/reply';
 
+import { installFakeClock } from '../support/installFakeClock';
 import {
   createModel,
   createRequest,
   getEvents,
   getPhase,
   getText,
-  installFakeClock,
   startReply,
   TEST_TOOL,
 } from './support/replies';
@@ -24,9 +24,9 @@ const MODEL = createModel('ollama:studio:14b', { contextTokens: 16_384 });
 const TEXT_LINE = { message: { content: 'café' }, done: false };
 const DONE_LINE = { done: true, done_reason: 'stop', eval_count: 30, eval_duration: 2e9 };
 
-type Handlers = Partial<Record<'preload' | 'chat' | 'version', RequestHandler>>;
+type RouteHandlers = Partial<Record<'preload' | 'chat' | 'version', RequestHandler>>;
 
-function createLinesResponse(lines: object[], options?: { isEndless: boolean }): Response {
+function createLinesResponse(lines: object[], options?: { staysOpen: boolean }): Response {
   return createChunkedResponse([encodeNdjson(lines)], options);
 }
 
@@ -34,7 +34,7 @@ function delayResponse(delayMs: number, response: Response): Promise<Response> {
   return new Promise((resolve) => setTimeout(resolve, delayMs, response));
 }
 
-function startOllamaReply(handlers: Handlers = {}, overrides?: Partial<ReplyRequest>) {
+function startOllamaReply(handlers: RouteHandlers = {}, overrides?: Partial<ReplyRequest>) {
   const {
     preload = () => Response.json({ done: true, done_reason: 'load' }),
     chat = () => createLinesResponse([TEXT_LINE, DONE_LINE]),
@@ -91,7 +91,7 @@ describe('request', () => {
     expect(await getChatBody()).not.toHaveProperty('tools');
   });
 
-  test('sends string content and bare base64 images', async () => {
+  test('sends string content and base64 images without a data URL prefix', async () => {
     const images = [{ mimeType: 'image/jpeg', base64: 'QUJD' }];
 
     const body = await getChatBody({ messages: [{ role: 'user', text: 'Look', images }] });
@@ -122,11 +122,17 @@ describe('request', () => {
     expect(body.options).toMatchObject({ temperature: 0, num_predict: 200 });
   });
 
-  test.each([1, 2])('forbids truncation of a prompt that has %i user messages', async (length) => {
-    const messages = Array.from({ length }, () => ({ role: 'user' as const, text: 'Hi' }));
+  test.each([1, 2])(
+    'forbids truncation of a prompt that has %i user messages',
+    async (messageCount) => {
+      const messages = Array.from({ length: messageCount }, () => ({
+        role: 'user' as const,
+        text: 'Hi',
+      }));
 
-    expect(await getChatBody({ messages })).toMatchObject({ truncate: false });
-  });
+      expect(await getChatBody({ messages })).toMatchObject({ truncate: false });
+    },
+  );
 });
 
 describe('response', () => {
@@ -181,7 +187,7 @@ describe('response', () => {
     expect((await reply.completion).failure?.code).toBe(code);
   });
 
-  test('checks the server again after a failure', async () => {
+  test('refreshes the model list after a failure', async () => {
     const { reply, ollama } = startOllamaReply({ preload: () => Promise.reject(new Error()) });
 
     await reply.completion;
@@ -218,8 +224,8 @@ describe('timeouts', () => {
   });
 
   test('reports working and succeeds when a tool call takes 9 minutes', async () => {
-    const chat = () => delayResponse(9 * 60_000, createLinesResponse([DONE_LINE]));
-    const { reply } = startOllamaReply({ chat }, { tools: [TEST_TOOL] });
+    const sendChatResponse = () => delayResponse(9 * 60_000, createLinesResponse([DONE_LINE]));
+    const { reply } = startOllamaReply({ chat: sendChatResponse }, { tools: [TEST_TOOL] });
 
     await jest.advanceTimersByTimeAsync(8 * 60_000);
     expect(getPhase(reply)).toBe('working');
@@ -228,7 +234,7 @@ describe('timeouts', () => {
     expect((await reply.completion).failure).toBeNull();
   });
 
-  test('fails after 10 minutes of silence although the server answers probes', async () => {
+  test('fails after 10 minutes without data although the server responds to probes', async () => {
     const { reply } = startOllamaReply({ chat: createPendingResponse }, { tools: [TEST_TOOL] });
 
     await jest.advanceTimersByTimeAsync(10 * 60_000);
@@ -238,10 +244,10 @@ describe('timeouts', () => {
 
   test.each([
     ['refuses', () => Promise.reject(new Error('ECONNREFUSED'))],
-    ['never answers', createPendingResponse],
-  ])('fails after 60 s of silence when the server %s the probes', async (_name, version) => {
-    const chat = () => createLinesResponse([TEXT_LINE], { isEndless: true });
-    const { reply } = startOllamaReply({ chat, version }, { tools: [TEST_TOOL] });
+    ['never responds to', createPendingResponse],
+  ])('fails after 60 s without data when the server %s the probes', async (_name, version) => {
+    const sendChatResponse = () => createLinesResponse([TEXT_LINE], { staysOpen: true });
+    const { reply } = startOllamaReply({ chat: sendChatResponse, version }, { tools: [TEST_TOOL] });
 
     await jest.advanceTimersByTimeAsync(61_000);
 

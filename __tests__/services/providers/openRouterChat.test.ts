@@ -1,11 +1,12 @@
 import type { Failure } from '@/types/AppError';
 import type { ReplyRequest } from '@/types/reply';
 
-import { getText, installFakeClock, TEST_TOOL } from './support/replies';
+import { installFakeClock } from '../support/installFakeClock';
+import { getText, TEST_TOOL } from './support/replies';
 import {
   BASE_URL,
   createDeltaResponse,
-  KEY,
+  API_KEY,
   startOpenRouterReply,
 } from './support/startOpenRouterReply';
 import { createChunkedResponse, encodeSse, type RecordedRequest } from './support/wire';
@@ -30,7 +31,7 @@ describe('request', () => {
   test('posts the upstream model name with the key', async () => {
     expect(await getSentRequest()).toMatchObject({
       url: `${BASE_URL}/chat/completions`,
-      headers: { Authorization: `Bearer ${KEY}` },
+      headers: { Authorization: `Bearer ${API_KEY}` },
       body: { model: 'vendor/model', stream: true, messages: [{ role: 'user', content: 'Hello' }] },
     });
   });

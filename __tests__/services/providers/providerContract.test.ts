@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { waitUntil } from '../../support/waitUntil';
+import { installFakeClock } from '../support/installFakeClock';
 import {
   createRequest,
   getEvents,
   getText,
-  installFakeClock,
   startReply,
   TEST_TOOL,
   type RecordedReply,
@@ -37,7 +37,7 @@ describe.each([
   ['OpenRouter', startOpenRouterBackend],
   ['server', startServerBackend],
 ])('%s provider', (_name, startBackend) => {
-  async function startScript(
+  async function startScriptedReply(
     overrides: Partial<ReplyScript> = {},
   ): Promise<{ reply: RecordedReply; backend: ScriptedBackend }> {
     const backend = await startBackend({ ...DEFAULT_SCRIPT, ...overrides });
@@ -48,41 +48,44 @@ describe.each([
     };
   }
 
-  async function readScript(overrides?: Partial<ReplyScript>): Promise<RecordedReply> {
-    return (await startScript(overrides)).reply.completion;
+  async function readScriptedReply(overrides?: Partial<ReplyScript>): Promise<RecordedReply> {
+    return (await startScriptedReply(overrides)).reply.completion;
   }
 
-  async function startSilentReply(): ReturnType<typeof startScript> {
-    const started = await startScript({ ending: 'silence' });
-    await waitUntil(() => getText(started.reply) === TEXT);
-    return started;
+  async function startStalledReply(): ReturnType<typeof startScriptedReply> {
+    const scriptedReply = await startScriptedReply({ ending: 'stall' });
+    await waitUntil(() => getText(scriptedReply.reply) === TEXT);
+    return scriptedReply;
   }
 
   test('streams the exact text wherever the bytes are split', async () => {
-    const lengths = fc.array(fc.integer({ min: 1, max: 40 }), { minLength: 1, maxLength: 8 });
+    const anyChunkLengths = fc.array(fc.integer({ min: 1, max: 40 }), {
+      minLength: 1,
+      maxLength: 8,
+    });
     await fc.assert(
-      fc.asyncProperty(lengths, async (chunkLengths) => {
-        expect(getText(await readScript({ chunkLengths }))).toBe(TEXT);
+      fc.asyncProperty(anyChunkLengths, async (chunkLengths) => {
+        expect(getText(await readScriptedReply({ chunkLengths }))).toBe(TEXT);
       }),
       { seed: 1, numRuns: 15, examples: [[[1]]] },
     );
   });
 
-  test('streams reasoning apart from the text', async () => {
-    const reply = await readScript({ reasoning: ['Réfléchir', ' un peu'] });
+  test('streams reasoning separately from the text', async () => {
+    const reply = await readScriptedReply({ reasoning: ['Réfléchir', ' un peu'] });
 
     expect([getText(reply, 'reasoning'), getText(reply)]).toEqual(['Réfléchir un peu', TEXT]);
   });
 
   test.each(['stop', 'length'] as const)('ends with the finish reason %s', async (ending) => {
-    const reply = await readScript({ ending });
+    const reply = await readScriptedReply({ ending });
 
     expect(getEvents(reply, 'finish')).toHaveLength(1);
     expect(reply.events.at(-1)).toEqual({ type: 'finish', reason: ending });
   });
 
   test('reports the output token count of the model', async () => {
-    const reply = await readScript({ outputTokens: 1234 });
+    const reply = await readScriptedReply({ outputTokens: 1234 });
 
     expect(getEvents(reply, 'usage')).toMatchObject([{ outputTokens: 1234 }]);
   });
@@ -90,7 +93,7 @@ describe.each([
   test('streams a tool call whose fragments join to its arguments', async () => {
     const callArguments = ['{"kind":"csv",', '"content":"thé,', '2\\n"}'];
 
-    const reply = await readScript({ text: [], callArguments });
+    const reply = await readScriptedReply({ text: [], callArguments });
 
     const fragments = getEvents(reply, 'toolCall');
     expect(fragments[0]).toMatchObject({ index: 0, name: 'create_file' });
@@ -99,14 +102,14 @@ describe.each([
   });
 
   test('throws a typed error after the partial text when the model fails', async () => {
-    const reply = await readScript({ ending: 'error' });
+    const reply = await readScriptedReply({ ending: 'error' });
 
     expect(getText(reply)).toBe(TEXT);
     expect(reply.failure?.code).toMatch(/_failed$/);
   });
 
   test('ends without a failure or a finish event when stopped', async () => {
-    const { reply } = await startSilentReply();
+    const { reply } = await startStalledReply();
 
     reply.stop();
     await reply.completion;
@@ -116,7 +119,7 @@ describe.each([
   });
 
   test('cancels the generation when stopped', async () => {
-    const { reply, backend } = await startSilentReply();
+    const { reply, backend } = await startStalledReply();
 
     reply.stop();
 
@@ -125,7 +128,7 @@ describe.each([
 
   test('fails with reply_timeout after 60 s without an event, and not earlier', async () => {
     installFakeClock();
-    const { reply } = await startSilentReply();
+    const { reply } = await startStalledReply();
 
     await jest.advanceTimersByTimeAsync(59_000);
     expect(reply.hasEnded).toBe(false);
@@ -136,7 +139,7 @@ describe.each([
 
   test('cancels the generation after a timeout', async () => {
     installFakeClock();
-    const { backend } = await startSilentReply();
+    const { backend } = await startStalledReply();
 
     await jest.advanceTimersByTimeAsync(61_000);
 

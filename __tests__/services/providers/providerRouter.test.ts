@@ -1,17 +1,18 @@
 import { createProviderRouter } from '@/services/providers/createProviderRouter';
 import type { Model } from '@/types/model';
 
+import { createStubAccount } from './support/createStubAccount';
 import { createModel, createRequest, readReply } from './support/replies';
+import { API_KEY, BASE_URL } from './support/startOpenRouterReply';
 import { openSocket, sendFrames, startSocketServer } from './support/startSocketServer';
 import { createFakeFetch } from './support/wire';
 
-const KEY = 'sk-or-v1-test';
 const HOSTED_MODEL = createModel('hosted:test', { access: 'plan' });
 const PAID_MODEL = createModel('openrouter:vendor/model', { access: 'byok' });
 const FREE_MODEL = createModel('openrouter:vendor/model:free');
 const SPONSORED_MODEL = createModel('openrouter:vendor/image');
 
-/** Sends one request through the router and returns who received it. */
+/** Sends one request through the router and returns its recipients. */
 async function routeRequest(model: Model, { isSignedIn = true, hasKey = true } = {}) {
   const server = await startSocketServer({
     send: (socket) => sendFrames(socket, [{ type: 'done', outputTokens: 0, finishReason: 'stop' }]),
@@ -20,22 +21,18 @@ async function routeRequest(model: Model, { isSignedIn = true, hasKey = true } =
   const recipients: string[] = [];
   const adapters = {
     serverUrl: server.url,
-    openRouterBaseUrl: 'https://openrouter.example/api/v1',
+    openRouterBaseUrl: BASE_URL,
     network: { fetch, openSocket },
   };
   const router = createProviderRouter(
     { adapters },
     {
-      account: {
-        getSessionToken: () => (isSignedIn ? 'session-token' : null),
-        applyBalance() {},
-        handleUnauthorized() {},
-      },
+      account: createStubAccount(isSignedIn ? 'session-token' : null),
       ollama: {
         getConnection: async () => ({ baseUrl: 'http://ollama.example', token: null }),
         refreshModels: async () => {},
       },
-      openRouterKey: { getKey: async () => (hasKey ? KEY : null) },
+      openRouterKey: { getKey: async () => (hasKey ? API_KEY : null) },
       localProvider: {
         async *streamReply() {
           recipients.push('local');
@@ -50,15 +47,18 @@ async function routeRequest(model: Model, { isSignedIn = true, hasKey = true } =
 }
 
 test.each([
-  [createModel('local:test'), 'local'],
-  [createModel('ollama:test'), 'ollama.example'],
-  [HOSTED_MODEL, 'server'],
-  [FREE_MODEL, 'server'],
-  [SPONSORED_MODEL, 'server'],
-  [PAID_MODEL, 'openrouter.example'],
-])('routes $id of a signed-in user with a key', async (model, recipient) => {
-  expect((await routeRequest(model)).recipients).toEqual([recipient]);
-});
+  { model: createModel('local:test'), recipient: 'local' },
+  { model: createModel('ollama:test'), recipient: 'ollama.example' },
+  { model: HOSTED_MODEL, recipient: 'server' },
+  { model: FREE_MODEL, recipient: 'server' },
+  { model: SPONSORED_MODEL, recipient: 'server' },
+  { model: PAID_MODEL, recipient: 'openrouter.example' },
+])(
+  'routes $model.id to $recipient for a signed-in user with a key',
+  async ({ model, recipient }) => {
+    expect((await routeRequest(model)).recipients).toEqual([recipient]);
+  },
+);
 
 test('routes a free model of a local profile to OpenRouter with its own key', async () => {
   const { recipients } = await routeRequest(FREE_MODEL, { isSignedIn: false });
@@ -82,5 +82,5 @@ test('never puts the key in a frame to the server', async () => {
   const { frames } = await routeRequest(FREE_MODEL);
 
   expect(frames).toHaveLength(2);
-  expect(JSON.stringify(frames)).not.toContain(KEY);
+  expect(JSON.stringify(frames)).not.toContain(API_KEY);
 });

@@ -4,14 +4,8 @@ import type { ReplyRequest } from '@/types/reply';
 
 import { startHttpServer } from '../../support/startHttpServer';
 import { waitUntil } from '../../support/waitUntil';
-import {
-  createModel,
-  createRequest,
-  getEvents,
-  getText,
-  installFakeClock,
-  startReply,
-} from './support/replies';
+import { installFakeClock } from '../support/installFakeClock';
+import { createModel, createRequest, getEvents, getText, startReply } from './support/replies';
 import { openSocket, sendFrames, startSocketServer } from './support/startSocketServer';
 
 const MODEL = createModel('hosted:test', { access: 'plan' });
@@ -27,7 +21,7 @@ const BALANCE: Balance = {
   totalOutputTokens: 3,
 };
 
-function startReplyAt(serverUrl: string, overrides?: Partial<ReplyRequest>) {
+function startReplyFromUrl(serverUrl: string, overrides?: Partial<ReplyRequest>) {
   const account = {
     getSessionToken: jest.fn((): string | null => 'session-token'),
     applyBalance: jest.fn(),
@@ -42,16 +36,16 @@ async function startServerReply(
   overrides?: Partial<ReplyRequest>,
 ) {
   const server = await startSocketServer(handlers);
-  return { server, ...startReplyAt(server.url, overrides) };
+  return { server, ...startReplyFromUrl(server.url, overrides) };
 }
 
 async function readFrames(frames: object[], overrides?: Partial<ReplyRequest>) {
-  const started = await startServerReply(
+  const serverReply = await startServerReply(
     { send: (socket) => sendFrames(socket, frames) },
     overrides,
   );
-  await started.reply.completion;
-  return started;
+  await serverReply.reply.completion;
+  return serverReply;
 }
 
 function createErrorFrame(code: string, fields: object = {}): object {
@@ -60,10 +54,10 @@ function createErrorFrame(code: string, fields: object = {}): object {
 
 describe('frames sent', () => {
   test('authenticates, then sends the last user message as text', async () => {
-    const system = { role: 'system', text: 'Be brief.' } as const;
+    const systemMessage = { role: 'system', text: 'Be brief.' } as const;
 
     const { server } = await readFrames([DONE_FRAME], {
-      messages: [system, { role: 'user', text: 'Hello' }],
+      messages: [systemMessage, { role: 'user', text: 'Hello' }],
     });
 
     expect(server.frames).toEqual([
@@ -74,24 +68,24 @@ describe('frames sent', () => {
         requestId: createRequest(MODEL).requestId,
         modelId: 'hosted:test',
         text: 'Hello',
-        history: [system],
+        history: [systemMessage],
       },
     ]);
   });
 
   test('sends every message as history when the last one is a tool result', async () => {
-    const result = { role: 'tool', text: 'Invalid', toolCallId: 'a', toolName: 'f' } as const;
+    const toolResult = { role: 'tool', text: 'Invalid', toolCallId: 'a', toolName: 'f' } as const;
 
-    const { server } = await readFrames([DONE_FRAME], { messages: [result] });
+    const { server } = await readFrames([DONE_FRAME], { messages: [toolResult] });
 
-    expect(server.frames[1]).toMatchObject({ text: '', history: [result] });
+    expect(server.frames[1]).toMatchObject({ text: '', history: [toolResult] });
   });
 
   test('closes the socket after the final frame', async () => {
     const { server } = await readFrames([DONE_FRAME]);
 
-    const [socket] = server.connections;
-    expect(await waitUntil(() => socket?.readyState === socket?.CLOSED)).toBe(true);
+    const socket = server.connections[0]!;
+    expect(await waitUntil(() => socket.readyState === socket.CLOSED)).toBe(true);
   });
 });
 
@@ -124,6 +118,7 @@ describe('balance', () => {
     account.getSessionToken.mockReturnValue('other-token');
     await reply.completion;
 
+    expect(getEvents(reply, 'finish')).toHaveLength(1);
     expect(account.applyBalance).not.toHaveBeenCalled();
   });
 });
@@ -152,7 +147,7 @@ describe('failures', () => {
   test('fails with server_unreachable when the upgrade is refused', async () => {
     const { url } = await startHttpServer((_request, response) => response.writeHead(502).end());
 
-    const { reply } = startReplyAt(url);
+    const { reply } = startReplyFromUrl(url);
 
     expect((await reply.completion).failure?.code).toBe('server_unreachable');
   });
@@ -160,7 +155,7 @@ describe('failures', () => {
   test('fails with server_timeout when the socket does not open in 10 s', async () => {
     installFakeClock();
     const { url } = await startHttpServer(() => {});
-    const { reply } = startReplyAt(url);
+    const { reply } = startReplyFromUrl(url);
 
     await jest.advanceTimersByTimeAsync(10_000);
 
@@ -181,7 +176,7 @@ describe('failures', () => {
     expect(reply.failure?.code).toBe(code);
   });
 
-  test('passes on the reset time of the daily limit', async () => {
+  test('includes the reset time of the daily limit', async () => {
     const resetAt = '2027-01-11T00:00:00.000Z';
 
     const { reply } = await readFrames([createErrorFrame('daily_limit_reached', { resetAt })]);

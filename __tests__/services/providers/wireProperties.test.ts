@@ -5,6 +5,7 @@ import { readChatEvents } from '@/services/providers/ollama/readChatEvents';
 import { MAX_LINE_LENGTH, readLines } from '@/services/providers/readBody';
 import { createServerProvider } from '@/services/providers/satchel/createServerProvider';
 
+import { createStubAccount } from './support/createStubAccount';
 import {
   createModel,
   createRequest,
@@ -17,7 +18,7 @@ import { startOpenRouterReply } from './support/startOpenRouterReply';
 import { REPLY_IDS } from './support/startSocketServer';
 import { createChunkedResponse, encodeNdjson, encodeSse, splitBytes } from './support/wire';
 
-const RUN_OPTIONS = { seed: 1, numRuns: 300 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 
 const anyText = fc.string({ unit: 'binary' });
 const anyChunkLengths = fc.array(fc.integer({ min: 1, max: 64 }), { minLength: 1 });
@@ -36,13 +37,15 @@ function corruptMessage(message: unknown): fc.Arbitrary<unknown> {
 
 /** Generates sequences of valid, corrupted and arbitrary wire messages. */
 function generateMessages(validMessages: object[]): fc.Arbitrary<string[]> {
-  const valid = fc.constantFrom(...validMessages);
-  const json = fc.oneof(valid, valid.chain(corruptMessage)).map((value) => JSON.stringify(value));
+  const validMessage = fc.constantFrom(...validMessages);
+  const json = fc
+    .oneof(validMessage, validMessage.chain(corruptMessage))
+    .map((value) => JSON.stringify(value));
   return fc.array(fc.oneof({ arbitrary: json, weight: 5 }, anyText), { maxLength: 5 });
 }
 
 /** `completion` has already rejected if the stream threw anything but an AppError. */
-function expectOneOutcome(reply: RecordedReply): void {
+function expectFinishOrFailure(reply: RecordedReply): void {
   const hasFinished = reply.events.at(-1)?.type === 'finish';
   expect(hasFinished).toBe(reply.failure === null);
 }
@@ -53,7 +56,7 @@ function readNdjson(chunks: (string | Uint8Array)[]): Promise<RecordedReply> {
 
 function readSocketMessages(messages: unknown[]): Promise<RecordedReply> {
   const socket = { send() {}, close() {} } as unknown as Socket;
-  const account = { getSessionToken: () => 'token', applyBalance() {}, handleUnauthorized() {} };
+  const account = createStubAccount();
   const serverUrl = 'https://satchel.example';
   const provider = createServerProvider({ serverUrl, openSocket: () => socket, account });
   const reply = startReply(provider, createRequest(createModel('hosted:test')));
@@ -73,7 +76,7 @@ describe('NDJSON', () => {
 
         expect(getText(reply)).toBe(fragments.join(''));
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -86,9 +89,9 @@ describe('NDJSON', () => {
     ]);
     await fc.assert(
       fc.asyncProperty(lines, async (texts) => {
-        expectOneOutcome(await readNdjson([texts.join('\n')]));
+        expectFinishOrFailure(await readNdjson([texts.join('\n')]));
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -97,7 +100,7 @@ describe('NDJSON', () => {
       fc.asyncProperty(fc.array(fc.uint8Array()), async (chunks) => {
         expect((await readNdjson(chunks)).failure).not.toBeNull();
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -107,9 +110,9 @@ describe('NDJSON', () => {
     expect([getText(reply), reply.failure]).toEqual(['a', null]);
   });
 
-  test('rejects an endless line at MAX_LINE_LENGTH', async () => {
+  test('rejects an unterminated line at MAX_LINE_LENGTH', async () => {
     const chunk = new Uint8Array(MAX_LINE_LENGTH / 8).fill(0x61);
-    const response = createChunkedResponse(Array(9).fill(chunk), { isEndless: true });
+    const response = createChunkedResponse(Array(9).fill(chunk), { staysOpen: true });
 
     const firstLine = readLines(response)[Symbol.asyncIterator]().next();
 
@@ -128,8 +131,10 @@ describe('socket frames', () => {
       { type: 'error', outputTokens: 0, code: 'rate_limited', message: '', resetAt },
     ]);
     await fc.assert(
-      fc.asyncProperty(frames, async (texts) => expectOneOutcome(await readSocketMessages(texts))),
-      RUN_OPTIONS,
+      fc.asyncProperty(frames, async (texts) =>
+        expectFinishOrFailure(await readSocketMessages(texts)),
+      ),
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -165,9 +170,9 @@ describe('server-sent events', () => {
     await fc.assert(
       fc.asyncProperty(events, async (texts) => {
         const { reply } = startOpenRouterReply(() => createChunkedResponse([encodeSse(texts)]));
-        expectOneOutcome(await reply.completion);
+        expectFinishOrFailure(await reply.completion);
       }),
-      RUN_OPTIONS,
+      PROPERTY_OPTIONS,
     );
   });
 });

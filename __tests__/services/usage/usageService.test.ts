@@ -11,7 +11,7 @@ import {
   signIn,
 } from '../account/launchAccountServices';
 
-function createEntries(eventCount: number): object[] {
+function createDefaultEvents(eventCount: number): object[] {
   return Array.from({ length: eventCount }, () => ({}));
 }
 
@@ -31,7 +31,7 @@ describe('upload', () => {
 
   test('sends at most 500 events in a batch', async () => {
     const { usage, database, server } = await launchSignedIn();
-    await insertUsageEvents(database, createEntries(1001));
+    await insertUsageEvents(database, createDefaultEvents(1001));
 
     await usage.syncEvents();
 
@@ -72,7 +72,7 @@ describe('connection faults', () => {
   test('counts pending events offline', async () => {
     const { usage, database, adapters } = await launchSignedIn();
     adapters.network.setAirplaneMode(true);
-    await insertUsageEvents(database, createEntries(5));
+    await insertUsageEvents(database, createDefaultEvents(5));
 
     await usage.syncEvents();
 
@@ -82,21 +82,22 @@ describe('connection faults', () => {
   test('keeps a batch pending when its response is lost', async () => {
     const { usage, database, server } = await launchSignedIn();
     server.faults.set('POST /usage', 'lostResponse');
-    await insertUsageEvents(database, createEntries(2));
+    await insertUsageEvents(database, createDefaultEvents(2));
 
     await usage.syncEvents();
 
     expect(usage.store.getState()).toEqual({ pendingEventCount: 2, isSyncing: false });
   });
 
-  test('resumes with the remaining batches after the network is cut', async () => {
+  test('resumes with the remaining batches after a disconnection', async () => {
     const { usage, database, adapters, server } = await launchSignedIn();
-    await insertUsageEvents(database, createEntries(1200));
+    await insertUsageEvents(database, createDefaultEvents(1200));
     const unsubscribe = usage.store.subscribe(({ pendingEventCount }) => {
       if (pendingEventCount === 700) adapters.network.setAirplaneMode(true);
     });
     await usage.syncEvents();
     unsubscribe();
+    expect(usage.store.getState().pendingEventCount).toBe(700);
 
     adapters.network.setAirplaneMode(false);
     await waitUntil(() => usage.store.getState().pendingEventCount === 0);
@@ -104,7 +105,7 @@ describe('connection faults', () => {
     expect(server.usageBatches.map((batch) => batch.length)).toEqual([500, 500, 200]);
   });
 
-  test('uploads at launch what an earlier launch left', async () => {
+  test('uploads pending events after a relaunch', async () => {
     const services = await launchSignedIn();
     await insertUsageEvents(services.database, [{ outputTokens: 9 }]);
 
@@ -125,7 +126,7 @@ describe('ownership', () => {
     expect(adapters.network.requests).toEqual([]);
   });
 
-  test("a local profile's events go to the account that it is upgraded to", async () => {
+  test("a local profile's events are uploaded to the account that it is upgraded to", async () => {
     const { account, database, server } = await launchSignedOut();
     account.continueOffline();
     await insertUsageEvents(database, [{ outputTokens: 12 }]);
@@ -144,11 +145,12 @@ describe('ownership', () => {
     expect(server.usageBatches).toEqual([]);
   });
 
-  test('events that met a 401 are uploaded after the next sign-in', async () => {
+  test('events that were rejected with 401 are uploaded after the next sign-in', async () => {
     const { usage, account, database, server } = await launchSignedIn();
     await insertUsageEvents(database, [{ outputTokens: 5 }]);
     server.sessionToken = 'next-session';
     await usage.syncEvents();
+    expect(server.usageBatches).toEqual([]);
 
     await signIn(account);
 

@@ -1,3 +1,4 @@
+import type { RecognitionEvent, SpeechRecognizer } from '@/adapters/Speech';
 import {
   END_TIMEOUT_MS,
   PAUSE_TIMEOUT_MS,
@@ -5,65 +6,63 @@ import {
   SILENCE_TIMEOUT_MS,
 } from '@/services/voice/recognizeUtterance';
 
+import { createFakeSpeech } from '../../../dev/fakes/speech';
+
+const OPTIONS = { language: 'fr-FR', isOnDevice: true };
+const NO_OP_CALLBACKS = { onTranscript() {}, onLevel() {}, onInputEnd() {} };
+
+function createRecognizer(start: SpeechRecognizer['start']): SpeechRecognizer {
+  return { ...createFakeSpeech().recognizer, start };
+}
+
 function startRecognition() {
   const session = { stop: jest.fn(), abort: jest.fn(), close: jest.fn() };
-  let emit;
-  const recognizer = {
-    start(_options, listener) {
-      emit = listener;
-      return session;
-    },
-  };
-  const callbacks = { onTranscript() {}, onLevel() {}, onInputEnd() {} };
-  const recognition = recognizeUtterance(
-    recognizer,
-    { language: 'fr-FR', isOnDevice: true },
-    callbacks,
-  );
-  return { ...recognition, session, emit };
+  let emitEvent!: (event: RecognitionEvent) => void;
+  const recognizer = createRecognizer((_options, listener) => {
+    emitEvent = listener;
+    return session;
+  });
+  const recognition = recognizeUtterance(recognizer, OPTIONS, NO_OP_CALLBACKS);
+  return { ...recognition, session, emitEvent };
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('stops the recogniser after a pause in speech', () => {
-  const { emit, session } = startRecognition();
-  emit({ type: 'result', transcript: 'Oui', isFinal: false });
+test('stops the recogniser PAUSE_TIMEOUT_MS after the last result', () => {
+  const { emitEvent, session } = startRecognition();
+  emitEvent({ type: 'result', transcript: 'Oui', isFinal: false });
   jest.advanceTimersByTime(PAUSE_TIMEOUT_MS);
   expect(session.stop).toHaveBeenCalledTimes(1);
 });
 
-test('keeps listening while new words arrive', () => {
-  const { emit, session } = startRecognition();
+test('restarts the pause timeout with each new result', () => {
+  const { emitEvent, session } = startRecognition();
   for (const transcript of ['Quelle', 'Quelle heure', 'Quelle heure est-il']) {
-    emit({ type: 'result', transcript, isFinal: false });
+    emitEvent({ type: 'result', transcript, isFinal: false });
     jest.advanceTimersByTime(PAUSE_TIMEOUT_MS - 1);
   }
   expect(session.stop).not.toHaveBeenCalled();
 });
 
-test('aborts the recogniser when nothing is said', () => {
+test('aborts the recogniser after SILENCE_TIMEOUT_MS without a result', () => {
   const { session } = startRecognition();
   jest.advanceTimersByTime(SILENCE_TIMEOUT_MS);
   expect(session.abort).toHaveBeenCalledTimes(1);
 });
 
 test('resolves with the interim text when the recogniser never ends', async () => {
-  const { emit, finish, result } = startRecognition();
-  emit({ type: 'result', transcript: 'Oui', isFinal: false });
+  const { emitEvent, finish, result } = startRecognition();
+  emitEvent({ type: 'result', transcript: 'Oui', isFinal: false });
   finish();
   jest.advanceTimersByTime(END_TIMEOUT_MS);
   expect(await result).toEqual({ transcript: 'Oui', errorCode: null });
 });
 
 test('leaves no timer when the recogniser fails to start', () => {
-  const recognizer = {
-    start() {
-      throw new Error('start failed');
-    },
-  };
-  expect(() =>
-    recognizeUtterance(recognizer, { language: 'fr-FR', isOnDevice: true }, {}),
-  ).toThrow();
+  const recognizer = createRecognizer(() => {
+    throw new Error('start failed');
+  });
+  expect(() => recognizeUtterance(recognizer, OPTIONS, NO_OP_CALLBACKS)).toThrow('start failed');
   expect(jest.getTimerCount()).toBe(0);
 });

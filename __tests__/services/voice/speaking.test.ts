@@ -1,10 +1,10 @@
 import { waitUntil } from '../../support/waitUntil';
-import { startVoiceTest } from './startVoiceTest';
+import { createVoiceFixture } from './support/createVoiceFixture';
 
 const LONG_DURATION_MS = 60_000;
 
 async function startSpeakingAnswer() {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   app.speech.setUtteranceDuration(LONG_DURATION_MS);
   await app.openSession();
   app.speech.say('Combien ?');
@@ -14,7 +14,7 @@ async function startSpeakingAnswer() {
 }
 
 test('speaks no reasoning, Markdown marks or URL', async () => {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   await app.openSession();
   await app.completeTurn(
     'Météo ?',
@@ -29,15 +29,15 @@ test('speaks the first sentence while the model is still generating', async () =
   expect(app.chat.store.getState().activeReplies).toHaveProperty([app.conversationId]);
 });
 
-test('speaks the answer instead of the queued text that a lone closing tag makes reasoning', async () => {
+test('drops the queued text when an unmatched closing tag marks it as reasoning', async () => {
   const app = await startSpeakingAnswer();
-  await app.llama.finishWith('</think>Oui.');
+  await app.llama.finishCompletion('</think>Oui.');
   await waitUntil(() => app.speech.utterances.length > 1);
   expect(app.getSpokenTexts().slice(1)).toEqual(['Oui.']);
 });
 
 test('splits a 9,000-character sentence under the synthesiser limit', async () => {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   await app.openSession();
   await app.completeTurn('Encore', 'mots '.repeat(1800));
   expect(app.getSpokenTexts().map((text) => text.length)).toEqual([3999, 3999, 999]);
@@ -58,7 +58,7 @@ test('stops the reply on a tap while speaking', async () => {
 });
 
 test('closes the microphone and configures playback before each utterance', async () => {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   await app.openSession();
   await app.completeTurn('Salut', 'Un. Deux.');
   expect(app.speech.calls).toEqual([
@@ -73,7 +73,7 @@ test('closes the microphone and configures playback before each utterance', asyn
 });
 
 test('announces a file by name', async () => {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   const call = {
     name: 'create_file',
     arguments: { kind: 'csv', fileName: 'prix.csv', content: 'a,b\n1,2' },
@@ -84,11 +84,13 @@ test('announces a file by name', async () => {
 });
 
 test('speaks the failure of a reply', async () => {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   await app.openSession();
   app.speech.say('Salut');
   await app.llama.failCompletion();
-  const { failure } = await app.waitForNotice();
+  const notice = await app.waitForNotice();
+  if (notice.type !== 'failure') throw new Error(`notice.type is ${notice.type}, expected failure`);
+  const { failure } = notice;
   await waitUntil(() => app.speech.utterances.length > 0);
   expect(app.getSpokenTexts()).toEqual([
     app.i18n.t(`errors:${failure.code}`, { lng: 'fr', ...failure.params }),
@@ -96,7 +98,7 @@ test('speaks the failure of a reply', async () => {
 });
 
 test('uses the saved voice when the first voice list is empty', async () => {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   app.preferences.setState({ voiceId: 'test.fr-FR.thomas' });
   jest.spyOn(app.speech.synthesizer, 'listVoices').mockResolvedValueOnce([]);
   await app.speaker.speakSample();
@@ -104,7 +106,7 @@ test('uses the saved voice when the first voice list is empty', async () => {
 });
 
 test('keeps the saved voiceId while the device lists no voices', async () => {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   app.preferences.setState({ voiceId: 'test.fr-FR.thomas' });
   jest.spyOn(app.speech.synthesizer, 'listVoices').mockResolvedValue([]);
   await app.speaker.speakSample();
@@ -112,14 +114,14 @@ test('keeps the saved voiceId while the device lists no voices', async () => {
 });
 
 test('reads a message aloud at the chosen rate', async () => {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   app.preferences.setState({ speechRate: 1.4 });
   await app.readAloud.readMessage('message-1', '**Bonjour**');
   expect(app.speech.utterances).toMatchObject([{ text: 'Bonjour', rate: 1.4 }]);
 });
 
 test('rejects with speech_failed when the synthesiser fails', async () => {
-  const app = await startVoiceTest();
+  const app = await createVoiceFixture();
   jest.spyOn(app.speech.synthesizer, 'speak').mockRejectedValue(new Error('engine failed'));
   await expect(app.readAloud.readMessage('message-1', 'Bonjour')).rejects.toMatchObject({
     code: 'speech_failed',

@@ -25,7 +25,7 @@ test.each([
   expect(splitSentences(text).sentences).toEqual(expected);
 });
 
-test('holds back a final period that a decimal may follow', () => {
+test('keeps a final period in the remainder when a decimal may follow', () => {
   expect(splitSentences('It costs 3.')).toEqual({ sentences: [], remainder: 'It costs 3.' });
 });
 

@@ -11,7 +11,7 @@ test.each([
   ['list and task markers', '- one\n- [x] two', 'one\ntwo'],
   ['table rules', '| Fruit | Price |\n|---|---|\n| Apple | 2 |', 'Fruit, Price\nApple, 2'],
   ['an unclosed emphasis', 'It is **very', 'It is very'],
-  ['a half-streamed link', 'See [the guide](https://exa', 'See the guide'],
+  ['an incomplete link', 'See [the guide](https://exa', 'See the guide'],
 ])('omits the markup of %s', (_name, markdown, expected) => {
   expect(toSpeechText(markdown)).toBe(expected);
 });

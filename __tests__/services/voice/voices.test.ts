@@ -1,6 +1,7 @@
+import type { DeviceVoice } from '@/adapters/Speech';
 import { getLanguageName, resolveVoice } from '@/services/voice/voices';
 
-function createVoice(identifier, language, isEnhanced = false) {
+function createVoice(identifier: string, language: string, isEnhanced = false): DeviceVoice {
   return { identifier, name: identifier, language, isEnhanced };
 }
 
@@ -15,19 +16,19 @@ const VOICES = [
 test.each([
   ['the chosen voice', 'fr-FR', 'fr-fr-c-local', 'fr-fr-c-local'],
   [
-    'an offline voice of the language when the chosen one has gone',
+    'an offline voice of the language when the chosen one was removed',
     'fr-FR',
     'removed',
     'fr-fr-b-local',
   ],
   [
-    'a voice of the language when the chosen one speaks another',
+    'a voice of the language when the chosen one has another language',
     'fr-CA',
     'en-us-local',
     'fr-ca-local',
   ],
   ['another region when the language has no voice of its own', 'en-NZ', null, 'en-us-local'],
-  ['nothing for a language without voices', 'de-DE', null, undefined],
+  ['undefined for a language without voices', 'de-DE', null, undefined],
 ])('resolves to %s', (_name, language, voiceId, expected) => {
   expect(resolveVoice(VOICES, language, voiceId)?.identifier).toBe(expected);
 });

@@ -21,7 +21,7 @@ export interface OfficePackage {
 function parseXml(path: string, xml: string): XmlElement[] {
   const elements: XmlElement[] = [];
   const ancestors: XmlElement[] = [];
-  const parser = new SaxesParser({ fileName: path });
+  const parser = new SaxesParser({ fileName: path, xmlns: false });
   parser.on('opentag', ({ name, attributes }) => {
     const element = { name, attributes: { ...attributes }, children: [], text: '' };
     ancestors.at(-1)?.children.push(element);

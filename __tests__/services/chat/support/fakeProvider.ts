@@ -1,5 +1,7 @@
 import type { Provider, ReplyEvent, ReplyRequest } from '@/types/reply';
 
+import { FRUITS } from '../../artifacts/support/sampleContent';
+
 /** An Error is thrown at its position in the stream. */
 export type ScriptStep = ReplyEvent | Error;
 
@@ -18,28 +20,27 @@ export interface FakeProvider extends Provider {
 }
 
 export const FINISH: ReplyEvent = { type: 'finish', reason: 'stop' };
-export const FRUIT_CSV = 'fruit,price\napple,1.20\nbanana,0.50\ncherry,3.00';
 
 export function createTextEvent(text: string): ReplyEvent {
   return { type: 'text', text };
 }
 
 export function createCallEvent(fields: object = {}, index = 0): ReplyEvent {
-  const callArguments = { kind: 'csv', fileName: 'fruits.csv', content: FRUIT_CSV, ...fields };
+  const callArguments = { kind: 'csv', fileName: 'fruits.csv', content: FRUITS, ...fields };
   return { type: 'toolCall', index, name: 'create_file', arguments: JSON.stringify(callArguments) };
 }
 
 function createStream(): OpenStream & { events: AsyncIterable<ReplyEvent> } {
   const steps: ScriptStep[] = [];
   let hasEnded = false;
-  let wakeReader = (): void => {};
+  let resumeReader = (): void => {};
 
   async function* readEvents(): AsyncIterable<ReplyEvent> {
     while (steps.length > 0 || !hasEnded) {
       const step = steps.shift();
       if (step instanceof Error) throw step;
       if (step) yield step;
-      else await new Promise<void>((resolve) => (wakeReader = resolve));
+      else await new Promise<void>((resolve) => (resumeReader = resolve));
     }
   }
 
@@ -47,11 +48,11 @@ function createStream(): OpenStream & { events: AsyncIterable<ReplyEvent> } {
     events: readEvents(),
     write(...newSteps) {
       steps.push(...newSteps);
-      wakeReader();
+      resumeReader();
     },
     end() {
       hasEnded = true;
-      wakeReader();
+      resumeReader();
     },
   };
 }

@@ -74,9 +74,11 @@ export async function launchChat(model?: Model): Promise<{ engine: Engine; chatI
 }
 
 export async function waitForReply(result: SendResult): Promise<TranscriptMessage> {
-  if (result.status === 'blocked') throw new Error(`Blocked: ${JSON.stringify(result.reason)}`);
+  if (result.status === 'blocked') {
+    throw new Error(`result.status is blocked, with reason ${JSON.stringify(result.reason)}`);
+  }
   const reply = await result.completion;
-  if (!reply) throw new Error('The reply was deleted');
+  if (!reply) throw new Error('result.completion resolved to null: the reply was deleted');
   return reply;
 }
 

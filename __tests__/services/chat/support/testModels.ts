@@ -11,23 +11,23 @@ export const TOOL_MODEL: Model = {
   downloadState: 'none',
 };
 
-function createModel(id: string, fields: Partial<Model>): Model {
+function extendToolModel(id: string, fields: Partial<Model>): Model {
   return { ...TOOL_MODEL, id, name: id, ...fields };
 }
 
-export const PLAIN_MODEL = createModel('ollama:plain', { capabilities: [] });
-export const SMALL_MODEL = createModel('ollama:small', { contextTokens: 2048 });
-export const VISION_MODEL = createModel('ollama:vision', { capabilities: ['vision'] });
-export const IMAGE_CHAT_MODEL = createModel('openrouter:image-chat', {
+export const PLAIN_MODEL = extendToolModel('ollama:plain', { capabilities: [] });
+export const SMALL_MODEL = extendToolModel('ollama:small', { contextTokens: 2048 });
+export const VISION_MODEL = extendToolModel('ollama:vision', { capabilities: ['vision'] });
+export const IMAGE_CHAT_MODEL = extendToolModel('openrouter:image-chat', {
   source: 'openrouter',
   capabilities: ['document', 'image'],
 });
-export const IMAGE_MODEL = createModel('openrouter:image', {
+export const IMAGE_MODEL = extendToolModel('openrouter:image', {
   source: 'openrouter',
   capabilities: ['image'],
   canChat: false,
 });
-export const VIDEO_MODEL = createModel('openrouter:video', {
+export const VIDEO_MODEL = extendToolModel('openrouter:video', {
   source: 'openrouter',
   access: 'byok',
   capabilities: ['video'],

@@ -14,7 +14,7 @@ import { createTestContext, type TestContext } from '../../../support/createTest
 import { waitUntil } from '../../../support/waitUntil';
 import { createGgufFixture } from './ggufFixtures';
 
-/** The model services on one device, with shortcuts for reading their state. */
+/** The model services on one device, with helpers that read their state. */
 export async function createModelFixture(adapters: TestAdapters = createTestAdapters()) {
   const context: TestContext = await createTestContext(adapters);
   const localModels: LocalModelService = await createLocalModelService(context);
@@ -25,16 +25,16 @@ export async function createModelFixture(adapters: TestAdapters = createTestAdap
   };
   const catalog: ModelCatalog = createModelCatalog(context, { account, ollama, localModels });
 
-  function getRecord(modelId: string): LocalModel {
+  function getModelRecord(modelId: string): LocalModel {
     const model = findModel(localModels.store, modelId);
     if (!model) throw new Error(`modelId ${modelId} has no record`);
     return model;
   }
 
   /** Resolves to the status of the weights once they are no longer being transferred. */
-  function waitForOutcome(modelId: string): Promise<ModelFileStatus> {
+  function waitForTransferEnd(modelId: string): Promise<ModelFileStatus> {
     return waitUntil(() => {
-      const { status } = getRecord(modelId).weights;
+      const { status } = getModelRecord(modelId).weights;
       return status.state !== 'downloading' && status;
     });
   }
@@ -45,16 +45,17 @@ export async function createModelFixture(adapters: TestAdapters = createTestAdap
     localModels,
     catalog,
     ollama,
-    getRecord,
-    waitForOutcome,
+    getModelRecord,
+    waitForTransferEnd,
     readWeights: async (modelId: string) =>
-      Buffer.from(await adapters.files.readBytes(getRecord(modelId).weights.path)),
+      Buffer.from(await adapters.files.readBytes(getModelRecord(modelId).weights.path)),
     startDownload: (url: string, source: Partial<DownloadSource> = {}) =>
       localModels.downloadModel({ name: 'model', url, bytes: null, sha256: null, ...source }),
     async importModel(content: Buffer = createGgufFixture()): Promise<string> {
       adapters.pickers.queueFile('imported.gguf', content);
-      const modelId = (await localModels.importModel()) ?? '';
-      await waitForOutcome(modelId);
+      const modelId = await localModels.importModel();
+      if (!modelId) throw new Error('importModel returned no model id');
+      await waitForTransferEnd(modelId);
       return modelId;
     },
   };

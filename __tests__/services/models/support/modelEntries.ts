@@ -42,8 +42,8 @@ export const VIDEO_ENTRY = createModelEntry('openrouter:lab/motion', {
 export const ONLINE_ENTRIES = [HOSTED_ENTRY, FREE_ENTRY, PAID_ENTRY, VIDEO_ENTRY];
 
 /** Returns OpenRouter entries named "Lab: Model <index>". One in ten is free. */
-export function generateModelEntries(count: number): ApiModel[] {
-  return Array.from({ length: count }, (_, index) => {
+export function generateModelEntries(entryCount: number): ApiModel[] {
+  return Array.from({ length: entryCount }, (_, index) => {
     const isFree = index % 10 === 0;
     return {
       ...(isFree ? FREE_ENTRY : PAID_ENTRY),

@@ -1,5 +1,4 @@
-import type { Failure } from '@/types/AppError';
-import { AppError } from '@/types/AppError';
+import { AppError, type Failure } from '@/types/AppError';
 import { getModelSource, type Model } from '@/types/model';
 import type { Provider, ReplyEvent, ReplyRequest, ToolDefinition } from '@/types/reply';
 
@@ -94,10 +93,4 @@ export function getText(reply: RecordedReply, type: 'text' | 'reasoning' = 'text
 
 export function getPhase(reply: RecordedReply): string | undefined {
   return getEvents(reply, 'phase').at(-1)?.phase;
-}
-
-/** Fakes the clock of the code under test for the current test. Sockets keep working. */
-export function installFakeClock(): void {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-  registerCleanup(() => jest.useRealTimers());
 }

@@ -7,6 +7,7 @@ import type { Model } from '@/types/model';
 import type { Provider } from '@/types/reply';
 
 import { startHttpServer } from '../../../support/startHttpServer';
+import { createStubAccount } from './createStubAccount';
 import { createModel } from './replies';
 import { openSocket, REPLY_IDS, startSocketServer } from './startSocketServer';
 import { createSplittingFetch, encodeNdjson, encodeSse, splitBytes } from './wire';
@@ -17,9 +18,9 @@ export interface ReplyScript {
   text: string[];
   /** The fragments of one `create_file` call's JSON arguments. */
   callArguments: string[];
-  ending: 'stop' | 'length' | 'error' | 'silence';
+  ending: 'stop' | 'length' | 'error' | 'stall';
   outputTokens: number;
-  /** The byte lengths at which the wire data is cut, repeated as needed. */
+  /** The byte lengths at which the wire data is split, repeated as needed. */
   chunkLengths: number[];
 }
 
@@ -44,7 +45,7 @@ function getCallFragments(
   }));
 }
 
-/** Serves `body` to each chat request that has messages. Silence keeps the response open. */
+/** Serves `body` to each chat request that has messages. The ending `stall` keeps the response open. */
 async function serveBody(script: ReplyScript, body: string) {
   let isCancelled = false;
   const { url } = await startHttpServer(async (request, response) => {
@@ -52,7 +53,7 @@ async function serveBody(script: ReplyScript, body: string) {
     if (messages.length === 0) return response.end();
     response.on('close', () => (isCancelled = !response.writableEnded));
     response.write(body);
-    if (script.ending !== 'silence') response.end();
+    if (script.ending !== 'stall') response.end();
   });
   return { url, fetch: createSplittingFetch(script.chunkLengths), isCancelled: () => isCancelled };
 }
@@ -71,7 +72,7 @@ export async function startOllamaBackend(script: ReplyScript): Promise<ScriptedB
     stop: [lastLine],
     length: [lastLine],
     error: [{ error: 'crash' }],
-    silence: [],
+    stall: [],
   };
   const lines = [
     ...messages.map((message) => ({ message, done: false })),
@@ -97,9 +98,9 @@ export async function startOpenRouterBackend(script: ReplyScript): Promise<Scrip
   ];
   const lastChunk = { choices: [{ delta: {}, finish_reason: getFinishReason(script) }] };
   const usage = { completion_tokens: script.outputTokens };
-  const complete = [lastChunk, { ...lastChunk, usage }, '[DONE]'];
-  const error = [{ ...lastChunk, error: { code: 502, message: 'crash' } }];
-  const endings = { stop: complete, length: complete, error, silence: [] };
+  const successEvents = [lastChunk, { ...lastChunk, usage }, '[DONE]'];
+  const errorEvents = [{ ...lastChunk, error: { code: 502, message: 'crash' } }];
+  const endings = { stop: successEvents, length: successEvents, error: errorEvents, stall: [] };
   const events = [...deltas.map((delta) => ({ choices: [{ delta }] })), ...endings[script.ending]];
 
   const body = `: OPENROUTER PROCESSING\n\n${encodeSse(events)}`;
@@ -111,13 +112,13 @@ export async function startOpenRouterBackend(script: ReplyScript): Promise<Scrip
 
 export async function startServerBackend(script: ReplyScript): Promise<ScriptedBackend> {
   const { outputTokens } = script;
-  const done = [{ type: 'done', outputTokens, finishReason: getFinishReason(script) }];
-  const error = [{ type: 'error', outputTokens, code: 'upstream_error', message: 'crash' }];
+  const doneFrames = [{ type: 'done', outputTokens, finishReason: getFinishReason(script) }];
+  const errorFrames = [{ type: 'error', outputTokens, code: 'upstream_error', message: 'crash' }];
   const frames = [
     ...script.reasoning.map((reasoning) => ({ type: 'delta', reasoning })),
     ...script.text.map((text) => ({ type: 'delta', text })),
     ...getCallFragments(script).map((call) => ({ type: 'delta', toolCall: { index: 0, ...call } })),
-    ...{ stop: done, length: done, error, silence: [] }[script.ending],
+    ...{ stop: doneFrames, length: doneFrames, error: errorFrames, stall: [] }[script.ending],
   ];
 
   const server = await startSocketServer({
@@ -130,7 +131,7 @@ export async function startServerBackend(script: ReplyScript): Promise<ScriptedB
       }
     },
   });
-  const account = { getSessionToken: () => 'token', applyBalance() {}, handleUnauthorized() {} };
+  const account = createStubAccount();
   return {
     provider: createServerProvider({ serverUrl: server.url, openSocket, account }),
     model: createModel('hosted:test', { access: 'plan' }),

@@ -1,10 +1,10 @@
 import type { FakeCompletion } from '../../models/support/createFakeLlama';
 import { createFakeLlamaFixture } from '../../models/support/createFakeLlamaFixture';
-import { getCatalogModel } from '../../models/support/startReply';
+import { getCatalogModel } from '../../models/support/startLocalReply';
 import type { ReplyScript, ScriptedBackend } from './scriptedBackends';
 import { splitBytes } from './wire';
 
-/** Returns the growing values that llama.rn reports. It withholds an incomplete character. */
+/** Returns the cumulative values that llama.rn reports. It withholds an incomplete character. */
 function getCumulativeValues(fragments: string[], chunkLengths: number[]): string[] {
   const decoder = new TextDecoder();
   let value = '';
@@ -13,7 +13,7 @@ function getCumulativeValues(fragments: string[], chunkLengths: number[]): strin
   );
 }
 
-function playScript(script: ReplyScript, completion: FakeCompletion): void {
+function emitScript(script: ReplyScript, completion: FakeCompletion): void {
   const { chunkLengths, ending } = script;
   const reasoning_content = script.reasoning.join('');
   for (const value of getCumulativeValues(script.reasoning, chunkLengths)) {
@@ -23,17 +23,18 @@ function playScript(script: ReplyScript, completion: FakeCompletion): void {
     completion.emit({ reasoning_content, content });
   }
   for (const value of getCumulativeValues(script.callArguments, chunkLengths)) {
-    completion.emit({ tool_calls: [{ function: { name: 'create_file', arguments: value } }] });
+    const call = { name: 'create_file', arguments: value };
+    completion.emit({ tool_calls: [{ type: 'function', function: call }] });
   }
   if (ending === 'error') completion.fail(new Error('crash'));
-  else if (ending !== 'silence') {
+  else if (ending !== 'stall') {
     completion.finish({ tokens_predicted: script.outputTokens, stopped_eos: ending === 'stop' });
   }
 }
 
 export async function startLocalBackend(script: ReplyScript): Promise<ScriptedBackend> {
   const fixture = await createFakeLlamaFixture();
-  fixture.llama.onCompletion = (completion) => playScript(script, completion);
+  fixture.llama.onCompletion = (completion) => emitScript(script, completion);
   return {
     provider: fixture.localModels.provider,
     model: getCatalogModel(fixture, fixture.modelId),

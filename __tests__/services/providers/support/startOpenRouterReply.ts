@@ -11,7 +11,7 @@ import {
 } from './wire';
 
 export const BASE_URL = 'https://openrouter.example/api/v1';
-export const KEY = 'sk-or-v1-test';
+export const API_KEY = 'sk-or-v1-test';
 export const MODEL = createModel('openrouter:vendor/model', { access: 'byok' });
 
 export function createDeltaResponse(deltas: object[]): Response {
@@ -24,7 +24,7 @@ export function startOpenRouterReply(
   overrides?: Partial<ReplyRequest>,
 ): { reply: RecordedReply; requests: RecordedRequest[] } {
   const { fetch, requests } = createFakeFetch(handleRequest);
-  const openRouterKey = { getKey: async () => KEY };
+  const openRouterKey = { getKey: async () => API_KEY };
   const provider = createOpenRouterProvider({ baseUrl: BASE_URL, fetch, openRouterKey });
   return { requests, reply: startReply(provider, createRequest(MODEL, overrides)) };
 }

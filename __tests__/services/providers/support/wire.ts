@@ -10,7 +10,7 @@ export function encodeSse(events: (object | string)[]): string {
     .join('');
 }
 
-/** Cuts `data` into chunks whose lengths cycle through `chunkLengths`. */
+/** Splits `data` into chunks whose lengths cycle through `chunkLengths`. */
 export function splitBytes(data: string | Uint8Array, chunkLengths: number[]): Uint8Array[] {
   const bytes = typeof data === 'string' ? encoder.encode(data) : data;
   const chunks: Uint8Array[] = [];
@@ -25,20 +25,20 @@ export function splitBytes(data: string | Uint8Array, chunkLengths: number[]): U
 /** Returns a response that delivers `chunks`, then ends or stays open. */
 export function createChunkedResponse(
   chunks: (string | Uint8Array)[],
-  { isEndless = false } = {},
+  { staysOpen = false } = {},
 ): Response {
   const body = new ReadableStream<Uint8Array>({
     start(controller) {
       for (const chunk of chunks) {
         controller.enqueue(typeof chunk === 'string' ? encoder.encode(chunk) : chunk);
       }
-      if (!isEndless) controller.close();
+      if (!staysOpen) controller.close();
     },
   });
   return new Response(body);
 }
 
-/** Returns a real `fetch` that cuts response bodies at fixed offsets, which TCP does not guarantee. */
+/** Returns a real `fetch` that splits response bodies at fixed offsets, which TCP does not guarantee. */
 export function createSplittingFetch(chunkLengths: number[]): typeof fetch {
   return async (url, init) => {
     const response = await fetch(url, init);
