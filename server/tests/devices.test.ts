@@ -3,16 +3,11 @@ import { grantPlan } from '../src/account/accounts.js';
 import { runMaintenance } from '../src/maintenance.js';
 import { createPairingCode, listDevices, pairDevice } from './support/devices.js';
 import { submitFakeReceipt } from './support/purchases.js';
-import { startTestServer, type TestServer } from './support/server.js';
+import { startServerWithProUser, startTestServer, type TestServer } from './support/server.js';
 import { openSocket } from './support/socket.js';
 
 function claimCode(server: TestServer, code: string) {
   return server.api.request('POST /devices/claim', { code, label: 'Laptop' });
-}
-
-async function startWithProUser() {
-  const server = await startTestServer();
-  return { server, user: await server.createUser({ plan: 'pro' }) };
 }
 
 describe('pairing', () => {
@@ -34,14 +29,14 @@ describe('pairing', () => {
   });
 
   test('accepts the code in lower case and without its hyphen', async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const code = await createPairingCode(user);
 
     expect((await claimCode(server, code.toLowerCase().replace('-', ''))).status).toBe(200);
   });
 
   test('accepts one of five concurrent claims', async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const code = await createPairingCode(user);
 
     await Promise.all(Array.from({ length: 5 }, () => claimCode(server, code)));
@@ -50,7 +45,7 @@ describe('pairing', () => {
   });
 
   test('rejects the code after 10 minutes', async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const code = await createPairingCode(user);
 
     server.clock.advanceTime({ minutes: 10 });
@@ -59,7 +54,7 @@ describe('pairing', () => {
   });
 
   test('rejects the code after a downgrade', async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const code = await createPairingCode(user);
 
     await grantPlan(server.context, user.id, 'starter');
@@ -69,8 +64,8 @@ describe('pairing', () => {
 });
 
 describe('a device token', () => {
-  test("chats against the account's balance", async () => {
-    const { server, user } = await startWithProUser();
+  test("charges its replies to the account's balance", async () => {
+    const { server, user } = await startServerWithProUser();
     const socket = await openSocket(server.url, (await pairDevice(user)).token);
 
     await socket.requestReply({ text: '2+2' });
@@ -91,13 +86,13 @@ describe('a device token', () => {
     ['POST /devices/pair', undefined, 403],
     ['POST /sms/verification', { phoneNumber: '+33612345678' }, 403],
   ])('gets from %s with body %j the status %i', async (route, body, expectedStatus) => {
-    const device = await pairDevice((await startWithProUser()).user);
+    const device = await pairDevice((await startServerWithProUser()).user);
 
     expect((await device.api.request(route, body)).status).toBe(expectedStatus);
   });
 
   test('is listed with its label and last use', async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const device = await pairDevice(user);
     server.clock.setTime('2027-01-20T09:00:00Z');
 
@@ -109,7 +104,7 @@ describe('a device token', () => {
   });
 
   test('revokes itself but no other device', async () => {
-    const { user } = await startWithProUser();
+    const { user } = await startServerWithProUser();
     const [device, otherDevice] = [await pairDevice(user), await pairDevice(user)];
 
     await device.api.request(`DELETE /devices/${otherDevice.id}`);
@@ -118,19 +113,26 @@ describe('a device token', () => {
     expect(await listDevices(user)).toMatchObject([{ id: otherDevice.id }]);
   });
 
-  test('is invisible to another account', async () => {
-    const { server, user } = await startWithProUser();
-    const device = await pairDevice(user);
+  test('is not listed for another account', async () => {
+    const { server, user } = await startServerWithProUser();
+    await pairDevice(user);
     const otherUser = await server.createUser({ plan: 'pro' });
 
     expect(await listDevices(otherUser)).toEqual([]);
+  });
+
+  test('cannot be revoked by another account', async () => {
+    const { server, user } = await startServerWithProUser();
+    const device = await pairDevice(user);
+    const otherUser = await server.createUser({ plan: 'pro' });
+
     expect((await otherUser.api.request(`DELETE /devices/${device.id}`)).status).toBe(404);
   });
 });
 
 describe('revocation', () => {
   test('closes a streaming socket on another instance', async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const device = await pairDevice(user);
     const socket = await openSocket((await server.startSecondInstance()).url, device.token);
     await socket.startStreamingReply();
@@ -141,7 +143,7 @@ describe('revocation', () => {
   });
 
   test("leaves the account's other sockets open", async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const device = await pairDevice(user);
     const [deviceSocket, appSocket] = [
       await openSocket(server.url, device.token),
@@ -152,7 +154,7 @@ describe('revocation', () => {
     await user.api.request(`DELETE /devices/${device.id}`);
     await deviceSocket.closeCode;
 
-    expect((await appSocket.requestReply()).final.type).toBe('done');
+    expect((await appSocket.requestReply()).finalFrame.type).toBe('done');
   });
 
   test.each([
@@ -160,7 +162,7 @@ describe('revocation', () => {
     ['starter', 401],
     ['ultra', 200],
   ] as const)('after a change from pro to %s a device gets %i', async (plan, expectedStatus) => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const device = await pairDevice(user);
 
     await grantPlan(server.context, user.id, plan);

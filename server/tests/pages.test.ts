@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { TEST_PASSWORD } from '../dev/test-accounts.js';
 import { createPairingCode, listDevices, pairDevice } from './support/devices.js';
-import { startTestServer, type TestServer } from './support/server.js';
+import { startServerWithProUser, startTestServer, type TestServer } from './support/server.js';
 
 const ORIGIN = 'https://satchel.test';
 
@@ -25,14 +25,9 @@ function requestPage(
   });
 }
 
-async function startWithProUser() {
-  const server = await startTestServer();
-  return { server, user: await server.createUser({ plan: 'pro' }) };
-}
-
 describe('the session cookie', () => {
   test('is HttpOnly, Secure and SameSite', async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const form = { email: user.email, password: TEST_PASSWORD };
 
     const response = await requestPage(server, '/sign-in/password', { form });
@@ -48,8 +43,8 @@ describe('the session cookie', () => {
     expect(response.headers.get('location')).toBe('/sign-in');
   });
 
-  test('cannot hold a device token', async () => {
-    const { server, user } = await startWithProUser();
+  test('does not accept a device token', async () => {
+    const { server, user } = await startServerWithProUser();
 
     const response = await requestPage(server, '/my/account', await pairDevice(user));
 
@@ -57,13 +52,13 @@ describe('the session cookie', () => {
   });
 
   test('does not authenticate the API', async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
 
     expect((await requestPage(server, '/account', user)).status).toBe(401);
   });
 
   test('is revoked by signing out', async () => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
 
     await requestPage(server, '/my/sign-out', { token: user.token, form: {} });
 
@@ -74,7 +69,7 @@ describe('the session cookie', () => {
 test.each(['/sign-in', '/sign-in/password', '/my/sign-out', '/my/account/delete'])(
   '%s refuses a form from another origin',
   async (path) => {
-    const { server, user } = await startWithProUser();
+    const { server, user } = await startServerWithProUser();
     const form = { email: user.email, password: TEST_PASSWORD };
 
     const response = await requestPage(server, path, {
@@ -87,17 +82,22 @@ test.each(['/sign-in', '/sign-in/password', '/my/sign-out', '/my/account/delete'
   },
 );
 
-test('a page allows no script and is not cached', async () => {
+test('a page allows no script', async () => {
   const { headers } = await requestPage(await startTestServer(), '/sign-in?token=abc');
 
   expect(headers.get('content-security-policy')).toMatch(
     /^default-src 'none'(?!.*(script|unsafe))/,
   );
+});
+
+test('a page is not cached', async () => {
+  const { headers } = await requestPage(await startTestServer(), '/sign-in?token=abc');
+
   expect(headers.get('cache-control')).toBe('no-store');
 });
 
 test('escapes HTML in a device label', async () => {
-  const { server, user } = await startWithProUser();
+  const { server, user } = await startServerWithProUser();
   const code = await createPairingCode(user);
   await server.api.request('POST /devices/claim', { code, label: '<b>"Laptop"</b>' });
 
@@ -119,22 +119,27 @@ test('the free plan cannot generate a pairing code', async () => {
 });
 
 test("another account's device cannot be revoked", async () => {
-  const { server, user } = await startWithProUser();
+  const { server, user } = await startServerWithProUser();
   const device = await pairDevice(user);
   const { token } = await server.createUser({ plan: 'pro' });
 
-  await requestPage(server, `/my/devices/${device.id}/revoke`, { token, form: {} });
+  const response = await requestPage(server, `/my/devices/${device.id}/revoke`, {
+    token,
+    form: {},
+  });
 
+  expect(response.status).toBe(404);
   expect(await listDevices(user)).toHaveLength(1);
 });
 
 test('an account is not deleted when the typed address differs', async () => {
-  const { server, user } = await startWithProUser();
+  const { server, user } = await startServerWithProUser();
 
-  await requestPage(server, '/my/account/delete', {
+  const response = await requestPage(server, '/my/account/delete', {
     ...user,
     form: { email: 'other@satchel.test' },
   });
 
+  expect(response.status).toBe(400);
   expect((await user.api.getAccount()).id).toBe(user.id);
 });

@@ -21,15 +21,16 @@ test('deleting an account removes its rows', async () => {
   const user = await server.createUser({ plan: 'pro' });
   await submitFakeReceipt(user);
   await spendTokens(user, 10);
+  const tables = [accounts, accessTokens, purchases, usageEvents];
+  const countRows = () => Promise.all(tables.map((table) => server.context.db.$count(table)));
+  expect(await countRows()).toEqual([1, 1, 1, 1]);
 
   await user.api.request('DELETE /account');
 
-  const tables = [accounts, accessTokens, purchases, usageEvents];
-  const rowCounts = await Promise.all(tables.map((table) => server.context.db.$count(table)));
-  expect(rowCounts).toEqual([0, 0, 0, 0]);
+  expect(await countRows()).toEqual([0, 0, 0, 0]);
 });
 
-test('deleting an account leaves other accounts as they are', async () => {
+test('deleting an account leaves other accounts unchanged', async () => {
   const server = await startTestServer();
   const [user, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
 

@@ -7,14 +7,14 @@ import { findFreePort } from '../support/processes.js';
 import { startTestServer } from '../support/server.js';
 
 const EMAIL = 'user@satchel.test';
-const INVALID_CODE = { status: 400, body: { error: { code: 'invalid_code' } } };
+const INVALID_CODE_RESPONSE = { status: 400, body: { error: { code: 'invalid_code' } } };
 
-function verify(server: MailTestServer, proof: object) {
-  return server.api.request<Session>('POST /auth/verify', proof);
+function submitVerification(server: MailTestServer, body: object) {
+  return server.api.request<Session>('POST /auth/verify', body);
 }
 
 describe('the mail', () => {
-  test('holds the link and the 8-digit code in both its parts', async () => {
+  test('contains the link and the 8-digit code in its text and HTML parts', async () => {
     const server = await startMailTestServer();
 
     const { code, link, html } = await server.requestMail(EMAIL);
@@ -32,7 +32,7 @@ describe('the mail', () => {
     const page = await (await fetch(`${server.url}/sign-in?token=${token}`)).text();
 
     expect(page).toContain(`href="satchel://sign-in?token=${token}"`);
-    expect((await verify(server, { token })).status).toBe(200);
+    expect((await submitVerification(server, { token })).status).toBe(200);
   });
 
   test('has its token and code stored only as hashes', async () => {
@@ -68,18 +68,18 @@ describe('verification', () => {
     const server = await startMailTestServer();
     const { token } = await server.requestMail(EMAIL);
 
-    const { body } = await verify(server, { token });
+    const { body } = await submitVerification(server, { token });
 
     const account = await new ApiClient(server.url, body.sessionToken).getAccount();
     expect(account).toMatchObject({ email: EMAIL, plan: 'free', planExpiresAt: null });
   });
 
-  test('finds the existing account whatever the case and spacing of the address', async () => {
+  test('finds the existing account regardless of the case and whitespace of the address', async () => {
     const server = await startMailTestServer();
     const user = await server.createUser();
     const { code } = await server.requestMail(` ${user.email.toUpperCase()} `);
 
-    const { body } = await verify(server, { email: user.email.toUpperCase(), code });
+    const { body } = await submitVerification(server, { email: user.email.toUpperCase(), code });
 
     expect(body.account.id).toBe(user.id);
   });
@@ -89,7 +89,7 @@ describe('verification', () => {
     const { token } = await server.requestMail(EMAIL);
 
     const responses = await Promise.all(
-      Array.from({ length: 10 }, () => verify(server, { token })),
+      Array.from({ length: 10 }, () => submitVerification(server, { token })),
     );
 
     expect(responses.filter(({ status }) => status === 200)).toHaveLength(1);
@@ -98,9 +98,11 @@ describe('verification', () => {
   test('rejects the code after the link was used', async () => {
     const server = await startMailTestServer();
     const { code, token } = await server.requestMail(EMAIL);
-    await verify(server, { token });
+    await submitVerification(server, { token });
 
-    expect(await verify(server, { email: EMAIL, code })).toMatchObject(INVALID_CODE);
+    expect(await submitVerification(server, { email: EMAIL, code })).toMatchObject(
+      INVALID_CODE_RESPONSE,
+    );
   });
 
   test('rejects the link and the code after 15 minutes', async () => {
@@ -109,8 +111,10 @@ describe('verification', () => {
 
     server.clock.advanceTime({ minutes: 15 });
 
-    expect(await verify(server, { token })).toMatchObject(INVALID_CODE);
-    expect(await verify(server, { email: EMAIL, code })).toMatchObject(INVALID_CODE);
+    expect(await submitVerification(server, { token })).toMatchObject(INVALID_CODE_RESPONSE);
+    expect(await submitVerification(server, { email: EMAIL, code })).toMatchObject(
+      INVALID_CODE_RESPONSE,
+    );
   });
 
   test.each([
@@ -118,13 +122,13 @@ describe('verification', () => {
     [5, 400],
   ])(
     'after %i wrong attempts responds to the correct code with status %i',
-    async (guessCount, status) => {
+    async (attemptCount, status) => {
       const server = await startMailTestServer();
       const { code } = await server.requestMail(EMAIL);
-      const guess = () => verify(server, { email: EMAIL, code: 'wrong' });
-      await Promise.all(Array.from({ length: guessCount }, guess));
+      const submitWrongCode = () => submitVerification(server, { email: EMAIL, code: 'wrong' });
+      await Promise.all(Array.from({ length: attemptCount }, submitWrongCode));
 
-      expect((await verify(server, { email: EMAIL, code })).status).toBe(status);
+      expect((await submitVerification(server, { email: EMAIL, code })).status).toBe(status);
     },
   );
 
@@ -133,7 +137,9 @@ describe('verification', () => {
     await server.requestMail(EMAIL);
     const { code } = await server.requestMail('other@satchel.test');
 
-    expect(await verify(server, { email: EMAIL, code })).toMatchObject(INVALID_CODE);
+    expect(await submitVerification(server, { email: EMAIL, code })).toMatchObject(
+      INVALID_CODE_RESPONSE,
+    );
   });
 
   test('rejects a link that a newer mail replaced', async () => {
@@ -141,11 +147,11 @@ describe('verification', () => {
     const { token } = await server.requestMail(EMAIL);
     await server.requestMail(EMAIL);
 
-    expect(await verify(server, { token })).toMatchObject(INVALID_CODE);
+    expect(await submitVerification(server, { token })).toMatchObject(INVALID_CODE_RESPONSE);
   });
 });
 
-describe('limits', () => {
+describe('rate limits', () => {
   test('refuses a sixth mail to one address with a reset time', async () => {
     const server = await startMailTestServer();
     await Promise.all(Array.from({ length: 5 }, () => server.requestMail(EMAIL)));
@@ -161,29 +167,10 @@ describe('limits', () => {
     const emails = Array.from({ length: 11 }, (_, index) => `user${index}@satchel.test`);
     const mails = await Promise.all(emails.map((email) => server.requestMail(email)));
 
-    const responses = await Promise.all(mails.map(({ token }) => verify(server, { token })));
+    const responses = await Promise.all(
+      mails.map(({ token }) => submitVerification(server, { token })),
+    );
 
     expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
   });
-
-  test.each([
-    ['0', '192.0.2.1', '192.0.2.2', 429],
-    ['1', '192.0.2.1', '192.0.2.2', 400],
-    ['1', '192.0.2.1', '192.0.2.2, 192.0.2.1', 429],
-    ['1', '2001:db8::1', '2001:db8::2', 429],
-  ])(
-    'with %s trusted proxies and the limit spent by %s, X-Forwarded-For %s gets %i',
-    async (proxyCount, firstAddress, secondAddress, expectedStatus) => {
-      const { api } = await startTestServer({ environment: { TRUSTED_PROXY_COUNT: proxyCount } });
-      const claim = (address: string) =>
-        api.request(
-          'POST /devices/claim',
-          { code: 'A', label: 'A' },
-          { 'x-forwarded-for': address },
-        );
-      await Promise.all(Array.from({ length: 20 }, () => claim(firstAddress)));
-
-      expect((await claim(secondAddress)).status).toBe(expectedStatus);
-    },
-  );
 });

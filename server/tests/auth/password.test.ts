@@ -42,14 +42,14 @@ test('returns the same error for a wrong password and an unknown address', async
   const server = await startTestServer();
   const user = await server.createUser();
 
-  const wrongPassword = await signIn(server, user.email, 'wrong password');
-  const unknownAddress = await signIn(server, 'nobody@satchel.test', 'wrong password');
+  const wrongPasswordResponse = await signIn(server, user.email, 'wrong password');
+  const unknownAddressResponse = await signIn(server, 'nobody@satchel.test', 'wrong password');
 
-  expect(wrongPassword.body.error?.code).toBe('invalid_credentials');
-  expect(unknownAddress.body).toEqual(wrongPassword.body);
+  expect(wrongPasswordResponse.body.error?.code).toBe('invalid_credentials');
+  expect(unknownAddressResponse.body).toEqual(wrongPasswordResponse.body);
 });
 
-test('refuses even the right password after ten failures', async () => {
+test('refuses the correct password after ten failures', async () => {
   const server = await startTestServer();
   const user = await server.createUser();
   await Promise.all(Array.from({ length: 10 }, () => signIn(server, user.email, 'wrong password')));
@@ -65,7 +65,7 @@ test('does not count successful sign-ins as failures', async () => {
   expect((await signIn(server, user.email, TEST_PASSWORD)).status).toBe(200);
 });
 
-test('setting a password ends only the other sessions', async () => {
+test('setting a password revokes only the other sessions', async () => {
   const server = await startTestServer();
   const user = await server.createUser();
   const { body } = await signIn(server, user.email, TEST_PASSWORD);

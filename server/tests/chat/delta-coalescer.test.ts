@@ -7,27 +7,29 @@ const INTERVAL_MS = 80;
 beforeEach(() => void vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] }));
 afterEach(() => void vi.useRealTimers());
 
-function addDeltas(deltas: DeltaContent[]) {
+function createCoalescerWithDeltas(deltas: DeltaContent[]) {
   const sentDeltas: DeltaContent[] = [];
   const coalescer = new DeltaCoalescer((delta) => sentDeltas.push(delta), INTERVAL_MS);
   for (const delta of deltas) coalescer.addDelta(delta);
   return { coalescer, sentDeltas };
 }
 
-test('sends the first delta at once', () => {
-  expect(addDeltas([{ text: 'a' }, { text: 'b' }]).sentDeltas).toEqual([{ text: 'a' }]);
+test('sends the first delta immediately', () => {
+  expect(createCoalescerWithDeltas([{ text: 'a' }, { text: 'b' }]).sentDeltas).toEqual([
+    { text: 'a' },
+  ]);
 });
 
 test('merges the deltas of one interval', () => {
-  const { sentDeltas } = addDeltas([{ text: 'a' }, { text: 'b' }, { text: 'c' }]);
+  const { sentDeltas } = createCoalescerWithDeltas([{ text: 'a' }, { text: 'b' }, { text: 'c' }]);
 
   vi.advanceTimersByTime(INTERVAL_MS);
 
   expect(sentDeltas).toEqual([{ text: 'a' }, { text: 'bc' }]);
 });
 
-test('sends a delta that follows a pause at once', () => {
-  const { coalescer, sentDeltas } = addDeltas([{ text: 'a' }]);
+test('sends a delta that follows a pause immediately', () => {
+  const { coalescer, sentDeltas } = createCoalescerWithDeltas([{ text: 'a' }]);
   vi.advanceTimersByTime(INTERVAL_MS);
 
   coalescer.addDelta({ text: 'b' });
@@ -35,8 +37,8 @@ test('sends a delta that follows a pause at once', () => {
   expect(sentDeltas).toEqual([{ text: 'a' }, { text: 'b' }]);
 });
 
-test('keeps reasoning, text and separate tool calls apart and in order', () => {
-  const { coalescer, sentDeltas } = addDeltas([
+test('sends reasoning, text and each tool call as separate deltas, in order', () => {
+  const { coalescer, sentDeltas } = createCoalescerWithDeltas([
     {},
     { reasoning: 'r' },
     { text: 't' },
@@ -57,5 +59,7 @@ test('keeps reasoning, text and separate tool calls apart and in order', () => {
 });
 
 test('flushes a large delta without waiting for the interval', () => {
-  expect(addDeltas([{ text: 'a' }, { text: 'b'.repeat(20_000) }]).sentDeltas).toHaveLength(2);
+  expect(
+    createCoalescerWithDeltas([{ text: 'a' }, { text: 'b'.repeat(20_000) }]).sentDeltas,
+  ).toHaveLength(2);
 });

@@ -4,13 +4,13 @@ import { encodeBase64, PCM_BYTES, PNG_BYTES } from '../../dev/upstream/media.js'
 import { startChat } from '../support/server.js';
 import { FREE_IMAGE_MODEL_ID, FREE_MODEL_ID, HOSTED_MODEL_ID } from '../support/socket.js';
 
-const FREE = { plan: 'free' } as const;
+const FREE_ACCOUNT = { plan: 'free' } as const;
 const CHAT_REQUEST = { modelId: FREE_MODEL_ID };
 const IMAGE_REQUEST = { modelId: FREE_IMAGE_MODEL_ID, text: 'A lighthouse' };
 
 describe('a free account', () => {
   test('chats with a free model', async () => {
-    const { socket } = await startChat(FREE);
+    const { socket } = await startChat(FREE_ACCOUNT);
 
     expect((await socket.requestReply({ ...CHAT_REQUEST, text: '2+2' })).text).toBe('2 + 2 = 4.');
   });
@@ -25,16 +25,16 @@ describe('a free account', () => {
     [{ modelId: 'scripted-pro' }, 'unknown_model'],
     [{ modelId: 'local:tiny' }, 'unknown_model'],
   ])('reaches no upstream with %j, even with prepaid tokens', async (fields, code) => {
-    const { server, socket } = await startChat({ ...FREE, prepaidTokens: 5000 });
+    const { server, socket } = await startChat({ ...FREE_ACCOUNT, prepaidTokens: 5000 });
 
-    const { final } = await socket.requestReply(fields);
+    const { finalFrame } = await socket.requestReply(fields);
 
-    expect(final).toMatchObject({ code });
+    expect(finalFrame).toMatchObject({ code });
     expect(server.upstream.requests).toEqual([]);
   });
 
   test('cannot add billable fields to the upstream request', async () => {
-    const { server, socket } = await startChat(FREE);
+    const { server, socket } = await startChat(FREE_ACCOUNT);
     const extraFields = {
       model: 'scripted/coder',
       models: ['scripted/coder'],
@@ -56,7 +56,7 @@ describe('a free account', () => {
       ...SCRIPTED_MODELS_FILE,
       freeImageModels: [{ id: 'scripted/image-chat' }],
     };
-    const { server, socket } = await startChat(FREE, { modelsFile });
+    const { server, socket } = await startChat(FREE_ACCOUNT, { modelsFile });
 
     await socket.requestReply({ modelId: 'openrouter:scripted/image-chat' });
 
@@ -64,9 +64,9 @@ describe('a free account', () => {
   });
 
   test('gets feature_unavailable without OPENROUTER_API_KEY', async () => {
-    const { socket } = await startChat(FREE, { environment: { OPENROUTER_API_KEY: '' } });
+    const { socket } = await startChat(FREE_ACCOUNT, { environment: { OPENROUTER_API_KEY: '' } });
 
-    expect((await socket.requestReply(CHAT_REQUEST)).final).toMatchObject({
+    expect((await socket.requestReply(CHAT_REQUEST)).finalFrame).toMatchObject({
       code: 'feature_unavailable',
     });
   });
@@ -74,7 +74,7 @@ describe('a free account', () => {
 
 describe('media', () => {
   test('delivers an image after a progress delta', async () => {
-    const { socket } = await startChat(FREE);
+    const { socket } = await startChat(FREE_ACCOUNT);
 
     const { deltas } = await socket.requestReply(IMAGE_REQUEST);
 
@@ -85,7 +85,7 @@ describe('media', () => {
   });
 
   test('delivers the audio of a free speech model', async () => {
-    const { server, socket } = await startChat(FREE);
+    const { server, socket } = await startChat(FREE_ACCOUNT);
     const speechEntry = OPENROUTER_ENTRIES.find(({ id }) => id === 'scripted/speech');
     const data = [{ ...speechEntry, id: 'speech:free', pricing: {} }];
     server.upstream.setHandler('/v1/models', (c) => c.json({ data }));
@@ -99,8 +99,10 @@ describe('media', () => {
     });
   });
 
-  test('repeats the progress delta while the upstream works', async () => {
-    const { server, socket } = await startChat(FREE, { timeouts: { mediaProgressIntervalMs: 5 } });
+  test('repeats the progress delta while the upstream request is pending', async () => {
+    const { server, socket } = await startChat(FREE_ACCOUNT, {
+      timeouts: { mediaProgressIntervalMs: 5 },
+    });
     server.upstream.setHandler('/images', () => new Promise<never>(() => undefined));
 
     socket.startReply(IMAGE_REQUEST);
@@ -108,70 +110,70 @@ describe('media', () => {
     await expect.poll(() => socket.frames.length).toBeGreaterThan(3);
   });
 
-  test('gives upstream_timeout at the deadline', async () => {
-    const { server, socket } = await startChat(FREE, { timeouts: { mediaDeadlineMs: 50 } });
+  test('gives upstream_timeout after mediaDeadlineMs', async () => {
+    const { server, socket } = await startChat(FREE_ACCOUNT, { timeouts: { mediaDeadlineMs: 50 } });
     server.upstream.setHandler('/images', () => new Promise<never>(() => undefined));
 
-    expect((await socket.requestReply(IMAGE_REQUEST)).final).toMatchObject({
+    expect((await socket.requestReply(IMAGE_REQUEST)).finalFrame).toMatchObject({
       code: 'upstream_timeout',
     });
   });
 });
 
 describe('the daily quota', () => {
-  const oneRequestADay = { environment: { FREE_DAILY_REQUEST_LIMIT: '1' } };
+  const singleRequestOptions = { environment: { FREE_DAILY_REQUEST_LIMIT: '1' } };
 
   test('refuses further requests until midnight UTC', async () => {
-    const { socket } = await startChat(FREE, oneRequestADay);
+    const { socket } = await startChat(FREE_ACCOUNT, singleRequestOptions);
     await socket.requestReply(CHAT_REQUEST);
 
-    expect((await socket.requestReply(CHAT_REQUEST)).final).toMatchObject({
+    expect((await socket.requestReply(CHAT_REQUEST)).finalFrame).toMatchObject({
       code: 'daily_limit_reached',
       resetAt: '2027-01-16T00:00:00.000Z',
     });
   });
 
   test('resets at midnight UTC', async () => {
-    const { server, socket } = await startChat(FREE, oneRequestADay);
+    const { server, socket } = await startChat(FREE_ACCOUNT, singleRequestOptions);
     await socket.requestReply(CHAT_REQUEST);
 
     server.clock.setTime('2027-01-16T00:00:00Z');
 
-    expect((await socket.requestReply(CHAT_REQUEST)).final.type).toBe('done');
+    expect((await socket.requestReply(CHAT_REQUEST)).finalFrame.type).toBe('done');
   });
 
   test('is separate for each account', async () => {
-    const { server, socket } = await startChat(FREE, oneRequestADay);
+    const { server, socket } = await startChat(FREE_ACCOUNT, singleRequestOptions);
     await socket.requestReply(CHAT_REQUEST);
     const otherSocket = await (await server.createUser()).openSocket();
 
-    expect((await otherSocket.requestReply(CHAT_REQUEST)).final.type).toBe('done');
+    expect((await otherSocket.requestReply(CHAT_REQUEST)).finalFrame.type).toBe('done');
   });
 
   test('does not count a request that failed without output', async () => {
-    const { socket } = await startChat(FREE, oneRequestADay);
+    const { socket } = await startChat(FREE_ACCOUNT, singleRequestOptions);
     await socket.requestReply({ ...CHAT_REQUEST, text: 'error 503' });
 
-    expect((await socket.requestReply(CHAT_REQUEST)).final.type).toBe('done');
+    expect((await socket.requestReply(CHAT_REQUEST)).finalFrame.type).toBe('done');
   });
 
-  test('allows five images an account', async () => {
-    const { socket } = await startChat(FREE);
+  test('allows five images per account', async () => {
+    const { socket } = await startChat(FREE_ACCOUNT);
 
     const replies = await Promise.all(
       Array.from({ length: 7 }, () => socket.requestReply(IMAGE_REQUEST)),
     );
 
-    expect(replies.filter(({ final }) => final.type === 'done')).toHaveLength(5);
+    expect(replies.filter(({ finalFrame }) => finalFrame.type === 'done')).toHaveLength(5);
   });
 
   test('caps the images of all accounts together', async () => {
     const environment = { FREE_DAILY_IMAGE_TOTAL_LIMIT: '1' };
-    const { server, socket } = await startChat(FREE, { environment });
+    const { server, socket } = await startChat(FREE_ACCOUNT, { environment });
     await socket.requestReply(IMAGE_REQUEST);
     const otherSocket = await (await server.createUser()).openSocket();
 
-    expect((await otherSocket.requestReply(IMAGE_REQUEST)).final).toMatchObject({
+    expect((await otherSocket.requestReply(IMAGE_REQUEST)).finalFrame).toMatchObject({
       code: 'daily_limit_reached',
     });
   });

@@ -3,28 +3,26 @@ import { describe, expect, test } from 'vitest';
 import { FRUIT_CSV } from '../../dev/upstream/sample-files.js';
 import { PARTIAL_TEXT, REASONING } from '../../dev/upstream/sample-texts.js';
 import { startChat } from '../support/server.js';
-import { FREE_MODEL_ID, HOSTED_MODEL_ID } from '../support/socket.js';
-import { formatEvent, formatFinalEvents, formatTextEvent } from '../support/upstream.js';
+import { CREATE_FILE_TOOL, FREE_MODEL_ID, HOSTED_MODEL_ID } from '../support/socket.js';
+import { CHAT_PATH, formatEvent, formatFinalEvents, formatTextEvent } from '../support/upstream.js';
 
-const CHAT_PATH = '/chat/completions';
-const PRO = { plan: 'pro' } as const;
-const TOOL = { name: 'create_file', description: 'Creates a file', parameters: { type: 'object' } };
+const PRO_ACCOUNT = { plan: 'pro' } as const;
 const IMAGE = { mimeType: 'image/png', base64: 'AAAA' } as const;
 
 describe('the stream', () => {
   test('relays text for a frame of only the three required fields', async () => {
-    const { socket } = await startChat(PRO);
+    const { socket } = await startChat(PRO_ACCOUNT);
 
     socket.sendFrame({ type: 'send', conversationId: 'c', modelId: HOSTED_MODEL_ID, text: '2+2' });
 
     expect(await socket.waitForReply('c')).toMatchObject({
       text: '2 + 2 = 4.',
-      final: { type: 'done', finishReason: 'stop', outputTokens: 5 },
+      finalFrame: { type: 'done', finishReason: 'stop', outputTokens: 5 },
     });
   });
 
-  test('relays reasoning apart from text', async () => {
-    const { socket } = await startChat(PRO);
+  test('relays reasoning separately from text', async () => {
+    const { socket } = await startChat(PRO_ACCOUNT);
 
     const { deltas } = await socket.requestReply({ text: 'think' });
 
@@ -32,7 +30,7 @@ describe('the stream', () => {
   });
 
   test("relays llama.cpp's reasoning_content as reasoning", async () => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
     const event = formatEvent({ choices: [{ delta: { reasoning_content: 'Hm' } }] });
     server.upstream.setHandler(CHAT_PATH, (c) => c.body(event + formatFinalEvents(1)));
 
@@ -40,18 +38,21 @@ describe('the stream', () => {
   });
 
   test('relays a tool call in fragments', async () => {
-    const { socket } = await startChat(PRO);
+    const { socket } = await startChat(PRO_ACCOUNT);
 
-    const { deltas, final } = await socket.requestReply({ text: 'csv', tools: [TOOL] });
+    const { deltas, finalFrame } = await socket.requestReply({
+      text: 'csv',
+      tools: [CREATE_FILE_TOOL],
+    });
 
     const fragments = deltas.flatMap((delta) => delta.toolCall ?? []);
     expect(fragments[0]).toMatchObject({ index: 0, id: 'call_0', name: 'create_file' });
     expect(JSON.parse(fragments.map((fragment) => fragment.arguments).join(''))).toEqual(FRUIT_CSV);
-    expect(final).toMatchObject({ finishReason: 'tool_calls' });
+    expect(finalFrame).toMatchObject({ finishReason: 'tool_calls' });
   });
 
   test('decodes events that are split inside a character', async () => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
     const bytes = Buffer.from(formatTextEvent('é🌞') + formatFinalEvents(2));
     server.upstream.setHandler(CHAT_PATH, (c) =>
       stream(c, async (body) => {
@@ -62,31 +63,31 @@ describe('the stream', () => {
     expect((await socket.requestReply()).text).toBe('é🌞');
   });
 
-  test('runs replies of two conversations at once', async () => {
-    const { socket } = await startChat(PRO);
+  test('runs replies of two conversations concurrently', async () => {
+    const { socket } = await startChat(PRO_ACCOUNT);
     await socket.startStreamingReply();
 
     expect((await socket.requestReply({ text: '2+2' })).text).toBe('2 + 2 = 4.');
   });
 
   test('refuses a second reply in one conversation', async () => {
-    const { socket } = await startChat(PRO);
+    const { socket } = await startChat(PRO_ACCOUNT);
     const conversationId = await socket.startStreamingReply();
 
-    const { final } = await socket.requestReply({ conversationId });
+    const { finalFrame } = await socket.requestReply({ conversationId });
 
-    expect(final).toMatchObject({ code: 'conversation_busy' });
+    expect(finalFrame).toMatchObject({ code: 'conversation_busy' });
   });
 });
 
 describe('the upstream request', () => {
   test('carries history, images and tools in the OpenAI format', async () => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
 
     await socket.requestReply({
       text: 'And this?',
       images: [IMAGE],
-      tools: [TOOL],
+      tools: [CREATE_FILE_TOOL],
       temperature: 0.5,
       history: [
         { role: 'system', text: 'Be brief.' },
@@ -105,7 +106,7 @@ describe('the upstream request', () => {
         { role: 'tool', content: 'Done', tool_call_id: 'a' },
         { role: 'user', content: [{ type: 'text', text: 'And this?' }, imagePart] },
       ],
-      tools: [{ type: 'function', function: TOOL }],
+      tools: [{ type: 'function', function: CREATE_FILE_TOOL }],
       temperature: 0.5,
       max_tokens: 8192,
       stream: true,
@@ -117,7 +118,7 @@ describe('the upstream request', () => {
     [HOSTED_MODEL_ID, '/v1/chat/completions', 'Bearer hosted-key'],
     [FREE_MODEL_ID, '/api/v1/chat/completions', 'Bearer sk-or-server'],
   ])('for %s goes to %s with its own key', async (modelId, path, authorization) => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
 
     await socket.requestReply({ modelId });
 
@@ -125,9 +126,12 @@ describe('the upstream request', () => {
   });
 
   test('omits tools for a model without tool support', async () => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
 
-    await socket.requestReply({ modelId: 'openrouter:scripted/plain:free', tools: [TOOL] });
+    await socket.requestReply({
+      modelId: 'openrouter:scripted/plain:free',
+      tools: [CREATE_FILE_TOOL],
+    });
 
     expect(server.upstream.requests[0]?.body).not.toHaveProperty('tools');
   });
@@ -142,28 +146,28 @@ describe('the upstream request', () => {
     ],
     ['media from a text model', { mediaKind: 'image' as const }, 'invalid_frame'],
   ])('is not sent for %s', async (_description, fields, code) => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
 
-    const { final } = await socket.requestReply(fields);
+    const { finalFrame } = await socket.requestReply(fields);
 
-    expect(final).toMatchObject({ code });
+    expect(finalFrame).toMatchObject({ code });
     expect(server.upstream.requests).toEqual([]);
   });
 
   test('is aborted by a stop frame', async () => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
 
-    const { final } = await socket.stopReply(await socket.startStreamingReply());
+    const { finalFrame } = await socket.stopReply(await socket.startStreamingReply());
 
-    expect(final.type).toBe('stop');
+    expect(finalFrame.type).toBe('stop');
     await expect.poll(() => server.upstream.requests[0]?.isOpen).toBe(false);
   });
 
   test('is aborted by a disconnect', async () => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
     await socket.startStreamingReply();
 
-    socket.socket.terminate();
+    socket.webSocket.terminate();
 
     await expect.poll(() => server.upstream.requests[0]?.isOpen).toBe(false);
   });
@@ -177,11 +181,11 @@ describe('an upstream failure', () => {
     ['error 429', 'rate_limited'],
     ['error daily', 'daily_limit_reached'],
   ])('"%s" gives %s', async (text, code) => {
-    const { socket } = await startChat(PRO);
+    const { socket } = await startChat(PRO_ACCOUNT);
 
-    const { final } = await socket.requestReply({ modelId: FREE_MODEL_ID, text });
+    const { finalFrame } = await socket.requestReply({ modelId: FREE_MODEL_ID, text });
 
-    expect(final).toMatchObject({ type: 'error', code });
+    expect(finalFrame).toMatchObject({ type: 'error', code });
   });
 
   test.each(['error 401', 'error 402'])(
@@ -189,9 +193,9 @@ describe('an upstream failure', () => {
     async (text) => {
       const { socket } = await startChat({ plan: 'free' });
 
-      const { final } = await socket.requestReply({ modelId: FREE_MODEL_ID, text });
+      const { finalFrame } = await socket.requestReply({ modelId: FREE_MODEL_ID, text });
 
-      expect(final).toMatchObject({
+      expect(finalFrame).toMatchObject({
         code: 'upstream_error',
         message: 'The upstream request failed',
       });
@@ -205,20 +209,23 @@ describe('an upstream failure', () => {
     ],
     [{ 'Retry-After': '30' }, '2027-01-15T12:00:30.000Z'],
   ])('with status 429 and headers %j resets at %s', async (headers, resetAt) => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
     server.upstream.setHandler(CHAT_PATH, (c) => c.body(null, 429, headers));
 
-    expect((await socket.requestReply()).final).toMatchObject({ code: 'rate_limited', resetAt });
+    expect((await socket.requestReply()).finalFrame).toMatchObject({
+      code: 'rate_limited',
+      resetAt,
+    });
   });
 
   test.each(['error midstream', 'error disconnect'])(
     '"%s" follows the partial text',
     async (text) => {
-      const { socket } = await startChat(PRO);
+      const { socket } = await startChat(PRO_ACCOUNT);
 
       expect(await socket.requestReply({ text })).toMatchObject({
         text: PARTIAL_TEXT,
-        final: { code: 'upstream_error' },
+        finalFrame: { code: 'upstream_error' },
       });
     },
   );
@@ -228,20 +235,20 @@ describe('an upstream failure', () => {
     ['a stream without a finish reason', formatTextEvent('Hi')],
     ['an HTML page', '<html>Gateway</html>'],
   ])('such as %s gives upstream_error', async (_description, body) => {
-    const { server, socket } = await startChat(PRO);
+    const { server, socket } = await startChat(PRO_ACCOUNT);
     server.upstream.setHandler(CHAT_PATH, (c) => c.body(body));
 
-    expect((await socket.requestReply()).final).toMatchObject({ code: 'upstream_error' });
+    expect((await socket.requestReply()).finalFrame).toMatchObject({ code: 'upstream_error' });
   });
 
   test('that sends only keep-alive comments gives upstream_timeout', async () => {
-    const { server, socket } = await startChat(PRO, { timeouts: { upstreamIdleMs: 100 } });
+    const { server, socket } = await startChat(PRO_ACCOUNT, { timeouts: { upstreamIdleMs: 100 } });
     server.upstream.setHandler(CHAT_PATH, (c) =>
       stream(c, async (body) => {
         while (!body.aborted) await (await body.write(': PROCESSING\n\n')).sleep(10);
       }),
     );
 
-    expect((await socket.requestReply()).final).toMatchObject({ code: 'upstream_timeout' });
+    expect((await socket.requestReply()).finalFrame).toMatchObject({ code: 'upstream_timeout' });
   });
 });

@@ -35,8 +35,8 @@ test("a killed instance's reservation expires uncharged within 2 minutes", async
   clock.setTime(new Date(Date.now() + 120_000).toISOString());
   const laterReply = await socket.requestReply({ text: '2+2' });
 
-  expect(blockedReply.final).toMatchObject({ code: 'balance_reserved' });
-  expect(laterReply.final).toMatchObject({ type: 'done', balance: { remainingTokens: 4995 } });
+  expect(blockedReply.finalFrame).toMatchObject({ code: 'balance_reserved' });
+  expect(laterReply.finalFrame).toMatchObject({ type: 'done', balance: { remainingTokens: 4995 } });
 });
 
 test('SIGTERM settles the open reply and exits with status 0', async () => {
@@ -44,7 +44,7 @@ test('SIGTERM settles the open reply and exits with status 0', async () => {
 
   await stopProcess(child, 'SIGTERM');
 
-  const { outputTokens } = (await socket.waitForReply(conversationId)).final;
+  const { outputTokens } = (await socket.waitForReply(conversationId)).finalFrame;
   expect(child.exitCode).toBe(0);
   expect(outputTokens).toBeGreaterThan(0);
   expect((await user.api.getAccount()).remainingTokens).toBe(5000 - outputTokens);

@@ -4,8 +4,8 @@ import { stream } from 'hono/streaming';
 import { expect, test, vi } from 'vitest';
 import { usageEvents } from '../../src/db/schema.js';
 import { startChat, startTestServer, type TestServer, type TestUser } from '../support/server.js';
-import { FREE_MODEL_ID } from '../support/socket.js';
-import { formatFinalEvents, formatTextEvent } from '../support/upstream.js';
+import { FREE_MODEL_ID, HOSTED_MODEL_ID } from '../support/socket.js';
+import { CHAT_PATH, formatFinalEvents, formatTextEvent } from '../support/upstream.js';
 import { createUsageEvent, uploadUsage } from '../support/usage.js';
 
 const CHUNK_BYTES = 64 * 1024;
@@ -16,7 +16,7 @@ const CHUNK_COUNT = 1000;
 function streamLargeReply(server: TestServer): { chunkCount: number } {
   const progress = { chunkCount: 0 };
   const event = formatTextEvent('x'.repeat(CHUNK_BYTES));
-  server.upstream.setHandler('/chat/completions', (c) =>
+  server.upstream.setHandler(CHAT_PATH, (c) =>
     stream(c, async (body) => {
       for (; progress.chunkCount < CHUNK_COUNT && !body.aborted; progress.chunkCount += 1) {
         await body.write(event);
@@ -40,7 +40,7 @@ function waitUntilStalled(progress: { chunkCount: number }): Promise<boolean> {
 async function startStalledReply(options?: Parameters<typeof startChat>[1]) {
   const { server, socket } = await startChat({ plan: 'free' }, options);
   const progress = streamLargeReply(server);
-  socket.socket.pause();
+  socket.webSocket.pause();
   const conversationId = socket.startReply({ modelId: FREE_MODEL_ID });
   await waitUntilStalled(progress);
   return { server, socket, progress, conversationId };
@@ -50,7 +50,7 @@ test('a stalled client stalls the upstream, and then receives the whole reply', 
   const { socket, progress, conversationId } = await startStalledReply();
   const stalledChunkCount = progress.chunkCount;
 
-  socket.socket.resume();
+  socket.webSocket.resume();
 
   expect(stalledChunkCount).toBeLessThan(CHUNK_COUNT / 2);
   expect((await socket.waitForReply(conversationId)).text.length).toBe(CHUNK_BYTES * CHUNK_COUNT);
@@ -66,7 +66,11 @@ test('the reply of a client that stays stalled is aborted and settled', async ()
 });
 
 /** Sends the first `byteCount` bytes of an upload and drops the connection without reading. */
-async function sendCutUpload(user: TestUser, body: string, byteCount: number): Promise<void> {
+async function sendInterruptedUpload(
+  user: TestUser,
+  body: string,
+  byteCount: number,
+): Promise<void> {
   const headers = {
     authorization: `Bearer ${user.token}`,
     'content-type': 'application/json',
@@ -77,15 +81,13 @@ async function sendCutUpload(user: TestUser, body: string, byteCount: number): P
   await once(upload, 'error');
 }
 
-test('a batch that is cut at any point and then sent again is charged once', async () => {
+test('a batch that is interrupted at any offset and then sent again is charged once', async () => {
   const user = await (await startTestServer()).createUser({ plan: 'pro' });
-  const events = Array.from({ length: 50 }, () =>
-    createUsageEvent({ modelId: 'hosted:satchel-pro' }),
-  );
+  const events = Array.from({ length: 50 }, () => createUsageEvent({ modelId: HOSTED_MODEL_ID }));
   const body = JSON.stringify({ events });
 
   for (const fraction of [0.01, 0.5, 0.99, 1, 1]) {
-    await sendCutUpload(user, body, Math.ceil(body.length * fraction));
+    await sendInterruptedUpload(user, body, Math.ceil(body.length * fraction));
   }
   await uploadUsage(user, events);
 

@@ -11,9 +11,9 @@ import {
   waitUntilHealthy,
 } from '../support/processes.js';
 import { startChat } from '../support/server.js';
+import { CREATE_FILE_TOOL } from '../support/socket.js';
 
 const GGUF_SOURCE_DIRECTORY = join(SERVER_DIRECTORY, '../dev/gguf');
-const TOOL = { name: 'create_file', description: 'Creates a file', parameters: { type: 'object' } };
 
 // The generator belongs to the app's package, so it is loaded by path and not type-checked here.
 const { generateScriptedGguf } = (await import(
@@ -43,20 +43,20 @@ async function startOllamaChat() {
 test('relays text and charges its tokens', async () => {
   const { socket } = await startOllamaChat();
 
-  const { text, final } = await socket.requestReply({ text: 'Bonjour' });
+  const { text, finalFrame } = await socket.requestReply({ text: 'Bonjour' });
 
   expect(text).toBe('Salut, voilà une réponse en français.');
-  expect(final.outputTokens).toBeGreaterThan(0);
-  expect(final).toMatchObject({
+  expect(finalFrame.outputTokens).toBeGreaterThan(0);
+  expect(finalFrame).toMatchObject({
     type: 'done',
-    balance: { allowanceUsedTokens: final.outputTokens },
+    balance: { allowanceUsedTokens: finalFrame.outputTokens },
   });
 });
 
 test('relays a tool call', async () => {
   const { socket } = await startOllamaChat();
 
-  const { deltas } = await socket.requestReply({ text: 'Make a CSV', tools: [TOOL] });
+  const { deltas } = await socket.requestReply({ text: 'Make a CSV', tools: [CREATE_FILE_TOOL] });
 
   const toolArguments = deltas.map((delta) => delta.toolCall?.arguments ?? '').join('');
   expect(JSON.parse(toolArguments)).toMatchObject({ kind: 'csv', fileName: 'fruits.csv' });
@@ -65,17 +65,17 @@ test('relays a tool call', async () => {
 test('ends an endless reply at its reservation', async () => {
   const { socket } = await startOllamaChat();
 
-  const { final } = await socket.requestReply({ text: 'Never stop', maxOutputTokens: 20 });
+  const { finalFrame } = await socket.requestReply({ text: 'Never stop', maxOutputTokens: 20 });
 
-  expect(final).toMatchObject({ finishReason: 'length', outputTokens: 20 });
+  expect(finalFrame).toMatchObject({ finishReason: 'length', outputTokens: 20 });
 });
 
 test('stops an endless reply', async () => {
   const { socket } = await startOllamaChat();
 
-  const { final } = await socket.stopReply(
+  const { finalFrame } = await socket.stopReply(
     await socket.startStreamingReply({ text: 'Never stop' }),
   );
 
-  expect(final.type).toBe('stop');
+  expect(finalFrame.type).toBe('stop');
 });

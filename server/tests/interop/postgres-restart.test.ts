@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { pairDevice } from '../support/devices.js';
 import { startChat } from '../support/server.js';
-import { openSocket } from '../support/socket.js';
+import { HOSTED_MODEL_ID, openSocket } from '../support/socket.js';
 import { createUsageEvent, readLedger, uploadUsage } from '../support/usage.js';
 import { startPostgresCluster } from './postgres-cluster.js';
 
@@ -21,7 +21,7 @@ test('during an outage, requests fail with errors that do not sign the user out'
 
   expect((await server.api.request('GET /health')).status).toBe(503);
   expect((await user.api.request('GET /account')).status).toBe(500);
-  expect((await socket.requestReply()).final).toMatchObject({ code: 'service_unavailable' });
+  expect((await socket.requestReply()).finalFrame).toMatchObject({ code: 'service_unavailable' });
   expect(await (await user.openSocket()).closeCode).toBe(1013);
 });
 
@@ -30,16 +30,16 @@ test('a reply that ends during an outage is charged once after the restart', asy
   const conversationId = await socket.startStreamingReply();
 
   await cluster.crash();
-  const [{ final }] = await Promise.all([socket.stopReply(conversationId), cluster.start()]);
+  const [{ finalFrame }] = await Promise.all([socket.stopReply(conversationId), cluster.start()]);
 
-  expect(final.outputTokens).toBeGreaterThan(0);
-  expect((await user.api.getAccount()).allowanceUsedTokens).toBe(final.outputTokens);
+  expect(finalFrame.outputTokens).toBeGreaterThan(0);
+  expect((await user.api.getAccount()).allowanceUsedTokens).toBe(finalFrame.outputTokens);
 });
 
 test('uploads that a crash interrupts are charged once when they are sent again', async () => {
   const { cluster, server, user } = await startChatOnOwnCluster();
   const batches = Array.from({ length: 40 }, () => [
-    createUsageEvent({ modelId: 'hosted:satchel-pro' }),
+    createUsageEvent({ modelId: HOSTED_MODEL_ID }),
   ]);
   const uploadBatches = () => batches.map((events) => uploadUsage(user, events));
 

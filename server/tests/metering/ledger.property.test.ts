@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import type { UsageEvent } from '../../src/usage/schemas.js';
 import { submitFakeReceipt } from '../support/purchases.js';
 import { startTestServer, type TestServer, type TestUser } from '../support/server.js';
-import type { TestSocket } from '../support/socket.js';
+import { HOSTED_MODEL_ID, type TestSocket } from '../support/socket.js';
 import { createUsageEvent, readLedger, uploadUsage } from '../support/usage.js';
 
 const SEED = 20_270_115;
@@ -15,7 +15,7 @@ const PRODUCT_IDS = [
   'satchel.pro.monthly',
 ];
 
-const action = fc.oneof(
+const actionArbitrary = fc.oneof(
   fc.record({ type: fc.constantFrom('reply', 'startReply', 'stopReply', 'repeatUploads') }),
   fc.record({
     type: fc.constant('purchase'),
@@ -26,12 +26,12 @@ const action = fc.oneof(
   fc.record({ type: fc.constant('advanceClock'), days: fc.constantFrom(1, 20, 45) }),
   fc.record({
     type: fc.constant('upload'),
-    modelId: fc.constantFrom('hosted:satchel-pro', 'hosted:satchel-pro', 'local:tiny'),
+    modelId: fc.constantFrom(HOSTED_MODEL_ID, HOSTED_MODEL_ID, 'local:tiny'),
     outputTokens: fc.constantFrom(1, 299_500, 700_000, 3_000_000),
   }),
 );
 
-type Action = typeof action extends fc.Arbitrary<infer Value> ? Value : never;
+type Action = typeof actionArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 interface Scenario {
   server: TestServer;
@@ -74,10 +74,11 @@ async function applyAction(scenario: Scenario, action: Action): Promise<unknown>
 
 test('the balance is never negative and always equals the ledger', async () => {
   const server = await startTestServer();
-  const actions = fc.array(action, { minLength: 20, maxLength: 30 });
+  const planArbitrary = fc.constantFrom('free', 'starter');
+  const sequenceArbitrary = fc.array(actionArbitrary, { minLength: 20, maxLength: 30 });
 
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom('free', 'starter'), actions, async (plan, sequence) => {
+    fc.asyncProperty(planArbitrary, sequenceArbitrary, async (plan, sequence) => {
       const user = await server.createUser({ plan });
       const socket = await user.openSocket();
       const scenario = { server, user, socket, uploadedEvents: [], runningConversationIds: [] };

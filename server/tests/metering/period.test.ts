@@ -10,7 +10,7 @@ test.each([
   ['2027-02-28T10:00Z', '2027-02-28T10:00Z', '2027-03-31T10:00Z'],
   ['2027-04-01T00:00Z', '2027-03-31T10:00Z', '2027-04-30T10:00Z'],
   ['2028-03-01T00:00Z', '2028-02-29T10:00Z', '2028-03-31T10:00Z'],
-])('anchored on 31 January, %s lies between %s and %s', (now, start, end) => {
+])('anchored on 31 January, %s is in the period from %s to %s', (now, start, end) => {
   expect(getPeriod(new Date('2027-01-31T10:00Z'), new Date(now))).toEqual({
     periodStart: new Date(start),
     periodEnd: new Date(end),

@@ -3,8 +3,9 @@ import { describe, expect, test } from 'vitest';
 import { usageEvents } from '../../src/db/schema.js';
 import { submitFakeReceipt } from '../support/purchases.js';
 import { startChat, startTestServer } from '../support/server.js';
-import { FREE_MODEL_ID, openSocket } from '../support/socket.js';
+import { FREE_MODEL_ID, HOSTED_MODEL_ID, openSocket } from '../support/socket.js';
 import {
+  CHAT_PATH,
   formatEvent,
   formatFinalEvents,
   formatTextEvent,
@@ -12,11 +13,10 @@ import {
 } from '../support/upstream.js';
 import { createUsageEvent, readLedger, spendTokens, uploadUsage } from '../support/usage.js';
 
-const CHAT_PATH = '/chat/completions';
-const STARTER_ALLOWANCE = 300_000;
+const STARTER_ALLOWANCE_TOKENS = 300_000;
 
 function createStarterState(unusedAllowanceTokens: number, prepaidTokens = 0) {
-  const usedTokens = STARTER_ALLOWANCE - unusedAllowanceTokens;
+  const usedTokens = STARTER_ALLOWANCE_TOKENS - unusedAllowanceTokens;
   return { plan: 'starter', usedTokens, prepaidTokens } as const;
 }
 
@@ -27,7 +27,7 @@ describe('admission', () => {
   ])('with %i tokens left ends in %j', async (remainingTokens, expectedFrame) => {
     const { socket } = await startChat(createStarterState(remainingTokens));
 
-    expect((await socket.requestReply()).final).toMatchObject(expectedFrame);
+    expect((await socket.requestReply()).finalFrame).toMatchObject(expectedFrame);
   });
 
   test.each([
@@ -46,21 +46,21 @@ describe('admission', () => {
     },
   );
 
-  test('gives balance_reserved when a running reply holds the balance', async () => {
+  test('gives balance_reserved when a running reply has reserved the balance', async () => {
     const { socket } = await startChat(createStarterState(5000));
     await socket.startStreamingReply();
 
-    expect((await socket.requestReply()).final).toMatchObject({ code: 'balance_reserved' });
+    expect((await socket.requestReply()).finalFrame).toMatchObject({ code: 'balance_reserved' });
   });
 
-  test('frees the unspent reservation when a reply ends', async () => {
+  test('releases the unspent reservation when a reply ends', async () => {
     const { socket } = await startChat(createStarterState(5000));
     await socket.stopReply(await socket.startStreamingReply());
 
-    expect((await socket.requestReply()).final.type).toBe('done');
+    expect((await socket.requestReply()).finalFrame.type).toBe('done');
   });
 
-  test('keeps the reservation of a reply that outlasts its lifetime', async () => {
+  test('renews the reservation of a reply that runs past reservedUntil', async () => {
     const timeouts = { reservationRenewalIntervalMs: 10 };
     const { server, socket } = await startChat(createStarterState(5000), { timeouts });
     await socket.startStreamingReply();
@@ -79,9 +79,9 @@ describe('admission', () => {
     const requestId = randomUUID();
     await socket.requestReply({ requestId });
 
-    const { final } = await socket.requestReply({ requestId });
+    const { finalFrame } = await socket.requestReply({ requestId });
 
-    expect(final).toMatchObject({ code: 'duplicate_request', outputTokens: 0 });
+    expect(finalFrame).toMatchObject({ code: 'duplicate_request', outputTokens: 0 });
   });
 
   test('refuses a ninth concurrent reply, on another instance too', async () => {
@@ -89,7 +89,7 @@ describe('admission', () => {
     await Promise.all(Array.from({ length: 8 }, () => socket.startStreamingReply()));
     const otherSocket = await openSocket((await server.startSecondInstance()).url, user.token);
 
-    expect((await otherSocket.requestReply()).final).toMatchObject({ code: 'rate_limited' });
+    expect((await otherSocket.requestReply()).finalFrame).toMatchObject({ code: 'rate_limited' });
   });
 
   test('50 concurrent requests on two instances spend exactly the balance', async () => {
@@ -97,7 +97,7 @@ describe('admission', () => {
     const instances = [server, await server.startSecondInstance()];
     const user = await server.createUser({ plan: 'starter' });
     await submitFakeReceipt(user);
-    await spendTokens(user, STARTER_ALLOWANCE + 1_000_000 - 20_500);
+    await spendTokens(user, STARTER_ALLOWANCE_TOKENS + 1_000_000 - 20_500);
     setReplyTokens(server.upstream, Infinity);
     const sockets = await Promise.all(instances.map(({ url }) => openSocket(url, user.token)));
 
@@ -110,7 +110,9 @@ describe('admission', () => {
     const account = await user.api.getAccount();
     const grantedTokens = server.upstream.requests.map(({ body }) => Number(body.max_tokens));
     expect(grantedTokens.reduce((total, tokens) => total + tokens)).toBe(20_500);
-    expect(replies.reduce((total, { final }) => total + final.outputTokens, 0)).toBe(20_500);
+    expect(replies.reduce((total, { finalFrame }) => total + finalFrame.outputTokens, 0)).toBe(
+      20_500,
+    );
     expect(account).toMatchObject({ remainingTokens: 0, ...(await readLedger(server, account)) });
   });
 });
@@ -120,8 +122,8 @@ describe('settlement', () => {
     const { server, socket } = await startChat(createStarterState(300, 1000));
     setReplyTokens(server.upstream, 500);
 
-    expect((await socket.requestReply()).final.balance).toMatchObject({
-      allowanceUsedTokens: STARTER_ALLOWANCE,
+    expect((await socket.requestReply()).finalFrame.balance).toMatchObject({
+      allowanceUsedTokens: STARTER_ALLOWANCE_TOKENS,
       prepaidTokens: 800,
       remainingTokens: 800,
     });
@@ -131,18 +133,18 @@ describe('settlement', () => {
     const { server, socket } = await startChat(createStarterState(5000));
     server.upstream.setHandler(CHAT_PATH, (c) => c.body(formatFinalEvents(4000)));
 
-    const { final } = await socket.requestReply({ maxOutputTokens: 300 });
+    const { finalFrame } = await socket.requestReply({ maxOutputTokens: 300 });
 
-    expect(final).toMatchObject({ outputTokens: 300, balance: { remainingTokens: 4700 } });
+    expect(finalFrame).toMatchObject({ outputTokens: 300, balance: { remainingTokens: 4700 } });
   });
 
-  test('cuts off an upstream that ignores max_tokens', async () => {
+  test('truncates the reply of an upstream that ignores max_tokens', async () => {
     const { server, socket } = await startChat({ plan: 'pro' });
     server.upstream.setHandler(CHAT_PATH, (c) => c.body(formatTextEvent('a').repeat(100)));
 
     expect(await socket.requestReply({ maxOutputTokens: 3 })).toMatchObject({
       text: 'aaa',
-      final: { finishReason: 'length', outputTokens: 3 },
+      finalFrame: { finishReason: 'length', outputTokens: 3 },
     });
   });
 
@@ -153,7 +155,7 @@ describe('settlement', () => {
     const { server, socket } = await startChat({ plan: 'pro' });
     server.upstream.setHandler(CHAT_PATH, (c) => c.body(chunks.map(formatTextEvent).join('')));
 
-    expect((await socket.requestReply()).final).toMatchObject({
+    expect((await socket.requestReply()).finalFrame).toMatchObject({
       outputTokens,
       balance: { allowanceUsedTokens: outputTokens },
     });
@@ -164,22 +166,22 @@ describe('settlement', () => {
     const events = [formatEvent({ usage: { completion_tokens: 0 } }), formatTextEvent('a')];
     server.upstream.setHandler(CHAT_PATH, (c) => c.body(events.join('')));
 
-    expect((await socket.requestReply()).final.outputTokens).toBe(1);
+    expect((await socket.requestReply()).finalFrame.outputTokens).toBe(1);
   });
 
   test('charges nothing when the upstream fails before any output', async () => {
     const { socket } = await startChat({ plan: 'pro' });
 
-    const { final } = await socket.requestReply({ text: 'error 500' });
+    const { finalFrame } = await socket.requestReply({ text: 'error 500' });
 
-    expect(final.balance?.allowanceUsedTokens).toBe(0);
+    expect(finalFrame.balance?.allowanceUsedTokens).toBe(0);
   });
 
   test('charges the delivered output after a disconnect', async () => {
     const { user, socket } = await startChat({ plan: 'pro' });
     await socket.startStreamingReply();
 
-    socket.socket.terminate();
+    socket.webSocket.terminate();
 
     await expect
       .poll(async () => (await user.api.getAccount()).allowanceUsedTokens)
@@ -192,7 +194,7 @@ describe('settlement', () => {
 
     await server.close();
 
-    const { outputTokens } = (await socket.waitForReply(conversationId)).final;
+    const { outputTokens } = (await socket.waitForReply(conversationId)).finalFrame;
     const { context } = await server.startSecondInstance();
     expect(outputTokens).toBeGreaterThan(0);
     expect(await context.db.select().from(usageEvents)).toMatchObject([
@@ -216,22 +218,20 @@ describe('settlement', () => {
     const id = randomUUID();
     await socket.requestReply({ requestId: id, text: '2+2' });
 
-    const { body } = await uploadUsage(user, [
-      createUsageEvent({ id, modelId: 'hosted:satchel-pro' }),
-    ]);
+    const { body } = await uploadUsage(user, [createUsageEvent({ id, modelId: HOSTED_MODEL_ID })]);
 
     expect(body).toMatchObject({ acceptedIds: [id], account: { allowanceUsedTokens: 5 } });
   });
 
   test('charges a reply that spans a rollover to the period of its reservation', async () => {
     const { server, user, socket } = await startChat({ plan: 'starter', prepaidTokens: 1000 });
-    await spendTokens(user, STARTER_ALLOWANCE - 300);
+    await spendTokens(user, STARTER_ALLOWANCE_TOKENS - 300);
     server.upstream.setHandler(CHAT_PATH, (c) => {
       server.clock.advanceTime({ months: 1 });
       return c.body(formatFinalEvents(500));
     });
 
-    expect((await socket.requestReply()).final.balance).toMatchObject({
+    expect((await socket.requestReply()).finalFrame.balance).toMatchObject({
       allowanceUsedTokens: 0,
       prepaidTokens: 800,
     });

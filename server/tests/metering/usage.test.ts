@@ -1,21 +1,22 @@
 import { expect, test } from 'vitest';
 import type { DailyUsage } from '../../src/usage/schemas.js';
 import { startTestServer, type TestUser } from '../support/server.js';
+import { HOSTED_MODEL_ID } from '../support/socket.js';
 import { createUsageEvent, uploadUsage } from '../support/usage.js';
 
-const HOSTED = { modelId: 'hosted:satchel-pro' };
+const HOSTED_FIELDS = { modelId: HOSTED_MODEL_ID };
 
 async function createStarterUser(): Promise<TestUser> {
   return (await startTestServer()).createUser({ plan: 'starter', prepaidTokens: 1000 });
 }
 
-async function getDays(user: TestUser, query: string): Promise<DailyUsage[]> {
+async function getDailyUsage(user: TestUser, query: string): Promise<DailyUsage[]> {
   return (await user.api.request<{ days: DailyUsage[] }>(`GET /usage?${query}`)).body.days;
 }
 
-test('counts a batch that is sent 20 times at once a single time', async () => {
+test('counts 20 concurrent uploads of one batch once', async () => {
   const user = await createStarterUser();
-  const events = [createUsageEvent(), createUsageEvent(HOSTED)];
+  const events = [createUsageEvent(), createUsageEvent(HOSTED_FIELDS)];
 
   const responses = await Promise.all(Array.from({ length: 20 }, () => uploadUsage(user, events)));
 
@@ -26,7 +27,7 @@ test('counts a batch that is sent 20 times at once a single time', async () => {
   });
 });
 
-test('counts an id that is repeated in a batch, in either case, once', async () => {
+test('counts an id that is repeated in a batch, in upper and lower case, once', async () => {
   const user = await createStarterUser();
   const event = createUsageEvent();
 
@@ -45,7 +46,7 @@ test.each(['local:tiny', 'ollama:llama3:8b', 'openrouter:vendor/model'])(
 );
 
 test('charges a hosted event no further than a zero balance', async () => {
-  const event = createUsageEvent({ ...HOSTED, outputTokens: 900_000 });
+  const event = createUsageEvent({ ...HOSTED_FIELDS, outputTokens: 900_000 });
 
   const { body } = await uploadUsage(await createStarterUser(), [event]);
 
@@ -83,7 +84,7 @@ test.each([
   expect((await uploadUsage(await createStarterUser(), events)).status).toBe(expectedStatus);
 });
 
-test('keeps equal ids of two accounts apart', async () => {
+test('stores the same event id separately for two accounts', async () => {
   const server = await startTestServer();
   const [user, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
   const event = createUsageEvent();
@@ -91,8 +92,8 @@ test('keeps equal ids of two accounts apart', async () => {
 
   await uploadUsage(user, [{ ...event, outputTokens: 7 }]);
 
-  expect(await getDays(user, 'dayCount=1')).toMatchObject([{ local: 7 }]);
-  expect(await getDays(otherUser, 'dayCount=1')).toMatchObject([{ local: 100 }]);
+  expect(await getDailyUsage(user, 'dayCount=1')).toMatchObject([{ local: 7 }]);
+  expect(await getDailyUsage(otherUser, 'dayCount=1')).toMatchObject([{ local: 100 }]);
 });
 
 test('totals each day by source', async () => {
@@ -100,11 +101,11 @@ test('totals each day by source', async () => {
   await uploadUsage(user, [
     createUsageEvent(),
     createUsageEvent(),
-    createUsageEvent({ ...HOSTED, occurredAt: '2027-01-13T00:00:00Z' }),
+    createUsageEvent({ ...HOSTED_FIELDS, occurredAt: '2027-01-13T00:00:00Z' }),
     createUsageEvent({ occurredAt: '2027-01-12T23:59:59Z' }),
   ]);
 
-  expect(await getDays(user, 'dayCount=3')).toEqual([
+  expect(await getDailyUsage(user, 'dayCount=3')).toEqual([
     { date: '2027-01-13', local: 0, ollama: 0, hosted: 100, openrouter: 0 },
     { date: '2027-01-14', local: 0, ollama: 0, hosted: 0, openrouter: 0 },
     { date: '2027-01-15', local: 200, ollama: 0, hosted: 0, openrouter: 0 },
@@ -115,14 +116,14 @@ test('splits days at the given UTC offset', async () => {
   const user = await createStarterUser();
   await uploadUsage(user, [createUsageEvent({ occurredAt: '2027-01-14T23:30:00Z' })]);
 
-  const days = await getDays(user, 'dayCount=1&utcOffsetMinutes=60');
+  const days = await getDailyUsage(user, 'dayCount=1&utcOffsetMinutes=60');
 
   expect(days).toMatchObject([{ date: '2027-01-15', local: 100 }]);
 });
 
-test('counts an event from the future today', async () => {
+test('counts an event with a future occurredAt on the current day', async () => {
   const user = await createStarterUser();
   await uploadUsage(user, [createUsageEvent({ occurredAt: '2099-01-01T00:00:00Z' })]);
 
-  expect(await getDays(user, 'dayCount=1')).toMatchObject([{ local: 100 }]);
+  expect(await getDailyUsage(user, 'dayCount=1')).toMatchObject([{ local: 100 }]);
 });

@@ -44,13 +44,13 @@ test.each([
   expect((await findModel(server, FREE_IMAGE_MODEL_ID))?.access).toBe(access);
 });
 
-test('gives a speech model its voices and its best format', async () => {
+test('gives a speech model its voices and its preferred format', async () => {
   const model = await findModel(await startTestServer(), 'openrouter:scripted/speech');
 
   expect(model?.speech).toEqual({ voices: ['alloy', 'coral'], format: 'wav' });
 });
 
-test('asks OpenRouter for every output modality', async () => {
+test('requests every output modality from OpenRouter', async () => {
   const server = await startTestServer();
   let modalities: string | undefined;
   server.upstream.setHandler(LISTING_PATH, (c, next) => {
@@ -86,9 +86,9 @@ test('lists the hosted models when OpenRouter has never responded', async () => 
   expect((await listModels(server)).map(({ source }) => source)).toEqual(['hosted', 'hosted']);
 });
 
-test('serves the last good listing while OpenRouter is down', async () => {
+test('serves the cached listing while OpenRouter is down', async () => {
   const server = await startTestServer();
-  const goodListing = await listModels(server);
+  const cachedListing = await listModels(server);
   let failureCount = 0;
   server.upstream.setHandler(LISTING_PATH, (c) => {
     failureCount += 1;
@@ -103,12 +103,12 @@ test('serves the last good listing while OpenRouter is down', async () => {
     })
     .toBeGreaterThan(1);
 
-  expect(await listModels(server)).toEqual(goodListing);
+  expect(await listModels(server)).toEqual(cachedListing);
 });
 
 test('drops a model that OpenRouter no longer lists', async () => {
   const server = await startTestServer();
-  await listModels(server);
+  expect(await findModel(server, FREE_MODEL_ID)).toBeDefined();
   server.upstream.setHandler(LISTING_PATH, (c) => c.json({ data: OPENROUTER_ENTRIES.slice(1) }));
 
   server.clock.advanceTime({ minutes: 15 });

@@ -2,22 +2,22 @@ import { expect, test } from 'vitest';
 import type { OpenRouterEntry } from '../../src/models/openrouter-listing.js';
 import { isUsable, toModel } from '../../src/models/openrouter-model.js';
 
-const CHAT = '/api/v1/chat/completions';
-const NO_PRICE = { prompt: '0', completion: '0' };
+const CHAT_ENDPOINT = '/api/v1/chat/completions';
+const ZERO_PRICING = { prompt: '0', completion: '0' };
 
 function createEntry(fields: Partial<OpenRouterEntry> & { inputs?: string[]; outputs?: string[] }) {
   const { inputs = ['text'], outputs = ['text'] } = fields;
   const architecture = { input_modalities: inputs, output_modalities: outputs };
-  return { id: 'vendor/model', name: 'Model', architecture, pricing: NO_PRICE, ...fields };
+  return { id: 'vendor/model', name: 'Model', architecture, pricing: ZERO_PRICING, ...fields };
 }
 
 test.each([
-  ['vendor/model:free', NO_PRICE, 'free'],
-  ['openrouter/free', NO_PRICE, 'free'],
-  ['vendor/model:free', { ...NO_PRICE, discount: 0.5 }, 'free'],
-  ['vendor/model', NO_PRICE, 'byok'],
-  ['vendor/model:free', { ...NO_PRICE, request: '0.04' }, 'byok'],
-  ['vendor/model:free', { ...NO_PRICE, overrides: [{ prompt: '0.000001' }] }, 'byok'],
+  ['vendor/model:free', ZERO_PRICING, 'free'],
+  ['openrouter/free', ZERO_PRICING, 'free'],
+  ['vendor/model:free', { ...ZERO_PRICING, discount: 0.5 }, 'free'],
+  ['vendor/model', ZERO_PRICING, 'byok'],
+  ['vendor/model:free', { ...ZERO_PRICING, request: '0.04' }, 'byok'],
+  ['vendor/model:free', { ...ZERO_PRICING, overrides: [{ prompt: '0.000001' }] }, 'byok'],
   ['openrouter/auto', { prompt: '-1', completion: '-1' }, 'byok'],
 ])('gives %s with pricing %j the access %s', (id, pricing, expectedAccess) => {
   expect(toModel(createEntry({ id, pricing })).access).toBe(expectedAccess);
@@ -29,7 +29,7 @@ test.each([
     { promptUsdPerMillion: 0.25, completionUsdPerMillion: 15 },
   ],
   [{ prompt: '-1', completion: '-1' }, null],
-  [{ ...NO_PRICE, request: '0.1' }, null],
+  [{ ...ZERO_PRICING, request: '0.1' }, null],
 ])('converts pricing %j to price %j', (pricing, expectedPrice) => {
   expect(toModel(createEntry({ pricing })).price).toEqual(expectedPrice);
 });
@@ -47,10 +47,10 @@ test.each([
 
 test.each([
   [['image'], ['/api/v1/images'], 'image', 'images', false],
-  [['image', 'text'], [CHAT, '/api/v1/images'], 'image', 'images', true],
-  [['text', 'image'], [CHAT], 'image', 'chat', true],
+  [['image', 'text'], [CHAT_ENDPOINT, '/api/v1/images'], 'image', 'images', true],
+  [['text', 'image'], [CHAT_ENDPOINT], 'image', 'chat', true],
   [['speech'], ['/api/v1/audio/speech'], 'audio', 'speech', false],
-  [['text', 'audio'], [CHAT], 'audio', 'chat', true],
+  [['text', 'audio'], [CHAT_ENDPOINT], 'audio', 'chat', true],
   [['video'], undefined, 'video', 'videos', false],
 ])(
   'maps outputs %j at endpoints %j to %s through %s',
@@ -71,6 +71,6 @@ test.each([
   [{ endpoints: ['/api/v1/batches'] }, false],
   [{ outputs: ['embeddings'] }, false],
   [{ inputs: ['audio'] }, false],
-])('finds the usability of %j to be %s', (fields, expectedUsability) => {
+])('isUsable for an entry with %j is %s', (fields, expectedUsability) => {
   expect(isUsable(createEntry(fields), new Date('2027-01-15'))).toBe(expectedUsability);
 });

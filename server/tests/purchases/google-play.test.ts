@@ -6,7 +6,7 @@ import { submitReceipt } from '../support/purchases.js';
 import { startTestServer } from '../support/server.js';
 import { startMockGooglePlay } from './mock-google-play.js';
 
-const TOKEN = 'token.1';
+const PURCHASE_TOKEN = 'token.1';
 const FIRST_EXPIRY = '2027-02-15T12:00:00.000Z';
 const SECOND_EXPIRY = '2027-03-15T12:00:00.000Z';
 
@@ -23,10 +23,15 @@ async function startGooglePlay() {
       consumptionState: 0,
       obfuscatedExternalAccountId: user.id,
     };
-    store.packByToken.set(TOKEN, { ...defaults, ...fields });
+    store.packByToken.set(PURCHASE_TOKEN, { ...defaults, ...fields });
   }
 
-  function setSubscription(state: string, itemFields = {}, fields = {}, token = TOKEN): void {
+  function setSubscription(
+    state: string,
+    itemFields = {},
+    fields = {},
+    token = PURCHASE_TOKEN,
+  ): void {
     const item = { productId: 'satchel.pro.monthly', expiryTime: FIRST_EXPIRY };
     store.subscriptionByToken.set(token, {
       subscriptionState: `SUBSCRIPTION_STATE_${state}`,
@@ -44,19 +49,21 @@ async function startGooglePlay() {
     return user.api.getAccount();
   }
 
-  const submit = (token = TOKEN) => submitReceipt(user, 'google_play', token);
-  return { store, clock, user, setPack, setSubscription, submit, getAccountAfterMaintenance };
+  const submitToken = (token = PURCHASE_TOKEN) => submitReceipt(user, 'google_play', token);
+  return { store, clock, user, setPack, setSubscription, submitToken, getAccountAfterMaintenance };
 }
 
 describe('a pack', () => {
   test('is credited and then consumed', async () => {
-    const { store, setPack, submit } = await startGooglePlay();
+    const { store, setPack, submitToken } = await startGooglePlay();
     setPack();
 
-    const { body } = await submit();
+    const { body } = await submitToken();
 
     expect(body.account.prepaidTokens).toBe(1_000_000);
-    expect(store.actions).toEqual([`products/satchel.tokens.1m/tokens/${TOKEN}:consume`]);
+    expect(store.postedPaths).toEqual([
+      `products/satchel.tokens.1m/tokens/${PURCHASE_TOKEN}:consume`,
+    ]);
   });
 
   test.each([
@@ -65,13 +72,13 @@ describe('a pack', () => {
   ])(
     'in purchaseState %i is %s, and neither credited nor consumed',
     async (purchaseState, status) => {
-      const { store, setPack, submit } = await startGooglePlay();
+      const { store, setPack, submitToken } = await startGooglePlay();
       setPack({ purchaseState });
 
-      const { body } = await submit();
+      const { body } = await submitToken();
 
       expect(body).toMatchObject({ purchase: { status }, account: { prepaidTokens: 0 } });
-      expect(store.actions).toEqual([]);
+      expect(store.postedPaths).toEqual([]);
     },
   );
 
@@ -79,48 +86,48 @@ describe('a pack', () => {
     [{ purchaseType: 0 }, 'invalid_receipt'],
     [{ obfuscatedExternalAccountId: randomUUID() }, 'receipt_account_mismatch'],
   ])('with %o gives %s', async (fields, code) => {
-    const { setPack, submit } = await startGooglePlay();
+    const { setPack, submitToken } = await startGooglePlay();
     setPack(fields);
 
-    expect((await submit()).body.error?.code).toBe(code);
+    expect((await submitToken()).body.error?.code).toBe(code);
   });
 
-  test.each(['unknown', '..', `unknown/../${TOKEN}`])(
+  test.each(['unknown', '..', `unknown/../${PURCHASE_TOKEN}`])(
     'with token "%s" is refused',
     async (token) => {
-      const { setPack, submit } = await startGooglePlay();
+      const { setPack, submitToken } = await startGooglePlay();
       setPack();
 
-      expect((await submit(token)).body.error?.code).toBe('invalid_receipt');
+      expect((await submitToken(token)).body.error?.code).toBe('invalid_receipt');
     },
   );
 
-  test('is not declared invalid while the store is down', async () => {
-    const { store, submit } = await startGooglePlay();
+  test('gives service_unavailable while the store is down', async () => {
+    const { store, submitToken } = await startGooglePlay();
     store.failingMethods = ['GET'];
 
-    expect((await submit()).body.error?.code).toBe('service_unavailable');
+    expect((await submitToken()).body.error?.code).toBe('service_unavailable');
   });
 
   test('is consumed by a retry after consuming failed, and credited once', async () => {
-    const { store, setPack, submit } = await startGooglePlay();
+    const { store, setPack, submitToken } = await startGooglePlay();
     setPack();
     store.failingMethods = ['POST'];
-    await submit();
+    await submitToken();
     store.failingMethods = [];
 
-    const { body } = await submit();
+    const { body } = await submitToken();
 
     expect(body.account.prepaidTokens).toBe(1_000_000);
-    expect(store.actions).toHaveLength(1);
+    expect(store.postedPaths).toHaveLength(1);
   });
 
-  test('is withdrawn when a later page of the voided list names it', async () => {
-    const { store, setPack, submit, getAccountAfterMaintenance } = await startGooglePlay();
+  test('is debited when a later page of the voided purchases contains it', async () => {
+    const { store, setPack, submitToken, getAccountAfterMaintenance } = await startGooglePlay();
     setPack();
-    await submit();
+    await submitToken();
 
-    store.voidedPurchases = ['other', TOKEN].map((purchaseToken) => ({
+    store.voidedPurchases = ['other', PURCHASE_TOKEN].map((purchaseToken) => ({
       purchaseToken,
       orderId: 'o',
     }));
@@ -131,14 +138,14 @@ describe('a pack', () => {
 
 describe('a subscription', () => {
   test('is granted and then acknowledged', async () => {
-    const { store, setSubscription, submit } = await startGooglePlay();
+    const { store, setSubscription, submitToken } = await startGooglePlay();
     setSubscription('ACTIVE');
 
-    const { body } = await submit();
+    const { body } = await submitToken();
 
     expect(body.account).toMatchObject({ plan: 'pro', planExpiresAt: FIRST_EXPIRY });
-    expect(store.actions).toEqual([
-      `subscriptions/satchel.pro.monthly/tokens/${TOKEN}:acknowledge`,
+    expect(store.postedPaths).toEqual([
+      `subscriptions/satchel.pro.monthly/tokens/${PURCHASE_TOKEN}:acknowledge`,
     ]);
   });
 
@@ -151,19 +158,19 @@ describe('a subscription', () => {
     ['EXPIRED', 'free'],
     ['PENDING_PURCHASE_CANCELED', 'free'],
   ])('in state %s gives plan %s', async (state, expectedPlan) => {
-    const { setSubscription, submit } = await startGooglePlay();
+    const { setSubscription, submitToken } = await startGooglePlay();
     setSubscription(state);
 
-    expect((await submit()).body.account.plan).toBe(expectedPlan);
+    expect((await submitToken()).body.account.plan).toBe(expectedPlan);
   });
 
   test('that was pending is listed once after its payment', async () => {
-    const { user, setSubscription, submit } = await startGooglePlay();
+    const { user, setSubscription, submitToken } = await startGooglePlay();
     setSubscription('PENDING', { latestSuccessfulOrderId: undefined, expiryTime: undefined });
-    await submit();
+    await submitToken();
 
     setSubscription('ACTIVE');
-    await submit();
+    await submitToken();
 
     expect((await user.api.request('GET /purchases')).body).toMatchObject({
       purchases: [{ status: 'paid' }],
@@ -171,9 +178,9 @@ describe('a subscription', () => {
   });
 
   test('is extended when the check at expiry finds a renewal', async () => {
-    const { setSubscription, submit, getAccountAfterMaintenance } = await startGooglePlay();
+    const { setSubscription, submitToken, getAccountAfterMaintenance } = await startGooglePlay();
     setSubscription('ACTIVE');
-    await submit();
+    await submitToken();
 
     setSubscription('ACTIVE', { expiryTime: SECOND_EXPIRY, latestSuccessfulOrderId: 'order-2' });
 
@@ -184,9 +191,9 @@ describe('a subscription', () => {
   });
 
   test('ends when the check at expiry finds no renewal', async () => {
-    const { setSubscription, submit, getAccountAfterMaintenance } = await startGooglePlay();
+    const { setSubscription, submitToken, getAccountAfterMaintenance } = await startGooglePlay();
     setSubscription('ACTIVE');
-    await submit();
+    await submitToken();
 
     setSubscription('EXPIRED');
 
@@ -197,37 +204,39 @@ describe('a subscription', () => {
     ['2027-02-16T11:59Z', 'pro'],
     ['2027-02-16T12:00Z', 'free'],
   ])('that cannot be checked since its expiry has at %s plan %s', async (isoTime, expectedPlan) => {
-    const { store, setSubscription, submit, getAccountAfterMaintenance } = await startGooglePlay();
+    const { store, setSubscription, submitToken, getAccountAfterMaintenance } =
+      await startGooglePlay();
     setSubscription('ACTIVE');
-    await submit();
+    await submitToken();
 
     store.failingMethods = ['GET'];
 
     expect((await getAccountAfterMaintenance(isoTime)).plan).toBe(expectedPlan);
   });
 
-  test('retires the purchase that linkedPurchaseToken names', async () => {
-    const { clock, setSubscription, submit } = await startGooglePlay();
+  test('ends the purchase that linkedPurchaseToken names', async () => {
+    const { clock, setSubscription, submitToken } = await startGooglePlay();
     setSubscription('ACTIVE');
-    await submit();
+    await submitToken();
     clock.advanceTime({ days: 1 });
     const item = { productId: 'satchel.starter.monthly', latestSuccessfulOrderId: 'order-2' };
     setSubscription(
       'ACTIVE',
       item,
-      { linkedPurchaseToken: TOKEN, startTime: clock.getNow() },
+      { linkedPurchaseToken: PURCHASE_TOKEN, startTime: clock.getNow() },
       'next',
     );
 
-    expect((await submit('next')).body.account.plan).toBe('starter');
+    expect((await submitToken('next')).body.account.plan).toBe('starter');
   });
 
-  test('ends when the voided list names its order', async () => {
-    const { store, setSubscription, submit, getAccountAfterMaintenance } = await startGooglePlay();
+  test('ends when the voided purchases contain its order', async () => {
+    const { store, setSubscription, submitToken, getAccountAfterMaintenance } =
+      await startGooglePlay();
     setSubscription('ACTIVE');
-    await submit();
+    await submitToken();
 
-    store.voidedPurchases = [{ purchaseToken: TOKEN, orderId: 'order-1' }];
+    store.voidedPurchases = [{ purchaseToken: PURCHASE_TOKEN, orderId: 'order-1' }];
 
     expect((await getAccountAfterMaintenance(START_TIME)).plan).toBe('free');
   });

@@ -23,7 +23,7 @@ export interface MockGooglePlay {
   /** Served one per page. */
   voidedPurchases: { purchaseToken: string; orderId: string }[];
   /** The paths of the consume and acknowledge calls. */
-  actions: string[];
+  postedPaths: string[];
   failingMethods: string[];
 }
 
@@ -50,7 +50,7 @@ function createPurchaseRoutes(mock: MockGooglePlay): Hono {
       });
     })
     .post('/:action{.+}', (c) => {
-      mock.actions.push(c.req.param('action'));
+      mock.postedPaths.push(c.req.param('action'));
       return c.body(null, 204);
     });
 }
@@ -62,7 +62,7 @@ export async function startMockGooglePlay(clock: TestClock): Promise<MockGoogleP
     packByToken: new Map(),
     subscriptionByToken: new Map(),
     voidedPurchases: [],
-    actions: [],
+    postedPaths: [],
     failingMethods: [],
   };
   const app = new Hono()
@@ -76,20 +76,20 @@ export async function startMockGooglePlay(clock: TestClock): Promise<MockGoogleP
       `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`,
       createPurchaseRoutes(mock),
     );
-  const served = await serveApp(app.fetch);
-  onTestFinished(() => served.close());
+  const httpServer = await serveApp(app.fetch);
+  onTestFinished(() => httpServer.close());
 
   const serviceAccountFile = join(createTemporaryDirectory(), 'service-account.json');
   const serviceAccount = {
     client_email: CLIENT_EMAIL,
     private_key: privateKey.export({ type: 'pkcs8', format: 'pem' }),
-    token_uri: `${served.url}/token`,
+    token_uri: `${httpServer.url}/token`,
   };
   writeFileSync(serviceAccountFile, JSON.stringify(serviceAccount));
   mock.environment = {
     GOOGLE_PLAY_PACKAGE_NAME: PACKAGE_NAME,
     GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: serviceAccountFile,
-    GOOGLE_PLAY_BASE_URL: served.url,
+    GOOGLE_PLAY_BASE_URL: httpServer.url,
   };
   return mock;
 }

@@ -3,7 +3,7 @@ import { submitFakeReceipt, submitReceipt } from '../support/purchases.js';
 import { startTestServer, type TestUser } from '../support/server.js';
 import { spendTokens } from '../support/usage.js';
 
-const transactionId = 'transaction-1';
+const TRANSACTION_ID = 'transaction-1';
 
 async function createUser(): Promise<TestUser> {
   return (await startTestServer()).createUser();
@@ -17,7 +17,9 @@ describe('a token pack', () => {
   test('is credited once for ten concurrent submissions', async () => {
     const user = await createUser();
 
-    await Promise.all(Array.from({ length: 10 }, () => submitFakeReceipt(user, { transactionId })));
+    await Promise.all(
+      Array.from({ length: 10 }, () => submitFakeReceipt(user, { transactionId: TRANSACTION_ID })),
+    );
 
     expect(await getPrepaidTokens(user)).toBe(1_000_000);
   });
@@ -31,11 +33,11 @@ describe('a token pack', () => {
     },
   );
 
-  test('is credited when it turns from pending to paid', async () => {
+  test('is credited when it changes from pending to paid', async () => {
     const user = await createUser();
-    await submitFakeReceipt(user, { transactionId, status: 'pending' });
+    await submitFakeReceipt(user, { transactionId: TRANSACTION_ID, status: 'pending' });
 
-    await submitFakeReceipt(user, { transactionId, status: 'paid' });
+    await submitFakeReceipt(user, { transactionId: TRANSACTION_ID, status: 'paid' });
 
     expect(await getPrepaidTokens(user)).toBe(1_000_000);
   });
@@ -85,10 +87,10 @@ describe('a token pack', () => {
 
   test('is not credited again by a replay after its refund', async () => {
     const user = await createUser();
-    await submitFakeReceipt(user, { transactionId });
-    await submitFakeReceipt(user, { transactionId, status: 'refunded' });
+    await submitFakeReceipt(user, { transactionId: TRANSACTION_ID });
+    await submitFakeReceipt(user, { transactionId: TRANSACTION_ID, status: 'refunded' });
 
-    await submitFakeReceipt(user, { transactionId });
+    await submitFakeReceipt(user, { transactionId: TRANSACTION_ID });
 
     expect(await getPrepaidTokens(user)).toBe(0);
   });
@@ -101,7 +103,7 @@ describe('a subscription', () => {
     expect((await submitFakeReceipt(await createUser(), receipt)).body.account.plan).toBe('free');
   });
 
-  test('upgrade applies at once and keeps the tokens used', async () => {
+  test('upgrade applies immediately and keeps the tokens used', async () => {
     const server = await startTestServer();
     const user = await server.createUser();
     await submitFakeReceipt(user, { productId: 'satchel.starter.monthly' });

@@ -5,11 +5,11 @@ import { grantPlan } from '../../src/account/accounts.js';
 import { smsParts } from '../../src/db/schema.js';
 import { encodeMessage } from '../../src/sms/encode-message.js';
 import { NOTICES } from '../../src/sms/notices.js';
-import { PHONE_NUMBER, startLinkedSms, startSmsServer } from '../support/sms.js';
+import { PHONE_NUMBER, startLinkedSmsServer, startSmsServer } from '../support/sms.js';
 
 const LONG_TEXT = `echo ${'déjà vu 🌞 '.repeat(15)}fin`;
 
-function encodeInbound(text: string): PduFields[] {
+function encodeInboundText(text: string): PduFields[] {
   return encodeMessage({ from: PHONE_NUMBER, to: '+1', text });
 }
 
@@ -26,14 +26,14 @@ function createUcs2Pdu(header: number[], text: string, fields: PduFields = {}): 
 }
 
 describe('an answer', () => {
-  test('in French with an emoji arrives whole over several parts', async () => {
-    const { exchangeText } = await startLinkedSms();
+  test('in French with an emoji arrives complete in several parts', async () => {
+    const { exchangeText } = await startLinkedSmsServer();
 
     expect(await exchangeText('Bonjour !')).toMatchObject({ text: FRENCH_TEXT, partCount: 4 });
   });
 
   test('is metered', async () => {
-    const { user, exchangeText } = await startLinkedSms();
+    const { user, exchangeText } = await startLinkedSmsServer();
 
     await exchangeText('2+2');
 
@@ -41,13 +41,13 @@ describe('an answer', () => {
   });
 
   test('has no Markdown', async () => {
-    const { exchangeText } = await startLinkedSms();
+    const { exchangeText } = await startLinkedSmsServer();
 
     expect((await exchangeText('think')).text).toBe('The train averages 90 km/h.');
   });
 
-  test('is cut to six parts', async () => {
-    const { exchangeText } = await startLinkedSms();
+  test('is truncated to six parts', async () => {
+    const { exchangeText } = await startLinkedSmsServer();
 
     const { text, partCount } = await exchangeText(`echo ${'word '.repeat(300)}`);
 
@@ -55,20 +55,20 @@ describe('an answer', () => {
   });
 
   test('is replaced by a notice when the balance is empty', async () => {
-    const { exchangeText } = await startLinkedSms({ plan: 'starter', usedTokens: 300_000 });
+    const { exchangeText } = await startLinkedSmsServer({ plan: 'starter', usedTokens: 300_000 });
 
     expect((await exchangeText('2+2')).text).toBe(NOTICES.noTokens);
   });
 
   test('is replaced by a notice when the upstream fails', async () => {
-    const { exchangeText } = await startLinkedSms();
+    const { exchangeText } = await startLinkedSmsServer();
 
     expect((await exchangeText('error 500')).text).toBe(NOTICES.failed);
   });
 
-  test('is replaced by a notice past the daily limit', async () => {
+  test('is replaced by a notice above the daily limit', async () => {
     const environment = { SMS_DAILY_MESSAGE_LIMIT: '1' };
-    const { exchangeText } = await startLinkedSms({ plan: 'pro' }, { environment });
+    const { exchangeText } = await startLinkedSmsServer({ plan: 'pro' }, { environment });
     await exchangeText('first');
 
     expect((await exchangeText('second')).text).toBe(NOTICES.dailyLimit);
@@ -77,29 +77,31 @@ describe('an answer', () => {
 
 describe('an inbound text', () => {
   test('is assembled from parts that arrive out of order on two instances', async () => {
-    const { server, center, waitForResponse } = await startLinkedSms();
+    const { server, smsCenter, waitForResponse } = await startLinkedSmsServer();
     await server.startSecondInstance();
-    await expect.poll(() => center.boundSessions.size).toBe(2);
-    const sessions = [...center.boundSessions];
+    await expect.poll(() => smsCenter.boundSessions.size).toBe(2);
+    const sessions = [...smsCenter.boundSessions];
 
-    const parts = encodeInbound(LONG_TEXT).reverse();
-    await Promise.all(parts.map((fields, index) => center.deliverPdu(fields, sessions[index % 2])));
+    const parts = encodeInboundText(LONG_TEXT).reverse();
+    await Promise.all(
+      parts.map((fields, index) => smsCenter.deliverPdu(fields, sessions[index % 2])),
+    );
 
     expect((await waitForResponse()).text).toBe(LONG_TEXT);
   });
 
   test('leaves no part in the database once it is complete', async () => {
-    const { server, exchangeText } = await startLinkedSms();
+    const { server, exchangeText } = await startLinkedSmsServer();
 
     await exchangeText(LONG_TEXT);
 
     expect(await server.context.db.$count(smsParts)).toBe(0);
   });
 
-  const sar = { sar_msg_ref_num: 7, sar_total_segments: 2 };
+  const sarFields = { sar_msg_ref_num: 7, sar_total_segments: 2 };
   test.each([
     [
-      'a 16-bit reference and a divided surrogate pair',
+      'a 16-bit reference and a split surrogate pair',
       [
         createUcs2Pdu([6, 8, 4, 1, 2, 2, 1], 'echo \ud83c'),
         createUcs2Pdu([6, 8, 4, 1, 2, 2, 2], '\udf1e'),
@@ -108,31 +110,31 @@ describe('an inbound text', () => {
     [
       'SAR parameters',
       [
-        createUcs2Pdu([], 'echo ', { ...sar, sar_segment_seqnum: 1 }),
-        createUcs2Pdu([], '🌞', { ...sar, sar_segment_seqnum: 2 }),
+        createUcs2Pdu([], 'echo ', { ...sarFields, sar_segment_seqnum: 1 }),
+        createUcs2Pdu([], '🌞', { ...sarFields, sar_segment_seqnum: 2 }),
       ],
     ],
     ['message_payload', [createUcs2Pdu([], '', { message_payload: 'echo 🌞' })]],
   ])('is read with %s', async (_description, pdus) => {
-    const { center, waitForResponse } = await startLinkedSms();
+    const { smsCenter, waitForResponse } = await startLinkedSmsServer();
 
-    for (const fields of pdus) await center.deliverPdu(fields);
+    for (const fields of pdus) await smsCenter.deliverPdu(fields);
 
     expect((await waitForResponse()).text).toBe('echo 🌞');
   });
 
   test('that is redelivered is answered and charged once', async () => {
-    const { server, center, exchangeText, listResponses } = await startLinkedSms();
+    const { server, smsCenter, exchangeText, listResponses } = await startLinkedSmsServer();
     await exchangeText('2+2');
 
-    await center.deliverText(PHONE_NUMBER, '2+2');
+    await smsCenter.deliverText(PHONE_NUMBER, '2+2');
     await server.close();
 
     expect([listResponses().length, server.upstream.requests.length]).toEqual([1, 1]);
   });
 
   test('that is repeated after 10 minutes is answered again', async () => {
-    const { server, exchangeText } = await startLinkedSms();
+    const { server, exchangeText } = await startLinkedSmsServer();
     await exchangeText('2+2');
 
     server.clock.advanceTime({ minutes: 10 });
@@ -142,28 +144,28 @@ describe('an inbound text', () => {
 
   // Closing the server waits for its responses, so an empty list afterwards is final.
   test('that is a delivery receipt gets no response', async () => {
-    const { server, center, listResponses } = await startLinkedSms();
+    const { server, smsCenter, listResponses } = await startLinkedSmsServer();
 
-    await center.deliverPdu(createUcs2Pdu([], 'id:1 stat:DELIVRD', { esm_class: 0x04 }));
+    await smsCenter.deliverPdu(createUcs2Pdu([], 'id:1 stat:DELIVRD', { esm_class: 0x04 }));
     await server.close();
 
     expect(listResponses()).toEqual([]);
   });
 
   test('from an unknown number gets no response and no model call', async () => {
-    const { server, center, listResponses } = await startSmsServer();
+    const { server, smsCenter, listResponses } = await startSmsServer();
 
-    await center.deliverText(PHONE_NUMBER, '2+2');
+    await smsCenter.deliverText(PHONE_NUMBER, '2+2');
     await server.close();
 
     expect([listResponses(), server.upstream.requests]).toEqual([[], []]);
   });
 
   test('gets no response after a downgrade', async () => {
-    const { server, center, user, listResponses } = await startLinkedSms();
+    const { server, smsCenter, user, listResponses } = await startLinkedSmsServer();
     await grantPlan(server.context, user.id, 'starter');
 
-    await center.deliverText(PHONE_NUMBER, '2+2');
+    await smsCenter.deliverText(PHONE_NUMBER, '2+2');
     await server.close();
 
     expect(listResponses()).toEqual([]);
@@ -172,18 +174,18 @@ describe('an inbound text', () => {
 
 describe('keywords', () => {
   test('STOP is confirmed once and suppresses answers', async () => {
-    const { server, center, exchangeText, listResponses } = await startLinkedSms();
+    const { server, smsCenter, exchangeText, listResponses } = await startLinkedSmsServer();
 
     await exchangeText(' Stop ');
-    await center.deliverText(PHONE_NUMBER, 'UNSUBSCRIBE');
-    await center.deliverText(PHONE_NUMBER, '2+2');
+    await smsCenter.deliverText(PHONE_NUMBER, 'UNSUBSCRIBE');
+    await smsCenter.deliverText(PHONE_NUMBER, '2+2');
     await server.close();
 
     expect(listResponses()).toMatchObject([{ text: NOTICES.stop }]);
   });
 
   test('START restores answers', async () => {
-    const { exchangeText } = await startLinkedSms();
+    const { exchangeText } = await startLinkedSmsServer();
     await exchangeText('STOP');
 
     await exchangeText('start');
@@ -198,7 +200,7 @@ describe('keywords', () => {
   });
 
   test('a keyword inside a sentence is a question', async () => {
-    const { exchangeText } = await startLinkedSms();
+    const { exchangeText } = await startLinkedSmsServer();
 
     expect((await exchangeText('echo stop it')).text).toBe('echo stop it');
   });
@@ -206,31 +208,31 @@ describe('keywords', () => {
 
 describe('the SMPP connection', () => {
   test('is bound again after it drops', async () => {
-    const { center, exchangeText } = await startLinkedSms();
+    const { smsCenter, exchangeText } = await startLinkedSmsServer();
 
-    center.dropConnections();
-    await expect.poll(() => center.boundSessions.size).toBe(1);
+    smsCenter.dropConnections();
+    await expect.poll(() => smsCenter.boundSessions.size).toBe(1);
 
     expect((await exchangeText('2+2')).text).toBe('2 + 2 = 4.');
   });
 
   test('is replaced when enquire_link gets no response', async () => {
-    const { center } = await startSmsServer({
+    const { smsCenter } = await startSmsServer({
       timeouts: { smppEnquireIntervalMs: 20, smppResponseMs: 1000 },
     });
-    const [silentSession] = center.boundSessions;
+    const [unresponsiveSession] = smsCenter.boundSessions;
 
-    silentSession?.removeAllListeners('enquire_link');
+    unresponsiveSession?.removeAllListeners('enquire_link');
 
     await expect
-      .poll(() => [...center.boundSessions].some((session) => session !== silentSession))
+      .poll(() => [...smsCenter.boundSessions].some((session) => session !== unresponsiveSession))
       .toBe(true);
   });
 
   test('submits a part again after throttling', async () => {
-    const { center, exchangeText } = await startLinkedSms();
+    const { smsCenter, exchangeText } = await startLinkedSmsServer();
 
-    center.submitStatuses.push(0, smpp.ESME_RTHROTTLED, smpp.ESME_RMSGQFUL);
+    smsCenter.submitStatuses.push(0, smpp.ESME_RTHROTTLED, smpp.ESME_RMSGQFUL);
 
     expect((await exchangeText('Bonjour')).text).toBe(FRENCH_TEXT);
   });

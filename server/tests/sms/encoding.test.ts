@@ -35,14 +35,14 @@ test('starts each part with a concatenation header of one reference', () => {
 });
 
 test('never truncates to more than maxPartCount parts or inside a surrogate pair', () => {
-  const text = fc.string({
+  const textArbitrary = fc.string({
     unit: fc.constantFrom('a', ' ', '€', 'é', '🌞'),
     maxLength: 400,
     size: 'max',
   });
 
   fc.assert(
-    fc.property(text, (input) => {
+    fc.property(textArbitrary, (input) => {
       const parts = splitText(truncateText(input, 2));
       return parts.length <= 2 && parts.every((part) => !/\p{Cs}/u.test(part));
     }),

@@ -2,9 +2,9 @@ import { expect, test } from 'vitest';
 import { BRIDGE_NUMBER } from '../../dev/sms/sms-center.js';
 import { listDevices } from '../support/devices.js';
 import { startTestServer, type TestUser } from '../support/server.js';
-import { PHONE_NUMBER, startLinkedSms, startSmsServer } from '../support/sms.js';
+import { PHONE_NUMBER, startLinkedSmsServer, startSmsServer } from '../support/sms.js';
 
-const PRO = { plan: 'pro' } as const;
+const PRO_ACCOUNT = { plan: 'pro' } as const;
 const INVALID_DESTINATION_STATUS = 0x0b;
 
 function requestVerification(user: TestUser, phoneNumber = PHONE_NUMBER) {
@@ -15,12 +15,12 @@ function confirmCode(user: TestUser, code: string) {
   return user.api.request('POST /sms/confirmation', { code });
 }
 
-test('links a number, as people type it, with the texted code', async () => {
-  const { server, center } = await startSmsServer();
-  const user = await server.createUser(PRO);
+test('links a formatted number with the code sent to it', async () => {
+  const { server, smsCenter } = await startSmsServer();
+  const user = await server.createUser(PRO_ACCOUNT);
   await requestVerification(user, '+33 (0)1 99 00 12 34');
 
-  const { body } = await confirmCode(user, center.listMessages(PHONE_NUMBER)[0]?.code ?? '');
+  const { body } = await confirmCode(user, smsCenter.listMessages(PHONE_NUMBER)[0]?.code ?? '');
 
   expect(body).toMatchObject({
     device: { kind: 'sms', label: PHONE_NUMBER },
@@ -32,50 +32,50 @@ test.each([
   ['free', PHONE_NUMBER, 'plan_required'],
   ['pro', '12345', 'invalid_phone_number'],
 ] as const)('sends no code on plan %s to %s', async (plan, phoneNumber, code) => {
-  const { server, center } = await startSmsServer();
+  const { server, smsCenter } = await startSmsServer();
 
   const { body } = await requestVerification(await server.createUser({ plan }), phoneNumber);
 
   expect(body.error?.code).toBe(code);
-  expect(center.listMessages()).toEqual([]);
+  expect(smsCenter.listMessages()).toEqual([]);
 });
 
 test('sends no code to a number that sent STOP', async () => {
   const { server, exchangeText } = await startSmsServer();
   await exchangeText('STOP');
 
-  const { body } = await requestVerification(await server.createUser(PRO));
+  const { body } = await requestVerification(await server.createUser(PRO_ACCOUNT));
 
   expect(body.error?.code).toBe('invalid_phone_number');
 });
 
-test('sends at most five codes an hour to one number', async () => {
-  const { server, center } = await startSmsServer();
-  const user = await server.createUser(PRO);
+test('sends at most five codes per hour to one number', async () => {
+  const { server, smsCenter } = await startSmsServer();
+  const user = await server.createUser(PRO_ACCOUNT);
 
   await Promise.all(Array.from({ length: 7 }, () => requestVerification(user)));
 
-  expect(center.listMessages()).toHaveLength(5);
+  expect(smsCenter.listMessages()).toHaveLength(5);
 });
 
 test('reports a text that the SMS center refuses', async () => {
-  const { server, center } = await startSmsServer();
-  center.submitStatuses.push(INVALID_DESTINATION_STATUS);
+  const { server, smsCenter } = await startSmsServer();
+  smsCenter.submitStatuses.push(INVALID_DESTINATION_STATUS);
 
-  const { body } = await requestVerification(await server.createUser(PRO));
+  const { body } = await requestVerification(await server.createUser(PRO_ACCOUNT));
 
   expect(body.error?.code).toBe('service_unavailable');
 });
 
 test('is unavailable without SMPP_URL', async () => {
-  const user = await (await startTestServer()).createUser(PRO);
+  const user = await (await startTestServer()).createUser(PRO_ACCOUNT);
 
   expect((await requestVerification(user)).body.error?.code).toBe('feature_unavailable');
 });
 
-test('rejects the right code after five wrong guesses', async () => {
+test('rejects the correct code after five wrong attempts', async () => {
   const { server, requestCode } = await startSmsServer();
-  const user = await server.createUser(PRO);
+  const user = await server.createUser(PRO_ACCOUNT);
   const code = await requestCode(user);
   await Promise.all(Array.from({ length: 5 }, () => confirmCode(user, 'wrong')));
 
@@ -84,7 +84,7 @@ test('rejects the right code after five wrong guesses', async () => {
 
 test('rejects the code after 10 minutes', async () => {
   const { server, requestCode } = await startSmsServer();
-  const user = await server.createUser(PRO);
+  const user = await server.createUser(PRO_ACCOUNT);
   const code = await requestCode(user);
 
   server.clock.advanceTime({ minutes: 10 });
@@ -93,7 +93,7 @@ test('rejects the code after 10 minutes', async () => {
 });
 
 test("a new number replaces the account's previous one", async () => {
-  const { user, linkNumber } = await startLinkedSms();
+  const { user, linkNumber } = await startLinkedSmsServer();
 
   await linkNumber(user, '+33199005678');
 
@@ -101,16 +101,16 @@ test("a new number replaces the account's previous one", async () => {
 });
 
 test('linking a number unlinks it from its previous account', async () => {
-  const { server, user, linkNumber } = await startLinkedSms();
+  const { server, user, linkNumber } = await startLinkedSmsServer();
 
-  await linkNumber(await server.createUser(PRO));
+  await linkNumber(await server.createUser(PRO_ACCOUNT));
 
   expect(await listDevices(user)).toEqual([]);
 });
 
 test('refuses a 61st confirmation from one IP address in an hour', async () => {
   const { server } = await startSmsServer();
-  const user = await server.createUser(PRO);
+  const user = await server.createUser(PRO_ACCOUNT);
 
   const responses = await Promise.all(
     Array.from({ length: 61 }, () => confirmCode(user, '000000')),

@@ -69,8 +69,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   });
   const url = `http://127.0.0.1:${server.port}`;
 
-  let closing: Promise<void> | undefined;
-  const close = () => (closing ??= server.close());
+  let closePromise: Promise<void> | undefined;
+  const close = () => (closePromise ??= server.close());
   onTestFinished(close);
 
   return {
@@ -91,6 +91,11 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     startSecondInstance: () => startTestServer({ ...options, clock, upstream }),
     close,
   };
+}
+
+export async function startServerWithProUser(): Promise<{ server: TestServer; user: TestUser }> {
+  const server = await startTestServer();
+  return { server, user: await server.createUser({ plan: 'pro' }) };
 }
 
 /** Starts a server and opens the socket of a new account. */

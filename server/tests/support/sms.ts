@@ -8,17 +8,18 @@ export const PHONE_NUMBER = '+33199001234';
 
 /** Starts a server that is bound to its own SMS center. */
 export async function startSmsServer(options: TestServerOptions = {}) {
-  const center = await startSmsCenter();
-  onTestFinished(() => center.close());
+  const smsCenter = await startSmsCenter();
+  onTestFinished(() => smsCenter.close());
   const server = await startTestServer({
+    ...options,
     timeouts: { smppRetryDelayMs: 10, ...options.timeouts },
-    environment: { SMPP_URL: center.smppUrl, SMS_NUMBER: BRIDGE_NUMBER, ...options.environment },
+    environment: { SMPP_URL: smsCenter.smppUrl, SMS_NUMBER: BRIDGE_NUMBER, ...options.environment },
   });
-  await expect.poll(() => center.boundSessions.size).toBe(1);
+  await expect.poll(() => smsCenter.boundSessions.size).toBe(1);
 
   async function requestCode(user: TestUser, phoneNumber = PHONE_NUMBER): Promise<string> {
     await user.api.request('POST /sms/verification', { phoneNumber });
-    return center.listMessages(phoneNumber)[0]?.code ?? '';
+    return smsCenter.listMessages(phoneNumber)[0]?.code ?? '';
   }
 
   async function linkNumber(user: TestUser, phoneNumber = PHONE_NUMBER): Promise<void> {
@@ -29,7 +30,7 @@ export async function startSmsServer(options: TestServerOptions = {}) {
 
   /** The texts to PHONE_NUMBER, oldest first, without verification codes. */
   function listResponses(): CenterMessage[] {
-    return center
+    return smsCenter
       .listMessages(PHONE_NUMBER)
       .filter(({ code }) => !code)
       .reverse();
@@ -39,18 +40,26 @@ export async function startSmsServer(options: TestServerOptions = {}) {
     return vi.waitUntil(() => listResponses()[index], { timeout: 20_000, interval: 10 });
   }
 
-  /** Texts the bridge from PHONE_NUMBER and returns the next text to that number. */
+  /** Sends `text` to the bridge from PHONE_NUMBER and returns the next text to that number. */
   async function exchangeText(text: string): Promise<CenterMessage> {
     const responseIndex = listResponses().length;
-    await center.deliverText(PHONE_NUMBER, text);
+    await smsCenter.deliverText(PHONE_NUMBER, text);
     return waitForResponse(responseIndex);
   }
 
-  return { server, center, requestCode, linkNumber, listResponses, waitForResponse, exchangeText };
+  return {
+    server,
+    smsCenter,
+    requestCode,
+    linkNumber,
+    listResponses,
+    waitForResponse,
+    exchangeText,
+  };
 }
 
 /** Also links PHONE_NUMBER to a new account. */
-export async function startLinkedSms(
+export async function startLinkedSmsServer(
   state: AccountState = { plan: 'pro' },
   options?: TestServerOptions,
 ) {

@@ -13,11 +13,16 @@ import {
 export const HOSTED_MODEL_ID = 'hosted:satchel-pro';
 export const FREE_MODEL_ID = 'openrouter:scripted/chat:free';
 export const FREE_IMAGE_MODEL_ID = 'openrouter:scripted/image-lite';
+export const CREATE_FILE_TOOL = {
+  name: 'create_file',
+  description: 'Creates a file',
+  parameters: { type: 'object' },
+};
 
 export interface Reply {
   deltas: DeltaFrame[];
   text: string;
-  final: FinalFrame;
+  finalFrame: FinalFrame;
 }
 
 /** A client of `/ws` that validates every received frame against the published schema. */
@@ -25,19 +30,19 @@ export class TestSocket {
   readonly frames: ServerFrame[] = [];
   readonly closeCode: Promise<number>;
 
-  constructor(readonly socket: WebSocket) {
+  constructor(readonly webSocket: WebSocket) {
     // Each awaited reply adds a listener.
-    socket.setMaxListeners(0);
-    socket.on('message', (data: Buffer) => {
+    webSocket.setMaxListeners(0);
+    webSocket.on('message', (data: Buffer) => {
       this.frames.push(serverFrameSchema.parse(JSON.parse(data.toString())));
     });
     // A reset connection is followed by a `close` event, which the tests assert on.
-    socket.on('error', () => undefined);
-    this.closeCode = new Promise((resolve) => socket.on('close', resolve));
+    webSocket.on('error', () => undefined);
+    this.closeCode = new Promise((resolve) => webSocket.on('close', resolve));
   }
 
   sendFrame(frame: object): void {
-    this.socket.send(JSON.stringify(frame));
+    this.webSocket.send(JSON.stringify(frame));
   }
 
   async waitForFrame<Frame extends ServerFrame>(
@@ -46,7 +51,7 @@ export class TestSocket {
     for (;;) {
       const frame = this.frames.find(isMatch);
       if (frame) return frame;
-      await once(this.socket, 'message');
+      await once(this.webSocket, 'message');
     }
   }
 
@@ -68,14 +73,14 @@ export class TestSocket {
   }
 
   async waitForReply(conversationId: string | undefined): Promise<Reply> {
-    const final = await this.waitForFrame(
+    const finalFrame = await this.waitForFrame(
       (frame): frame is FinalFrame =>
         frame.type !== 'delta' && frame.conversationId === conversationId,
     );
     const deltas = this.frames
       .filter((frame) => frame.type === 'delta')
       .filter((frame) => frame.conversationId === conversationId);
-    return { deltas, text: deltas.map((delta) => delta.text ?? '').join(''), final };
+    return { deltas, text: deltas.map((delta) => delta.text ?? '').join(''), finalFrame };
   }
 
   requestReply(fields: Partial<SendFrame> = {}): Promise<Reply> {
@@ -94,10 +99,10 @@ export async function openSocket(
   token?: string,
   options?: ClientOptions,
 ): Promise<TestSocket> {
-  const socket = new WebSocket(`${serverUrl.replace('http', 'ws')}/ws`, options);
-  const testSocket = new TestSocket(socket);
-  onTestFinished(() => socket.terminate());
-  await once(socket, 'open');
+  const webSocket = new WebSocket(`${serverUrl.replace('http', 'ws')}/ws`, options);
+  const testSocket = new TestSocket(webSocket);
+  onTestFinished(() => webSocket.terminate());
+  await once(webSocket, 'open');
   if (token !== undefined) testSocket.sendFrame({ type: 'auth', token });
   return testSocket;
 }

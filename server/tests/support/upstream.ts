@@ -4,6 +4,8 @@ import { onTestFinished } from 'vitest';
 import { serveApp } from '../../dev/serve-app.js';
 import { createScriptedUpstream } from '../../dev/upstream/scripted-upstream.js';
 
+export const CHAT_PATH = '/chat/completions';
+
 type UpstreamHandler = Handler<{ Bindings: HttpBindings }>;
 
 export interface RecordedRequest {
@@ -17,7 +19,7 @@ export interface TestUpstream {
   url: string;
   /** The POST requests, in order of arrival. */
   requests: RecordedRequest[];
-  /** Answers requests whose path ends in `pathSuffix` with `handler`, in place of the script. */
+  /** Answers requests whose path ends in `pathSuffix` with `handler`, instead of the script. */
   setHandler(pathSuffix: string, handler: UpstreamHandler): void;
 }
 
@@ -43,10 +45,10 @@ export async function startTestUpstream(): Promise<TestUpstream> {
     })
     .route('/', createScriptedUpstream(0));
 
-  const served = await serveApp(app.fetch);
-  onTestFinished(() => served.close());
+  const httpServer = await serveApp(app.fetch);
+  onTestFinished(() => httpServer.close());
   return {
-    url: served.url,
+    url: httpServer.url,
     requests,
     setHandler: (pathSuffix, handler) => void handlerByPathSuffix.set(pathSuffix, handler),
   };
@@ -68,7 +70,7 @@ export function formatFinalEvents(completionTokens: number): string {
 
 /** Makes every chat reply report `completionTokens`, or all of its `max_tokens` if that is less. */
 export function setReplyTokens(upstream: TestUpstream, completionTokens: number): void {
-  upstream.setHandler('/chat/completions', async (c) => {
+  upstream.setHandler(CHAT_PATH, async (c) => {
     const { max_tokens: maxTokens = Infinity } = await c.req.json<{ max_tokens?: number }>();
     return c.body(formatTextEvent('Hi') + formatFinalEvents(Math.min(completionTokens, maxTokens)));
   });

@@ -6,6 +6,7 @@ import type { UsageEvent } from '../../src/usage/schemas.js';
 import type { ApiResponse } from './api-client.js';
 import { START_TIME } from './clock.js';
 import type { TestServer, TestUser } from './server.js';
+import { HOSTED_MODEL_ID } from './socket.js';
 
 export function createUsageEvent(fields: Partial<UsageEvent> = {}): UsageEvent {
   return {
@@ -26,7 +27,7 @@ export function uploadUsage(
 
 /** Spends hosted tokens without a reply. */
 export async function spendTokens(user: TestUser, outputTokens: number): Promise<void> {
-  await uploadUsage(user, [createUsageEvent({ modelId: 'hosted:satchel-pro', outputTokens })]);
+  await uploadUsage(user, [createUsageEvent({ modelId: HOSTED_MODEL_ID, outputTokens })]);
 }
 
 function sumBy<Row>(rows: Row[], getValue: (row: Row) => number): number {
@@ -36,14 +37,15 @@ function sumBy<Row>(rows: Row[], getValue: (row: Row) => number): number {
 /** Computes the account's counters from its usage events and purchases alone. */
 export async function readLedger({ context: { db } }: TestServer, account: Account) {
   const events = await db.select().from(usageEvents).where(eq(usageEvents.accountId, account.id));
-  const packs = await db.select().from(purchases).where(eq(purchases.accountId, account.id));
+  const purchaseRows = await db.select().from(purchases).where(eq(purchases.accountId, account.id));
   const periodEvents = events.filter(
     (row) => row.periodStart.toISOString() === account.periodStart,
   );
   return {
     allowanceUsedTokens: sumBy(periodEvents, (row) => row.chargedAllowanceTokens),
     prepaidTokens:
-      sumBy(packs, (row) => row.creditedTokens) - sumBy(events, (row) => row.chargedPrepaidTokens),
+      sumBy(purchaseRows, (row) => row.creditedTokens) -
+      sumBy(events, (row) => row.chargedPrepaidTokens),
     totalOutputTokens: sumBy(events, (row) => row.outputTokens),
   };
 }
