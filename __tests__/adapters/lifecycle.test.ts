@@ -16,8 +16,8 @@ const nativeService = {
 };
 NativeModules.RNBackgroundActions = nativeService;
 
-const DOWNLOAD = { title: 'Downloading', description: 'model.gguf' };
-const REPLY = { title: 'Replying', description: 'On this device' };
+const DOWNLOAD_WORK = { title: 'Downloading', description: 'model.gguf' };
+const REPLY_WORK = { title: 'Replying', description: 'On this device' };
 
 async function createLifecycle() {
   return (await import('@/adapters/native/lifecycle')).createNativeLifecycle();
@@ -37,10 +37,10 @@ test.each<[AppStateStatus, string[]]>([
 ])('maps the app state %s to %j', async (state, expectedEvents) => {
   const events: string[] = [];
   (await createLifecycle()).subscribe((event) => events.push(event));
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  const [, handleChange] = calls.findLast(([name]) => name === 'change')!;
 
-  jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.findLast(([name]) => name === 'change')?.[1](state);
+  handleChange(state);
 
   expect(events).toEqual(expectedEvents);
 });
@@ -61,8 +61,8 @@ test('releases only its own wake lock', async () => {
 test('starts one dataSync service for overlapping work', async () => {
   const lifecycle = await createLifecycle();
 
-  lifecycle.startBackgroundWork(DOWNLOAD);
-  lifecycle.startBackgroundWork(REPLY);
+  lifecycle.startBackgroundWork(DOWNLOAD_WORK);
+  lifecycle.startBackgroundWork(REPLY_WORK);
   await jest.runAllTimersAsync();
 
   expect(nativeService.start.mock.calls).toEqual([
@@ -72,9 +72,10 @@ test('starts one dataSync service for overlapping work', async () => {
 
 test('keeps the service while other work runs', async () => {
   const lifecycle = await createLifecycle();
-  lifecycle.startBackgroundWork(DOWNLOAD);
+  lifecycle.startBackgroundWork(DOWNLOAD_WORK);
 
-  lifecycle.startBackgroundWork(REPLY)();
+  const endWork = lifecycle.startBackgroundWork(REPLY_WORK);
+  endWork();
   await jest.runAllTimersAsync();
 
   expect(nativeService.stop).not.toHaveBeenCalled();
@@ -83,16 +84,18 @@ test('keeps the service while other work runs', async () => {
 test('stops the service after the last work ends', async () => {
   const lifecycle = await createLifecycle();
 
-  lifecycle.startBackgroundWork(DOWNLOAD)();
+  const endWork = lifecycle.startBackgroundWork(DOWNLOAD_WORK);
+  endWork();
   await jest.runAllTimersAsync();
 
   expect(nativeService.stop).toHaveBeenCalledTimes(1);
 });
 
-test('does not stop the service right after its start', async () => {
+test('does not stop the service within 500 ms of its start', async () => {
   const lifecycle = await createLifecycle();
 
-  lifecycle.startBackgroundWork(DOWNLOAD)();
+  const endWork = lifecycle.startBackgroundWork(DOWNLOAD_WORK);
+  endWork();
   await jest.advanceTimersByTimeAsync(500);
 
   expect(nativeService.stop).not.toHaveBeenCalled();

@@ -27,13 +27,17 @@ jest.mock('expo-speech-recognition', () => {
   };
 });
 
-const createResult = (transcript, isFinal) => [
-  'result',
-  { isFinal, results: transcript ? [{ transcript }] : [] },
-];
-const createError = (error) => ['error', { error, message: '' }];
+type NativeEvent = [name: string, payload?: object];
 
-function replayEvents(events, onLevel = () => {}) {
+function createResultEvent(transcript: string, isFinal: boolean): NativeEvent {
+  return ['result', { isFinal, results: transcript ? [{ transcript }] : [] }];
+}
+
+function createErrorEvent(error: string): NativeEvent {
+  return ['error', { error, message: '' }];
+}
+
+function replayEvents(events: NativeEvent[], onLevel = () => {}) {
   const { result } = recognizeUtterance(
     createNativeSpeech().recognizer,
     { language: 'fr-FR', isOnDevice: false },
@@ -48,18 +52,17 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.useFakeTimers();
 });
-afterEach(() => jest.useRealTimers());
 
-// The orders come from ExpoSpeechService.kt and ExpoSpeechRecognitionModule.swift.
-test.each([
+// The event sequences come from ExpoSpeechService.kt and ExpoSpeechRecognitionModule.swift.
+test.each<[string, NativeEvent[], object]>([
   [
     'an Android utterance',
     [
       ['start'],
       ['speechstart'],
-      createResult('Quelle', false),
+      createResultEvent('Quelle', false),
       ['speechend'],
-      createResult('Quelle heure', true),
+      createResultEvent('Quelle heure', true),
       ['audioend'],
       ['end'],
     ],
@@ -67,20 +70,25 @@ test.each([
   ],
   [
     'an Android client error after an interim result',
-    [createResult('Quelle heure est-il', false), createError('client'), ['audioend'], ['end']],
+    [
+      createResultEvent('Quelle heure est-il', false),
+      createErrorEvent('client'),
+      ['audioend'],
+      ['end'],
+    ],
     { transcript: 'Quelle heure est-il', errorCode: 'client' },
   ],
   [
     'Android silence',
-    [['start'], ['nomatch'], createError('no-speech'), ['end']],
+    [['start'], ['nomatch'], createErrorEvent('no-speech'), ['end']],
     { transcript: '', errorCode: 'no-speech' },
   ],
   [
     'an iOS 18 final result followed by an empty one',
     [
-      createResult('Oui', false),
-      createResult('Oui.', true),
-      createResult('', true),
+      createResultEvent('Oui', false),
+      createResultEvent('Oui.', true),
+      createResultEvent('', true),
       ['audioend'],
       ['end'],
     ],
@@ -88,7 +96,7 @@ test.each([
   ],
   [
     'an iOS start-up error with no end event',
-    [createError('not-allowed')],
+    [createErrorEvent('not-allowed')],
     { transcript: '', errorCode: 'not-allowed' },
   ],
 ])('resolves %s', async (_name, events, expected) => {
@@ -116,7 +124,7 @@ test('requires on-device recognition of an uninstalled language on iOS only', as
   );
 });
 
-test('trusts the list of installed locales on Android only', async () => {
+test('reports the native list of installed locales on Android only', async () => {
   const { installed } = await createNativeSpeech().recognizer.getLocales();
   expect(installed).toEqual(Platform.OS === 'ios' ? ['en-US'] : ['en-US', 'fr-FR']);
 });

@@ -10,26 +10,26 @@ jest.mock('expo-speech', () => ({
   ],
 }));
 
-function startSpeaking() {
+function startUtterance() {
   const utterance = { text: 'Bonjour', language: 'fr-FR', voiceId: 'amelie', rate: 1.2 };
-  const speaking = createNativeSynthesizer().speak(utterance);
-  return { speaking, options: ExpoSpeech.speak.mock.lastCall[1] };
+  const completion = createNativeSynthesizer().speak(utterance);
+  return { completion, options: jest.mocked(ExpoSpeech.speak).mock.lastCall![1] };
 }
 
 test('passes the voice, language and rate', () => {
-  expect(startSpeaking().options).toMatchObject({ voice: 'amelie', language: 'fr-FR', rate: 1.2 });
+  expect(startUtterance().options).toMatchObject({ voice: 'amelie', language: 'fr-FR', rate: 1.2 });
 });
 
 test.each(['onDone', 'onStopped'])('resolves when the library calls %s', async (callbackName) => {
-  const { speaking, options } = startSpeaking();
+  const { completion, options } = startUtterance();
   options[callbackName]();
-  await expect(speaking).resolves.toBeUndefined();
+  await expect(completion).resolves.toBeUndefined();
 });
 
 test('rejects when the engine fails', async () => {
-  const { speaking, options } = startSpeaking();
+  const { completion, options } = startUtterance();
   options.onError(new Error('engine failed'));
-  await expect(speaking).rejects.toThrow('engine failed');
+  await expect(completion).rejects.toThrow('engine failed');
 });
 
 test('marks a voice of enhanced quality', async () => {

@@ -31,7 +31,7 @@ test('finalises a statement that fails', async () => {
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
-test("leaves FTS5's statements to FTS5 when the database closes", async () => {
+test('does not finalise unused statements on close, because FTS5 finalises its own', async () => {
   await openConnection(async () => []);
 
   expect(jest.mocked(openDatabaseAsync).mock.lastCall?.[1]).toMatchObject({

@@ -38,7 +38,7 @@ test.each([
   await expect(readResponse(api.GET('/plans'))).rejects.toMatchObject({ code });
 });
 
-test('ends a request whose body stalls after the headers', async () => {
+test('aborts a request whose body stalls after the headers', async () => {
   const { url } = await startHttpServer((_, response) => response.writeHead(200).write('{'));
   const api = createClient(url, { timeoutMs: 200 });
 
@@ -83,8 +83,9 @@ describe('onUnauthorized', () => {
     const onUnauthorized = jest.fn();
     const getToken = jest.fn().mockReturnValueOnce('previous').mockReturnValue('current');
 
-    await createClient(url, { getToken, onUnauthorized }).GET('/account');
+    const { response } = await createClient(url, { getToken, onUnauthorized }).GET('/account');
 
+    expect(response.status).toBe(401);
     expect(onUnauthorized).not.toHaveBeenCalled();
   });
 
@@ -93,8 +94,10 @@ describe('onUnauthorized', () => {
     const onUnauthorized = jest.fn();
     const api = createClient(url, { getToken: () => 'current', onUnauthorized });
 
-    await api.POST('/auth/password', { body: { email: 'user@example.com', password: 'wrong' } });
+    const body = { email: 'user@example.com', password: 'wrong' };
+    const { response } = await api.POST('/auth/password', { body });
 
+    expect(response.status).toBe(401);
     expect(onUnauthorized).not.toHaveBeenCalled();
   });
 });

@@ -5,7 +5,7 @@ import { createTextReply, DONE_FRAME } from './support/startCliServer';
 const createCli = createCliSuite();
 const PARTIAL_REPLY = [{ type: 'delta', text: 'Partial' }];
 
-async function createReplyingCli(...replies: object[][]): Promise<TestCli> {
+async function createCliWithReplies(...replies: object[][]): Promise<TestCli> {
   const cli = await createCli();
   cli.server.replies.push(...replies);
   return cli;
@@ -16,18 +16,24 @@ function getSendFrames(cli: TestCli): object[] {
 }
 
 describe('prompt', () => {
-  test('joins the arguments and the piped input, and picks the hosted model', async () => {
-    const cli = await createReplyingCli(createTextReply('Fine.'));
+  test('joins the arguments and the piped input', async () => {
+    const cli = await createCliWithReplies(createTextReply('Fine.'));
 
     await cli.runCommand(['ask', 'Review', 'this'], { input: 'let é = 1;\n' });
 
-    expect(getSendFrames(cli)).toMatchObject([
-      { modelId: 'hosted:pro', text: 'Review this\n\nlet é = 1;\n' },
-    ]);
+    expect(getSendFrames(cli)).toMatchObject([{ text: 'Review this\n\nlet é = 1;\n' }]);
+  });
+
+  test('goes to the hosted model by default', async () => {
+    const cli = await createCliWithReplies(createTextReply('4'));
+
+    await cli.runCommand(['ask', '2+2']);
+
+    expect(getSendFrames(cli)).toMatchObject([{ modelId: 'hosted:pro' }]);
   });
 
   test('sends no tools to a model that lacks them', async () => {
-    const cli = await createReplyingCli(createTextReply('4'));
+    const cli = await createCliWithReplies(createTextReply('4'));
 
     await cli.runCommand(['ask', '--model', 'vendor/chat:free', '2+2']);
 
@@ -51,7 +57,9 @@ describe('prompt', () => {
 
 describe('output', () => {
   test('prints only the answer, without reasoning', async () => {
-    const cli = await createReplyingCli(createTextReply('<thi', 'nk>2+2</th', 'ink>It is', ' 4.'));
+    const cli = await createCliWithReplies(
+      createTextReply('<thi', 'nk>2+2</th', 'ink>It is', ' 4.'),
+    );
 
     expect(await cli.runCommand(['ask', '2+2'])).toEqual({
       stdout: 'It is 4.\n',
@@ -62,13 +70,13 @@ describe('output', () => {
 
   test('removes control sequences from the answer', async () => {
     const reply = createTextReply('a\x1b[2J', '\x1b]0;title\x07b\r', '\x9b31mc\x08\x1b', '\td');
-    const cli = await createReplyingCli(reply);
+    const cli = await createCliWithReplies(reply);
 
     expect((await cli.runCommand(['ask', 'Hi'])).stdout).toBe('abc\td\n');
   });
 
   test('prints one JSON document with --json', async () => {
-    const cli = await createReplyingCli([
+    const cli = await createCliWithReplies([
       { type: 'delta', reasoning: 'Add.' },
       ...createTextReply('4'),
     ]);
@@ -87,7 +95,7 @@ describe('output', () => {
   });
 
   test('escapes control characters in JSON', async () => {
-    const cli = await createReplyingCli(createTextReply('a\x1b\x9b\x7fb'));
+    const cli = await createCliWithReplies(createTextReply('a\x1b\x9b\x7fb'));
 
     const { stdout } = await cli.runCommand(['ask', '--json', 'Hi']);
 
@@ -97,7 +105,7 @@ describe('output', () => {
 
 describe('interruption', () => {
   test('stops the reply on SIGINT and keeps the streamed text', async () => {
-    const cli = await createReplyingCli(PARTIAL_REPLY);
+    const cli = await createCliWithReplies(PARTIAL_REPLY);
     const { child, result, completion } = cli.startCommand(['ask', 'Hi']);
     await waitUntil(() => result.stdout === 'Partial');
 
@@ -108,7 +116,7 @@ describe('interruption', () => {
   });
 
   test('exits with 5 and does not resend when the connection is lost', async () => {
-    const cli = await createReplyingCli(PARTIAL_REPLY);
+    const cli = await createCliWithReplies(PARTIAL_REPLY);
     const { result, completion } = cli.startCommand(['ask', 'Hi']);
     await waitUntil(() => result.stdout);
 
@@ -118,8 +126,8 @@ describe('interruption', () => {
     expect(getSendFrames(cli)).toHaveLength(1);
   });
 
-  test('exits quietly with 141 when the reader of stdout has gone', async () => {
-    const cli = await createReplyingCli(PARTIAL_REPLY);
+  test('exits with 141 and an empty stderr when the stdout pipe is closed', async () => {
+    const cli = await createCliWithReplies(PARTIAL_REPLY);
 
     const { child, completion } = cli.startCommand(['ask', 'Hi']);
     child.stdout.destroy();
@@ -133,7 +141,7 @@ describe('failures', () => {
     ['insufficient_tokens', 4, 'satchel: You’re out of hosted tokens. Buy tokens in the app'],
     ['upstream_timeout', 6, 'satchel: No answer after 60 s.'],
   ])('exits for the error %s with %d', async (code, exitCode, text) => {
-    const cli = await createReplyingCli([{ type: 'error', code, message: '', outputTokens: 0 }]);
+    const cli = await createCliWithReplies([{ type: 'error', code, message: '', outputTokens: 0 }]);
 
     const result = await cli.runCommand(['ask', 'Hi']);
 

@@ -10,7 +10,7 @@ const HIDE_CURSOR = '\x1b[?25l';
 const CONTROL_C = '\x03';
 const ARROW_DOWN = '\x1b[B';
 
-/** Types each entry into its own prompt, starting at the prompt numbered `firstPromptIndex`. */
+/** Types each entry into its own prompt, starting at the prompt with index `firstPromptIndex`. */
 async function typeEntries(chat: CliProcess, entries: string[], firstPromptIndex = 0) {
   for (const [index, entry] of entries.entries()) {
     const getPromptCount = () => chat.result.stdout.split(HIDE_CURSOR).length - 1;
@@ -48,7 +48,7 @@ test('sends the earlier turns with the next message', async () => {
   });
 });
 
-test('says that it dropped older turns when the server finds the prompt too long', async () => {
+test('reports that it dropped older turns after prompt_too_long', async () => {
   const cli = await createCli();
   const tooLongFrame = { type: 'error', code: 'prompt_too_long', message: '', outputTokens: 0 };
   cli.server.replies.push(createTextReply('First'), [tooLongFrame], createTextReply('Second'));

@@ -12,7 +12,7 @@ const createCli = createCliSuite();
 const CSV_REPLY = createFileReply('csv', 'fruits.csv', 'fruit,price\napple,1.20');
 const PDF_REPLY = createFileReply('pdf', 'note.pdf', '<h1>Café</h1>');
 
-function askForFile(
+function requestFile(
   cli: TestCli,
   reply: object[],
   environment?: Record<string, string>,
@@ -29,11 +29,11 @@ test.each([
     { title: 'Café', slides: [{ title: 'Menu', bullets: ['Tea'] }] },
     'ppt/slides/slide1.xml',
   ],
-])('writes a real %s file and prints its path', async (kind, content, partName) => {
+])('writes a valid %s file and prints its path', async (kind, content, partName) => {
   const cli = await createCli();
   const expectedPath = path.join(cli.directory, `report.${kind}`);
 
-  const result = await askForFile(cli, createFileReply(kind, 'report', content));
+  const result = await requestFile(cli, createFileReply(kind, 'report', content));
 
   expect(result).toEqual({ stdout: `${expectedPath}\n`, stderr: '', exitCode: 0 });
   expect(strFromU8(unzipSync(readFileSync(expectedPath))[partName]!)).toContain('Café');
@@ -42,15 +42,15 @@ test.each([
 test('prints a PDF with the installed Chromium', async () => {
   const cli = await createCli();
 
-  await askForFile(cli, PDF_REPLY, { CHROMIUM_PATH: findChromium() });
+  await requestFile(cli, PDF_REPLY, { CHROMIUM_PATH: findChromium() });
 
   expect(readFileSync(path.join(cli.directory, 'note.pdf'), 'latin1')).toMatch(/^%PDF-/);
 });
 
-test('exits with 7 and says that a PDF needs Chromium when there is none', async () => {
+test('exits with 7 and reports that a PDF needs Chromium when it is missing', async () => {
   const cli = await createCli();
 
-  const result = await askForFile(cli, PDF_REPLY, { CHROMIUM_PATH: 'missing-browser' });
+  const result = await requestFile(cli, PDF_REPLY, { CHROMIUM_PATH: 'missing-browser' });
 
   expect(result).toMatchObject({ exitCode: 7, stderr: expect.stringContaining('need Chromium') });
 });
@@ -70,7 +70,7 @@ test('never overwrites a file or follows a symbolic link', async () => {
   writeFileSync(path.join(cli.directory, 'fruits.csv'), 'original');
   symlinkSync('target.csv', path.join(cli.directory, 'fruits-2.csv'));
 
-  await askForFile(cli, CSV_REPLY);
+  await requestFile(cli, CSV_REPLY);
 
   expect(readFileSync(path.join(cli.directory, 'fruits.csv'), 'utf8')).toBe('original');
   expect(readdirSync(cli.directory).sort()).toEqual(['fruits-2.csv', 'fruits-3.csv', 'fruits.csv']);
@@ -91,9 +91,9 @@ test('keeps a file name with parent segments inside the output directory', async
 
 test('exits with 7 before sending when the output directory is a file', async () => {
   const cli = await createCli();
-  writeFileSync(path.join(cli.directory, 'taken'), '');
+  writeFileSync(path.join(cli.directory, 'existing-file'), '');
 
-  const { exitCode } = await cli.runCommand(['ask', '-o', 'taken', 'Make a file']);
+  const { exitCode } = await cli.runCommand(['ask', '-o', 'existing-file', 'Make a file']);
 
   expect([exitCode, cli.server.frames]).toEqual([7, []]);
 });
@@ -102,7 +102,7 @@ test('sends invalid content back to the model and writes the repaired file', asy
   const cli = await createCli();
   cli.server.replies.push(createFileReply('xlsx', 'fruits.xlsx', { sheets: 5 }));
 
-  await askForFile(cli, CSV_REPLY);
+  await requestFile(cli, CSV_REPLY);
 
   expect(readdirSync(cli.directory)).toEqual(['fruits.csv']);
 });
@@ -110,7 +110,7 @@ test('sends invalid content back to the model and writes the repaired file', asy
 test('names the option to use when the model cannot make the requested media', async () => {
   const cli = await createCli();
 
-  const { stderr } = await askForFile(cli, createFileReply('image', 'a.png', 'A lighthouse'));
+  const { stderr } = await requestFile(cli, createFileReply('image', 'a.png', 'A lighthouse'));
 
   expect(stderr).toContain('This model can’t make image. Run "satchel models"');
 });

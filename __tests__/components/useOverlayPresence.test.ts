@@ -26,14 +26,25 @@ test('does not call onClosed in the commit that unmounts the modal', () => {
   expect(onClosed).not.toHaveBeenCalled();
 });
 
+test('calls onClosed after the modal has been dismissed', () => {
+  const onClosed = jest.fn();
+  const overlay = renderOverlay(true, onClosed);
+  overlay.rerender(false);
+  advanceTime(REVEAL_DURATION_MS);
+
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(onClosed).toHaveBeenCalledTimes(1);
+});
+
 test('presents a second overlay only after the first has been dismissed', () => {
-  const first = renderOverlay(true);
-  first.rerender(false);
-  const second = renderOverlay(true);
+  const firstOverlay = renderOverlay(true);
+  firstOverlay.rerender(false);
+  const secondOverlay = renderOverlay(true);
 
   advanceTime(REVEAL_DURATION_MS);
-  const wasPresentedDuringDismissal = second.result.current;
+  const wasPresentedDuringDismissal = secondOverlay.result.current;
   advanceTime(REVEAL_DURATION_MS);
 
-  expect([wasPresentedDuringDismissal, second.result.current]).toEqual([false, true]);
+  expect([wasPresentedDuringDismissal, secondOverlay.result.current]).toEqual([false, true]);
 });

@@ -40,9 +40,9 @@ describe('access', () => {
   test('reports a database as new only at its first launch', async () => {
     const { sqlite } = createTestAdapters();
 
-    const launches = [await openDatabase(sqlite), await openDatabase(sqlite)];
+    const databases = [await openDatabase(sqlite), await openDatabase(sqlite)];
 
-    expect(launches.map((database) => database.isNew)).toEqual([true, false]);
+    expect(databases.map((database) => database.isNew)).toEqual([true, false]);
   });
 
   test('keeps a concurrent write out of a transaction that rolls back', async () => {
@@ -59,7 +59,7 @@ describe('access', () => {
     expect(await database.read(selectPresets)).toEqual([PRESET]);
   });
 
-  test("leaves a statement's parameters out of its error", async () => {
+  test("omits a statement's parameters from its error", async () => {
     const database = await openDatabase(createTestAdapters().sqlite);
 
     const query = database.read((session) => session.run(sql`SELECT ${'secret'} FROM missing`));
@@ -70,28 +70,28 @@ describe('access', () => {
 
 describe('migrations', () => {
   test('are bundled as they were generated', () => {
-    const generated = readMigrationFiles({ migrationsFolder: 'src/db/migrations' });
+    const generatedFiles = readMigrationFiles({ migrationsFolder: 'src/db/migrations' });
 
-    expect(migrations).toEqual(generated.map((file) => file.sql.map((text) => text.trim())));
+    expect(migrations).toEqual(generatedFiles.map((file) => file.sql.map((text) => text.trim())));
   });
 
   test('keep child rows when a parent table is copied and dropped', async () => {
     const { sqlite, messageOrder } = await createStoredDatabase();
-    const rebuild = [
+    const rebuildStatements = [
       'CREATE TABLE rebuilt (id text PRIMARY KEY);',
       'INSERT INTO rebuilt SELECT id FROM conversations;',
       'DROP TABLE conversations;',
       'ALTER TABLE rebuilt RENAME TO conversations;',
     ];
 
-    const database = await openDatabase(sqlite, [...migrations, rebuild]);
+    const database = await openDatabase(sqlite, [...migrations, rebuildStatements]);
 
     expect(await readMessageOrder(database)).toEqual(messageOrder);
   });
 
   test.each([
     ['fails midway', 2000, ['DELETE FROM messages WHERE seq = 1;', 'SELECT * FROM missing;']],
-    ['breaks a foreign key', 1, ['DELETE FROM conversations;']],
+    ['violates a foreign key', 1, ['DELETE FROM conversations;']],
   ])('change nothing when one %s', async (_, conversationCount, statements) => {
     const { sqlite, messageOrder } = await createStoredDatabase(conversationCount);
 
@@ -103,13 +103,18 @@ describe('migrations', () => {
     expect(await readMessageOrder(await openDatabase(sqlite))).toEqual(messageOrder);
   });
 
-  test('report a full disk as such', async () => {
+  test('report a full disk as disk_full', async () => {
     const { sqlite } = await createStoredDatabase();
-    const growth = ['PRAGMA max_page_count = 1;', 'CREATE TABLE big AS SELECT zeroblob(1e6) AS a;'];
+    const largeTableStatements = [
+      'PRAGMA max_page_count = 1;',
+      'CREATE TABLE big AS SELECT zeroblob(1e6) AS a;',
+    ];
 
-    await expect(openDatabase(sqlite, [...migrations, growth])).rejects.toMatchObject({
-      code: 'disk_full',
-    });
+    await expect(openDatabase(sqlite, [...migrations, largeTableStatements])).rejects.toMatchObject(
+      {
+        code: 'disk_full',
+      },
+    );
   });
 });
 
@@ -117,8 +122,8 @@ describe('a file that cannot be used', () => {
   const SCHEMA_VERSION_OFFSET = 60;
 
   test.each([
-    ['database_corrupt', 'a damaged header', (bytes: Buffer) => bytes.fill(0x41, 0, 16)],
-    ['database_corrupt', 'a damaged schema', (bytes: Buffer) => bytes.fill(0xff, 100, 4096)],
+    ['database_corrupt', 'a corrupt header', (bytes: Buffer) => bytes.fill(0x41, 0, 16)],
+    ['database_corrupt', 'a corrupt schema', (bytes: Buffer) => bytes.fill(0xff, 100, 4096)],
     [
       'database_too_new',
       'a newer schema',

@@ -30,13 +30,17 @@ async function launchWithArchive(): Promise<Engine> {
 describe.each([
   ['database', launchWithDatabase],
   ['archive', launchWithArchive],
-])('the version 1 %s', (_, launch) => {
+])('the version 1 %s', (_, launchWithFixture) => {
   test('lists its conversations in order', async () => {
-    expect(listTitles(await launch())).toEqual(['Pinned', 'Météo à 東京', 'Fruit prices']);
+    expect(listTitles(await launchWithFixture())).toEqual([
+      'Pinned',
+      'Météo à 東京',
+      'Fruit prices',
+    ]);
   });
 
   test('has its reply with reasoning and a file', async () => {
-    const engine = await launch();
+    const engine = await launchWithFixture();
 
     expect((await readMessages(engine, findChatId(engine, 'Fruit prices')))[1]).toMatchObject({
       text: 'Here.',
@@ -46,7 +50,7 @@ describe.each([
   });
 
   test('has its edited message with attachments', async () => {
-    const engine = await launch();
+    const engine = await launchWithFixture();
 
     expect((await readMessages(engine, findChatId(engine, 'Météo à 東京')))[0]).toMatchObject({
       text: 'Edited question',
@@ -56,11 +60,13 @@ describe.each([
   });
 
   test('is searchable', async () => {
-    expect(await (await launch()).conversations.searchConversations('meteo 東京')).toHaveLength(1);
+    expect(
+      await (await launchWithFixture()).conversations.searchConversations('meteo 東京'),
+    ).toHaveLength(1);
   });
 
   test('accepts a new message', async () => {
-    const engine = await launch();
+    const engine = await launchWithFixture();
     const chatId = findChatId(engine, 'Pinned');
 
     await sendText(engine, chatId, 'Next');

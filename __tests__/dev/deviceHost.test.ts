@@ -52,7 +52,7 @@ test.each<[Record<string, string>, number]>([
   expect(response.status).toBe(expectedStatus);
 });
 
-test('keeps the files of two devices apart', async () => {
+test('isolates the files of two devices', async () => {
   await (await connectFiles('a')).writeBytes('note', Uint8Array.of(1));
 
   expect(await (await connectFiles('b')).getSize('note')).toBeNull();

@@ -30,8 +30,6 @@ async function fillDiskDuringReply() {
   return { engine, chatId };
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('a message that cannot be saved is blocked and not sent', async () => {
   const { engine, chatId } = await launchChat();
   await setDiskFull(engine, true);
@@ -60,8 +58,8 @@ test('the reply and its usage are saved once there is space', async () => {
   await setDiskFull(engine, false);
   await jest.advanceTimersByTimeAsync(5000);
 
-  const relaunched = await relaunchAfterKill(engine);
+  const relaunchedEngine = await relaunchAfterKill(engine);
   jest.useRealTimers();
-  expect(await readTexts(relaunched, chatId)).toEqual(['Hi', LONG_TEXT]);
-  expect(await readUsageEvents(relaunched)).toHaveLength(1);
+  expect(await readTexts(relaunchedEngine, chatId)).toEqual(['Hi', LONG_TEXT]);
+  expect(await readUsageEvents(relaunchedEngine)).toHaveLength(1);
 });

@@ -1,11 +1,11 @@
 import { createI18n, resolveLocale, resources } from '@/i18n/createI18n';
 
-function flattenTexts(value, prefix = '') {
+function flattenTexts(value: string | object, prefix = ''): [key: string, text: string][] {
   if (typeof value === 'string') return [[prefix, value]];
   return Object.entries(value).flatMap(([key, child]) => flattenTexts(child, `${prefix}/${key}`));
 }
 
-function getPlaceholdersByKey(language) {
+function getPlaceholdersByKey(language: keyof typeof resources): Record<string, string[]> {
   return Object.fromEntries(
     flattenTexts(resources[language])
       .filter(([key]) => !key.endsWith('_many'))
@@ -13,7 +13,7 @@ function getPlaceholdersByKey(language) {
   );
 }
 
-test.each(['fr', 'es'])('%s has the same keys and placeholders as English', (language) => {
+test.each(['fr', 'es'] as const)('%s has the same keys and placeholders as English', (language) => {
   expect(getPlaceholdersByKey(language)).toEqual(getPlaceholdersByKey('en'));
 });
 

@@ -65,7 +65,7 @@ test.each([TOOLS_MODEL_ID, PLAIN_MODEL_ID])('%s returns a CSV file', async (mode
   expect(new TextDecoder().decode(bytes)).toContain('banana,0.50');
 });
 
-test('accepts a history that holds a tool call and its result', async () => {
+test('accepts a history that contains a tool call and its result', async () => {
   const { sendMessage } = await createChat();
   await sendMessage('Make a CSV of three fruits and prices');
 
@@ -96,7 +96,7 @@ test("loads the model with the request's context size", async () => {
   );
 });
 
-test('fails instead of cutting a single message that exceeds the context', async () => {
+test('fails instead of truncating a single message that exceeds the context', async () => {
   const { provider, model } = await createChat();
   const messages = [{ role: 'user' as const, text: 'x'.repeat(2000) }];
 

@@ -44,12 +44,13 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
 
     const sources = listSources(platform);
 
+    expect(prefixes).not.toHaveLength(0);
     expect(prefixes.filter((prefix) => sources.some((item) => item.startsWith(prefix)))).toEqual(
       [],
     );
   });
 
-  test('contains only the ExcelJS build that leaves the global Promise in place', () => {
+  test('contains only the ExcelJS build that does not replace the global Promise', () => {
     expect(listSources(platform).filter((source) => source.includes('/exceljs/'))).toEqual([
       'node_modules/exceljs/dist/exceljs.bare.min.js',
     ]);

@@ -62,7 +62,7 @@ describe('Android', () => {
       readAttributes(manifestPath, 'uses-permission'),
     );
 
-    // The app's manifest comes last, so its `tools:node` wins.
+    // The app's manifest comes last, so its `tools:node` takes precedence.
     const mergeRules = new Map(
       permissions.map((item) => [item['android:name'], item['tools:node']]),
     );

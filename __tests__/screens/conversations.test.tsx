@@ -1,15 +1,15 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { pressButton } from '../support/pressButton';
-import { renderApp } from '../support/renderApp';
+import { renderApp, type RenderedApp } from '../support/renderApp';
 
-function getRowTitles() {
+function getRowTitles(): string[] {
   return screen
     .queryAllByTestId('conversation-row')
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 
-function renderList(titles) {
+function renderList(titles: string[]): Promise<RenderedApp> {
   return renderApp({
     hasLocalProfile: true,
     async prepare({ conversations }) {
@@ -21,7 +21,7 @@ function renderList(titles) {
   });
 }
 
-async function chooseRowAction(title, actionName) {
+async function chooseRowAction(title: string, actionName: string): Promise<void> {
   fireEvent(await screen.findByRole('button', { name: new RegExp(`^${title},`) }), 'longPress');
   await pressButton(actionName);
 }

@@ -1,13 +1,14 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
 import { createI18n } from '@/i18n/createI18n';
 import { ScreenErrorBoundary } from '@/navigation/ScreenErrorBoundary';
 
 import { createTestAdapters } from '../support/createTestAdapters';
+import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 
 const CORRUPT_CONTENT = 'not a database'.repeat(1000);
@@ -20,21 +21,21 @@ async function renderWithCorruptDatabase() {
   return adapters;
 }
 
-test('leaves a corrupt database untouched', async () => {
+test('leaves a corrupt database unchanged', async () => {
   const { sqlite } = await renderWithCorruptDatabase();
   expect(readFileSync(sqlite.filePath, 'utf8')).toBe(CORRUPT_CONTENT);
 });
 
 test('shares a copy of a database that cannot be opened', async () => {
   const { sharing } = await renderWithCorruptDatabase();
-  fireEvent.press(screen.getByRole('button', { name: 'Save a copy of your data' }));
+  await pressButton('Save a copy of your data');
   await waitFor(() => expect(sharing.sharedFiles).toMatchObject([{ fileName: 'satchel.db' }]));
 });
 
-test('launches on Try again once the cause has gone', async () => {
+test('launches on Try again after the corrupt file is removed', async () => {
   const { sqlite } = await renderWithCorruptDatabase();
   rmSync(sqlite.filePath);
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
   expect(await screen.findByText('Continue offline')).toBeOnTheScreen();
 });
 

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestAdapters } from '../support/createTestAdapters';
+import { createTestAdapters, type TestAdapters } from '../support/createTestAdapters';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 
-async function openVoice(adapters, preferences = {}) {
+async function openVoice(adapters: TestAdapters, preferences = {}): Promise<void> {
   await renderApp({
     adapters,
     hasScriptedModel: true,
@@ -14,7 +14,7 @@ async function openVoice(adapters, preferences = {}) {
   await pressButton('Start voice mode');
 }
 
-async function openVoiceWithoutPermission() {
+async function openVoiceWithoutPermission(): Promise<TestAdapters> {
   const adapters = createTestAdapters();
   adapters.speech.setPermission(false);
   await openVoice(adapters);
@@ -51,6 +51,7 @@ test('closes the microphone when the screen closes', async () => {
   const adapters = createTestAdapters();
   await openVoice(adapters);
   await screen.findByText('Listening');
+  await waitFor(() => expect(adapters.speech.getListenerCount()).toBeGreaterThan(0));
   await pressButton('Close voice');
   await waitFor(() => expect(adapters.speech.getListenerCount()).toBe(0));
 });

@@ -19,10 +19,10 @@ export const MOCK_CREDENTIALS = {
   linkToken: 'link-token',
   smsCode: '654321',
 };
-export const MOCK_SMS_NUMBER = '+12025550100';
+const MOCK_SMS_NUMBER = '+12025550100';
 export const MOCK_PAIRING_CODE = 'ABCD-2345';
 
-/** `lostResponse` processes the request and then cuts the connection. `stall` never answers. */
+/** `lostResponse` processes the request and then destroys the connection. `stall` never responds. */
 type Fault = 'lostResponse' | 'stall' | 'serverError';
 
 export interface MockAccountServer {
@@ -39,7 +39,7 @@ export interface MockAccountServer {
   faults: Map<string, Fault>;
 }
 
-function createError(c: Context, status: ContentfulStatusCode, code: Schemas['ErrorCode']) {
+function createErrorResponse(c: Context, status: ContentfulStatusCode, code: Schemas['ErrorCode']) {
   return c.json({ error: { code, message: code } } satisfies Schemas['ErrorBody'], status);
 }
 
@@ -51,11 +51,11 @@ function addPublicRoutes(app: MockApp, mock: MockAccountServer): void {
   app.post('/auth/verify', async (c) => {
     const { token, code } = await c.req.json();
     const isValid = token === MOCK_CREDENTIALS.linkToken || code === MOCK_CREDENTIALS.signInCode;
-    return isValid ? c.json(getSession()) : createError(c, 400, 'invalid_code');
+    return isValid ? c.json(getSession()) : createErrorResponse(c, 400, 'invalid_code');
   });
   app.post('/auth/password', async (c) => {
     const isValid = (await c.req.json()).password === MOCK_CREDENTIALS.password;
-    return isValid ? c.json(getSession()) : createError(c, 401, 'invalid_credentials');
+    return isValid ? c.json(getSession()) : createErrorResponse(c, 401, 'invalid_credentials');
   });
 }
 
@@ -93,7 +93,7 @@ function addPurchaseRoutes(app: MockApp, mock: MockAccountServer): void {
   app.get('/purchases', (c) => c.json({ purchases: mock.purchases }));
   app.post('/purchases', async (c) => {
     const { store, receipt } = await c.req.json();
-    if (!receipt.startsWith('{')) return createError(c, 422, 'invalid_receipt');
+    if (!receipt.startsWith('{')) return createErrorResponse(c, 422, 'invalid_receipt');
     const { transactionId: id, productId, status } = JSON.parse(receipt);
     const { tokens, priceMinor: amountMinor } = PLAN_LIST.tokenPack;
     const wasPaid = mock.purchases.some((item) => item.id === id && item.status === 'paid');
@@ -122,12 +122,12 @@ function addDeviceRoutes(app: MockApp, mock: MockAccountServer): void {
   let phoneNumber = '';
   app.get('/devices', (c) => c.json({ devices: mock.devices, smsNumber: MOCK_SMS_NUMBER }));
   app.post('/devices/pair', (c) => {
-    if (mock.account.plan === 'free') return createError(c, 403, 'plan_required');
+    if (mock.account.plan === 'free') return createErrorResponse(c, 403, 'plan_required');
     return c.json({ code: MOCK_PAIRING_CODE, expiresAt: now });
   });
   app.delete('/devices/:id', (c) => {
     if (!mock.devices.some(({ id }) => id === c.req.param('id'))) {
-      return createError(c, 404, 'not_found');
+      return createErrorResponse(c, 404, 'not_found');
     }
     mock.devices = mock.devices.filter(({ id }) => id !== c.req.param('id'));
     return c.body(null, 204);
@@ -138,7 +138,7 @@ function addDeviceRoutes(app: MockApp, mock: MockAccountServer): void {
   });
   app.post('/sms/confirmation', async (c) => {
     const { code } = await c.req.json();
-    if (code !== MOCK_CREDENTIALS.smsCode) return createError(c, 400, 'invalid_code');
+    if (code !== MOCK_CREDENTIALS.smsCode) return createErrorResponse(c, 400, 'invalid_code');
     const id = randomUUID();
     mock.devices.unshift({ id, kind: 'sms', label: phoneNumber, createdAt: now, lastUsedAt: null });
     return c.json({ device: mock.devices[0], smsNumber: MOCK_SMS_NUMBER });
@@ -167,7 +167,7 @@ export async function startMockAccountServer(
 
   app.use(async (c, next) => {
     const fault = mock.faults.get(`${c.req.method} ${c.req.path}`);
-    if (fault === 'serverError') return createError(c, 500, 'internal_error');
+    if (fault === 'serverError') return createErrorResponse(c, 500, 'internal_error');
     if (fault === 'stall') return new Promise<never>(() => {});
     await next();
     if (fault === 'lostResponse') c.env.outgoing.destroy();
@@ -175,7 +175,7 @@ export async function startMockAccountServer(
   addPublicRoutes(app, mock);
   app.use(async (c, next) => {
     const isAuthorized = c.req.header('Authorization') === `Bearer ${mock.sessionToken}`;
-    return isAuthorized ? next() : createError(c, 401, 'unauthorized');
+    return isAuthorized ? next() : createErrorResponse(c, 401, 'unauthorized');
   });
   addAccountRoutes(app, mock);
   addUsageRoutes(app, mock);

@@ -15,10 +15,10 @@ export interface TestCli {
   server: CliServer;
   /** The working and home directory, outside the checkout. */
   directory: string;
-  /** Starts with stdin closed, or holding `input`. */
+  /** Starts with stdin closed, after writing `input` to it. */
   startCommand(commandArguments: string[], options?: RunOptions): CliProcess;
   runCommand(commandArguments: string[], options?: RunOptions): Promise<CliResult>;
-  /** Starts in a pseudo-terminal, where stdout also holds stderr. */
+  /** Starts in a pseudo-terminal, where stdout includes stderr. */
   startInTerminal(commandLine: string): CliProcess;
 }
 
@@ -36,19 +36,19 @@ export function createCliSuite(): (options?: { isPaired?: boolean }) => Promise<
     const credentials = { SATCHEL_SERVER_URL: server.url, SATCHEL_TOKEN: DEVICE_TOKEN };
 
     function startChild(command: string[], environment?: Record<string, string>): CliProcess {
-      const started = startProcess(command, directory, {
+      const cliProcess = startProcess(command, directory, {
         ...(isPaired && credentials),
         ...environment,
       });
-      registerCleanup(() => started.child.kill('SIGKILL'));
-      return started;
+      registerCleanup(() => cliProcess.child.kill('SIGKILL'));
+      return cliProcess;
     }
 
     const startCommand: TestCli['startCommand'] = (commandArguments, options = {}) => {
       const command = [process.execPath, bundlePath, ...commandArguments];
-      const started = startChild(command, options.environment);
-      started.child.stdin.end(options.input);
-      return started;
+      const cliProcess = startChild(command, options.environment);
+      cliProcess.child.stdin.end(options.input);
+      return cliProcess;
     };
 
     return {

@@ -34,7 +34,7 @@ const MODELS = [
 ];
 
 export interface CliServer extends SocketServer {
-  /** The frames that answer each `send`, in turn. */
+  /** The frames that answer each `send`, in order. */
   replies: object[][];
   /** The method and path of each HTTP request that had the device token. */
   authorizedRequests: string[];

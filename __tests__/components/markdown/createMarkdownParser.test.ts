@@ -18,8 +18,10 @@ function serializeNodes(nodes: MarkdownNode[]): string {
     .join('');
 }
 
-const parseComplete = (text: string): string => serializeNodes(createMarkdownParser()(text, false));
-const parsePartial = (text: string): string => serializeNodes(createMarkdownParser()(text, true));
+const parseCompleteText = (text: string): string =>
+  serializeNodes(createMarkdownParser()(text, false));
+const parsePartialText = (text: string): string =>
+  serializeNodes(createMarkdownParser()(text, true));
 
 describe('math', () => {
   test.each([
@@ -38,11 +40,11 @@ describe('math', () => {
     ['$$x$$ is small', 'paragraph(math_inline(x) is small)'],
     ['$$ never closed', 'paragraph($$ never closed)'],
   ])('parses %j', (text, expected) => {
-    expect(parseComplete(text)).toBe(expected);
+    expect(parseCompleteText(text)).toBe(expected);
   });
 });
 
-describe('a half-streamed construct', () => {
+describe('a partially streamed construct', () => {
   test.each([
     ['Use **bo', 'paragraph(Use strong(bo))'],
     ['Use **', 'paragraph(Use)'],
@@ -62,11 +64,11 @@ describe('a half-streamed construct', () => {
     ['Intro\n| Name | Price |\n| --', 'paragraph(Intro)'],
     ['| A | B |\n|-|-|\n| **te', 'table(tr(th(A)th(B))tr(td(strong(te))td()))'],
   ])('shows %j without its syntax', (text, expected) => {
-    expect(parsePartial(text)).toBe(expected);
+    expect(parsePartialText(text)).toBe(expected);
   });
 
   test('is shown as written when the reply ends there', () => {
-    expect(parseComplete('Use **bo')).toBe('paragraph(Use **bo)');
+    expect(parseCompleteText('Use **bo')).toBe('paragraph(Use **bo)');
   });
 });
 
@@ -77,7 +79,7 @@ test('marks task items as open or done', () => {
 });
 
 test('leaves a file name unlinked', () => {
-  expect(parseComplete('Open main.py')).toBe('paragraph(Open main.py)');
+  expect(parseCompleteText('Open main.py')).toBe('paragraph(Open main.py)');
 });
 
 test('keeps the identity of an unchanged list item', () => {
@@ -121,9 +123,9 @@ test('gives the same tree incrementally as in one pass, for every prefix', () =>
       const parseMarkdown = createMarkdownParser();
       for (let length = 1; length <= text.length; length += 1) {
         const prefix = text.slice(0, length);
-        expect(serializeNodes(parseMarkdown(prefix, true))).toBe(parsePartial(prefix));
+        expect(serializeNodes(parseMarkdown(prefix, true))).toBe(parsePartialText(prefix));
       }
-      expect(serializeNodes(parseMarkdown(text, false))).toBe(parseComplete(text));
+      expect(serializeNodes(parseMarkdown(text, false))).toBe(parseCompleteText(text));
     }),
     { seed: 20270110, numRuns: 60 },
   );

@@ -1,5 +1,5 @@
 // A child process that runs one operation on a device directory and kills itself at a given write.
-// It prints one line for each fact that the app has reported as saved, and `writeCount N` at the end.
+// It prints one line for each change that the app has reported as saved, and `writeCount N` at the end.
 import fs from 'node:fs';
 
 import { createLocalModelService } from '@/services/models/createLocalModelService';
@@ -23,19 +23,19 @@ export interface KillInput {
   chatId: string;
   archivePath: string;
   modelUrl: string;
-  /** The process dies before this write, counted from 1. Null lets the operation finish. */
+  /** The process is killed before this write, counted from 1. Null lets the operation finish. */
   killIndex: number | null;
 }
 
 const CHECKPOINT_COUNT = 5;
-const TIMER_SPEEDUP = 250;
+const TIMEOUT_DIVISOR = 250;
 
 const input: KillInput = JSON.parse(process.argv[2] ?? '');
 const { writeSync } = fs;
 let writeCount = 0;
 
-function reportFact(fact: string): void {
-  writeSync(process.stdout.fd, `${fact}\n`);
+function printLine(line: string): void {
+  writeSync(process.stdout.fd, `${line}\n`);
 }
 
 function countWrite(): void {
@@ -43,45 +43,46 @@ function countWrite(): void {
   if (writeCount === input.killIndex) process.kill(process.pid, 'SIGKILL');
 }
 
-/** Adds a kill point before each call. SQLite writes a page at a time, so some fall inside commits. */
+/** Adds a kill point before each call. SQLite writes a page at a time, so some occur during commits. */
 function interceptCalls<Target extends object>(target: Target, names: (keyof Target)[]): void {
   for (const name of names) {
-    const original = target[name] as (...args: unknown[]) => unknown;
-    const intercepted = (...args: unknown[]): unknown => {
+    const originalMethod = target[name] as (...args: unknown[]) => unknown;
+    const interceptedMethod = (...args: unknown[]): unknown => {
       countWrite();
-      return original(...args);
+      return originalMethod(...args);
     };
-    Object.assign(target, { [name]: intercepted });
+    Object.assign(target, { [name]: interceptedMethod });
   }
 }
 
-function speedUpTimers(): void {
-  const original = setTimeout;
-  const faster = (callback: () => void, delayMs = 0) => original(callback, delayMs / TIMER_SPEEDUP);
-  Object.assign(globalThis, { setTimeout: faster });
+function scaleTimeouts(): void {
+  const originalSetTimeout = setTimeout;
+  const setScaledTimeout = (callback: () => void, delayMs = 0) =>
+    originalSetTimeout(callback, delayMs / TIMEOUT_DIVISOR);
+  Object.assign(globalThis, { setTimeout: setScaledTimeout });
 }
 
 async function sendQuestion(engine: Engine, streamReply?: () => Promise<void>): Promise<void> {
   const result = await engine.chat.sendMessage(input.chatId, { text: 'Question' });
-  reportFact('text Question');
+  printLine('text Question');
   await streamReply?.();
   const reply = await waitForReply(result);
-  reportFact(`text ${reply.text}`);
-  for (const artifact of reply.artifacts) reportFact(`file ${artifact.localPath}`);
+  printLine(`text ${reply.text}`);
+  for (const artifact of reply.artifacts) printLine(`file ${artifact.localPath}`);
 }
 
 const operations: Record<Operation, (engine: Engine) => Promise<unknown>> = {
   send: (engine) => sendQuestion(engine),
 
   stream(engine) {
-    speedUpTimers();
+    scaleTimeouts();
     const stream = engine.provider.queueOpenStream();
     return sendQuestion(engine, async () => {
       for (let count = 1; count <= CHECKPOINT_COUNT; count += 1) {
         stream.write(createTextEvent('Delta.'));
         const text = 'Delta.'.repeat(count);
         await waitUntil(async () => (await readTexts(engine, input.chatId)).includes(text));
-        reportFact(`text ${text}`);
+        printLine(`text ${text}`);
       }
       stream.end();
     });
@@ -96,18 +97,18 @@ const operations: Record<Operation, (engine: Engine) => Promise<unknown>> = {
   async download(engine) {
     const localModels = await createLocalModelService(engine);
     localModels.downloadModel({ name: 'Model', url: input.modelUrl, bytes: null, sha256: null });
-    reportFact('downloadStarted');
+    printLine('downloadStarted');
     await waitUntil(() => localModels.store.getState().models[0]?.weights.status.state === 'ready');
   },
 
   async import(engine) {
     await importBytes(engine, fs.readFileSync(input.archivePath));
-    reportFact('imported');
+    printLine('imported');
   },
 
   async delete(engine) {
     await engine.conversations.deleteConversations([input.chatId]);
-    reportFact('deleted');
+    printLine('deleted');
   },
 };
 
@@ -117,7 +118,7 @@ async function runOperation(): Promise<void> {
   interceptCalls(fs.promises, ['writeFile', 'appendFile', 'copyFile', 'rename', 'rm']);
   await operations[input.operation](engine);
   countWrite();
-  reportFact(`writeCount ${writeCount}`);
+  printLine(`writeCount ${writeCount}`);
   process.exit(0);
 }
 

@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 
 import { createTemporaryDirectory } from '../../support/cleanup';
 
-/** Apart from the user's own profile, and reused because creating one takes seconds. */
+/** Separate from the user's own profile, and reused because creating one takes seconds. */
 const PROFILE_URL = pathToFileURL(path.join(tmpdir(), 'satchel-libreoffice-profile')).href;
 
 const runProgram = promisify(execFile);

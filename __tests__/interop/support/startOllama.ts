@@ -15,7 +15,7 @@ const TOOLS_MODELFILE_PATH = path.join(__dirname, '../../../dev/gguf/Modelfile')
 const PLAIN_MODELFILE = 'FROM ./scripted.gguf\nPARAMETER num_thread 1\n';
 
 export interface OllamaServer {
-  /** A host and port without a scheme, as people type it. */
+  /** A host and port without a scheme. */
   address: string;
   stop(): Promise<void>;
 }
@@ -41,13 +41,13 @@ export async function startOllama(): Promise<OllamaServer> {
     OLLAMA_NO_CLOUD: '1',
   };
   const child = spawn(executablePath, ['serve'], { env, stdio: 'ignore' });
-  const exit = once(child, 'exit');
+  const exitPromise = once(child, 'exit');
   const runOllama = (...commandArguments: string[]) =>
     promisify(execFile)(executablePath, commandArguments, { env, cwd: directory });
 
   async function stop(): Promise<void> {
     child.kill();
-    await exit;
+    await exitPromise;
     await rm(directory, { recursive: true });
   }
 

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/pressButton';
-import { renderSignedInApp, sendMessage } from './accountSteps';
+import { sendMessage } from '../../support/userActions';
+import { renderSignedInApp } from './renderAppWithServer';
 
 const AD_TITLE = 'Go ad-free with Starter';
 
@@ -16,13 +17,19 @@ async function openChatOnFreePlan(): Promise<void> {
   await pressButton('New chat');
 }
 
-test('requests no ad on a paid plan', async () => {
+test.each([
+  ['free', 1],
+  ['starter', 0],
+] as const)('on the %s plan, the list requests an ad %i times', async (plan, expectedCallCount) => {
   const loadAd = jest.fn(async () => null);
 
-  await renderSignedInApp({}, { prepare: ({ adapters }) => (adapters.adSlot.loadAd = loadAd) });
+  await renderSignedInApp(
+    { plan },
+    { prepare: ({ adapters }) => (adapters.adSlot.loadAd = loadAd) },
+  );
 
   await screen.findByText('No conversations yet – start one');
-  expect(loadAd).not.toHaveBeenCalled();
+  expect(loadAd).toHaveBeenCalledTimes(expectedCallCount);
 });
 
 test('hides the ad while a reply streams', async () => {

@@ -11,14 +11,13 @@ import { createUnavailableBilling } from '@/adapters/native/billing';
 import { SCRIPTED_MODEL_NAME } from '../../../dev/gguf/scriptedReplies';
 import { insertUsageEvents } from '../../support/accountFixtures';
 import { pressButton } from '../../support/pressButton';
+import { openTab, sendMessage } from '../../support/userActions';
 import {
   createHostedConversation,
-  openTab,
   renderAppWithServer,
   renderSignedInApp,
-  sendMessage,
   type AppWithServer,
-} from './accountSteps';
+} from './renderAppWithServer';
 
 const QUESTION = 'What is 2+2?';
 const PENDING_TEXT = '5 usage records waiting to sync';
@@ -28,8 +27,8 @@ async function waitForReplyCaptions(replyCount: number): Promise<string[]> {
   return screen.getAllByText(/\d+ tokens/).map((caption) => String(caption.props.children));
 }
 
-/** Offline, has two earlier events and answers three messages of a hosted chat locally. */
-async function renderFivePendingEvents(): Promise<AppWithServer & { outputTokens: number }> {
+/** In airplane mode, stores two usage events and answers three hosted messages locally. */
+async function renderWithFivePendingEvents(): Promise<AppWithServer & { outputTokens: number }> {
   const app = await renderSignedInApp(
     {},
     {
@@ -74,7 +73,7 @@ test('acceptance 7: a hosted request with 100 tokens left is blocked on the devi
 });
 
 test('acceptance 8: offline usage syncs once on reconnect', async () => {
-  const { adapters, server, outputTokens } = await renderFivePendingEvents();
+  const { adapters, server, outputTokens } = await renderWithFivePendingEvents();
 
   act(() => adapters.network.setAirplaneMode(false));
 
@@ -84,7 +83,7 @@ test('acceptance 8: offline usage syncs once on reconnect', async () => {
 });
 
 test('acceptance 8: a batch whose response is lost counts once', async () => {
-  const { adapters, server, outputTokens } = await renderFivePendingEvents();
+  const { adapters, server, outputTokens } = await renderWithFivePendingEvents();
   server.faults.set('POST /usage', 'lostResponse');
   act(() => adapters.network.setAirplaneMode(false));
   await waitFor(() => expect(server.usageBatches).not.toEqual([]));

@@ -2,11 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/pressButton';
 import { MOCK_CREDENTIALS, MOCK_PAIRING_CODE } from '../../support/startMockAccountServer';
-import { createHostedConversation, openTab, renderSignedInApp, typeText } from './accountSteps';
+import { openTab, typeText } from '../../support/userActions';
+import {
+  createHostedConversation,
+  renderSignedInApp,
+  type AppWithServer,
+} from './renderAppWithServer';
 
 const CONNECTION_TITLES = /^(Devices & CLI|SMS bridge)$/;
 
-async function openDeleteDialog(): ReturnType<typeof renderSignedInApp> {
+async function openDeleteDialog(): Promise<AppWithServer> {
   const app = await renderSignedInApp({}, { prepare: createHostedConversation });
   await openTab('Settings');
   await pressButton('Delete account');
@@ -88,7 +93,7 @@ describe('account deletion', () => {
 });
 
 describe('Devices & CLI', () => {
-  async function generateCode(): ReturnType<typeof renderSignedInApp> {
+  async function generateCode(): Promise<AppWithServer> {
     const app = await renderSignedInApp();
     await openTab('Settings');
     await pressButton('Devices & CLI');
@@ -111,9 +116,9 @@ describe('Devices & CLI', () => {
   test('hides a code after 10 minutes', async () => {
     await generateCode();
 
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 600_000);
+    const dateNowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 600_000);
     await screen.findByText('This code has expired.');
-    clock.mockRestore();
+    dateNowSpy.mockRestore();
 
     expect(screen.queryByText(MOCK_PAIRING_CODE)).toBeNull();
   });

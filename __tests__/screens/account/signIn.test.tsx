@@ -4,7 +4,8 @@ import { AccessibilityInfo, Linking } from 'react-native';
 import { pressButton } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
 import { MOCK_CREDENTIALS } from '../../support/startMockAccountServer';
-import { openTab, renderAppWithServer, renderSignedInApp, typeText } from './accountSteps';
+import { openTab, typeText } from '../../support/userActions';
+import { renderAppWithServer, renderSignedInApp } from './renderAppWithServer';
 
 const EMPTY_LIST_TEXT = 'No conversations yet – start one';
 
@@ -35,13 +36,13 @@ test('refuses an invalid address with no request', async () => {
 });
 
 test('announces an invalid address to screen readers', async () => {
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   await renderAppWithServer();
 
   await requestLink('user');
 
   await waitFor(() =>
-    expect(announce).toHaveBeenCalledWith(expect.stringMatching(/^Enter an address like/)),
+    expect(announceMock).toHaveBeenCalledWith(expect.stringMatching(/^Enter an address like/)),
   );
 });
 
@@ -69,10 +70,10 @@ test('sends a new code after the cooldown', async () => {
   const { adapters } = await renderAppWithServer();
   await requestLink('user@example.com');
   await screen.findByRole('button', { name: /^Send a new code in/, disabled: true });
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 31_000);
+  const dateNowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 31_000);
 
   await pressButton('Send a new code');
-  clock.mockRestore();
+  dateNowSpy.mockRestore();
 
   await screen.findByText('New code sent');
   expect(adapters.network.requests.filter(({ url }) => url.endsWith('magic-link'))).toHaveLength(2);
@@ -105,7 +106,7 @@ test('explains a wrong password', async () => {
   expect(await screen.findByText(/^That e-mail and password don’t match/)).toBeOnTheScreen();
 });
 
-test('offers Close in place of Continue offline to a local profile', async () => {
+test('offers Close instead of Continue offline to a local profile', async () => {
   await renderAppWithServer({}, { hasLocalProfile: true });
   await openTab('Settings');
 

@@ -1,14 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import { SCRIPTED_GREETING } from '../../../dev/gguf/scriptedReplies';
-import {
-  openChat,
-  renderChat,
-  renderFakeChat,
-  sendMessage,
-  storeTurn,
-  waitUntilIdle,
-} from './renderChat';
+import { sendMessage } from '../../support/userActions';
+import { openChat, renderChat, renderFakeChat, storeTurn, waitUntilIdle } from './renderChat';
 
 const TURN_COUNT = 20;
 const HOUR_MS = 3_600_000;
@@ -51,12 +45,12 @@ test.each([
   const app = await renderFakeChat({
     async prepare(services, conversationId) {
       const startMs = Date.now();
-      const clock = jest.spyOn(Date, 'now');
+      const dateNowSpy = jest.spyOn(Date, 'now');
       for (const turnNumber of turnNumbers) {
-        if (clockStepMs !== 0) clock.mockReturnValue(startMs + turnNumber * clockStepMs);
+        if (clockStepMs !== 0) dateNowSpy.mockReturnValue(startMs + turnNumber * clockStepMs);
         await storeTurn(services, conversationId, `Question ${turnNumber}`);
       }
-      clock.mockRestore();
+      dateNowSpy.mockRestore();
     },
   });
 

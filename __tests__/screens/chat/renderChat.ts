@@ -1,15 +1,20 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Adapters } from '@/adapters/Adapters';
+import type { Account } from '@/types/account';
 
 import {
   createFakeLlama,
   type FakeCompletion,
   type FakeLlama,
 } from '../../services/models/support/createFakeLlama';
+import { HOSTED_MODEL } from '../../support/accountFixtures';
 import { createTestAdapters } from '../../support/createTestAdapters';
 import type { TestServices } from '../../support/createTestServices';
+import { pressButton } from '../../support/pressButton';
 import { renderApp, type RenderedApp } from '../../support/renderApp';
+import { MOCK_CREDENTIALS, startMockAccountServer } from '../../support/startMockAccountServer';
+import { sendMessage } from '../../support/userActions';
 
 export const CHAT_TITLE = 'Test chat';
 
@@ -29,17 +34,7 @@ export interface FakeChat extends RenderedApp {
   completeTurn(question: string, answer: string): Promise<void>;
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons[buttons.length - 1]!);
-}
-
 export const getComposer = () => screen.getByLabelText('Message');
-
-export async function sendMessage(text: string): Promise<void> {
-  fireEvent.changeText(getComposer(), text);
-  await pressButton('Send');
-}
 
 export function waitUntilIdle(): Promise<void> {
   return waitFor(() => expect(screen.queryByLabelText('Stop')).toBeNull());
@@ -66,7 +61,8 @@ export async function storeTurn(
   text: string,
 ): Promise<void> {
   const result = await chat.sendMessage(conversationId, { text });
-  if (result.status === 'blocked') throw new Error(`Blocked: ${JSON.stringify(result.reason)}`);
+  if (result.status === 'blocked')
+    throw new Error(`sendMessage was blocked: ${JSON.stringify(result.reason)}`);
   await result.completion;
 }
 
@@ -85,7 +81,7 @@ export async function renderChat(options: RenderChatOptions = {}): Promise<Rende
   return app;
 }
 
-/** Like `renderChat`, but the test writes each reply. A turn stored by `prepare` is answered at once. */
+/** Like `renderChat`, but the test writes each reply. A turn stored by `prepare` is answered immediately. */
 export async function renderFakeChat(options: RenderChatOptions = {}): Promise<FakeChat> {
   const llama = createFakeLlama();
   llama.onCompletion = (completion) => {
@@ -110,4 +106,18 @@ export async function renderFakeChat(options: RenderChatOptions = {}): Promise<F
     startReply,
     completeTurn: async (question, answer) => finishReply(await startReply(question), answer),
   };
+}
+
+/** Like `renderFakeChat`, but signed in and with the hosted model selected. */
+export async function renderHostedChat(account: Partial<Account> = {}): Promise<FakeChat> {
+  const server = await startMockAccountServer(account);
+  return renderFakeChat({
+    adapters: { serverUrl: server.url },
+    async prepare(services, conversationId) {
+      await services.account.signInWithPassword(server.account.email, MOCK_CREDENTIALS.password);
+      await services.models.refreshModels();
+      const model = services.models.getModel(HOSTED_MODEL.id)!;
+      await services.conversations.setModel(conversationId, model);
+    },
+  });
 }

@@ -3,15 +3,15 @@ import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { registerCleanup } from '../../support/cleanup';
+import { pressButton } from '../../support/pressButton';
+import { sendMessage } from '../../support/userActions';
 import { waitUntil } from '../../support/waitUntil';
 import {
   CHAT_TITLE,
   finishReply,
   getComposer,
   openChat,
-  pressButton,
   renderFakeChat,
-  sendMessage,
   storeTurn,
 } from './renderChat';
 
@@ -19,6 +19,11 @@ const FILE_CALL = {
   name: 'create_file',
   parameters: { kind: 'csv', fileName: 'fruit.csv', content: 'a,b\n1,2' },
 };
+
+/** A checkpoint is in the write-ahead log, which is next to the database file. */
+function hasStoredText(databasePath: string, text: string): boolean {
+  return readFileSync(`${databasePath}-wal`).includes(text);
+}
 
 describe('a reply in progress', () => {
   test('shows the load progress of its model', async () => {
@@ -74,7 +79,7 @@ describe('a reply in progress', () => {
     expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
   });
 
-  test('renders 5,000 deltas exactly and leaves earlier messages untouched', async () => {
+  test('renders 5,000 deltas exactly and leaves earlier messages unchanged', async () => {
     const chat = await renderFakeChat({
       prepare: (services, conversationId) => storeTurn(services, conversationId, 'Earlier'),
     });
@@ -94,7 +99,7 @@ describe('a reply in progress', () => {
     expect(screen.getByText('Answer 1').props).toBe(earlierProps);
   });
 
-  test('does not return to the list after its conversation is deleted', async () => {
+  test('does not recreate its deleted conversation', async () => {
     const chat = await renderFakeChat();
     const completion = await chat.startReply('Hello');
     completion.emit({ content: 'Partial' });
@@ -106,6 +111,8 @@ describe('a reply in progress', () => {
 
     expect(await screen.findByText('No conversations yet – start one')).toBeOnTheScreen();
     expect(screen.queryByText(CHAT_TITLE)).toBeNull();
+    await chat.relaunch();
+    expect(await screen.findByText('No conversations yet – start one')).toBeOnTheScreen();
   });
 });
 
@@ -120,7 +127,7 @@ describe('a finished reply', () => {
     expect(screen.getByText('Add them')).toBeOnTheScreen();
   });
 
-  test('explains that it holds only reasoning', async () => {
+  test('explains that it contains only reasoning', async () => {
     const completion = await (await renderFakeChat()).startReply('Hello');
 
     completion.emit({ reasoning_content: 'Thinking at length' });
@@ -229,8 +236,3 @@ describe('message actions', () => {
     expect(await screen.findByText(/\.docx$/)).toBeOnTheScreen();
   });
 });
-
-/** A checkpoint is in the write-ahead log, which sits beside the database file. */
-function hasStoredText(databasePath: string, text: string): boolean {
-  return readFileSync(`${databasePath}-wal`).includes(text);
-}

@@ -3,50 +3,50 @@ import { screen } from '@testing-library/react-native';
 import { startMockOllama } from '../../services/connections/startMockOllama';
 import { pressButton } from '../../support/pressButton';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '../../support/renderApp';
-import { openTab, typeText } from '../account/accountSteps';
+import { openTab, typeText } from '../../support/userActions';
 
-const ADDRESS_ADVICE = /^Enter your computer’s address/;
+const ADDRESS_ERROR_TEXT = /^Enter your computer’s address/;
 
-async function renderCard(prepare?: RenderAppOptions['prepare']): Promise<RenderedApp> {
+async function renderOllamaCard(prepare?: RenderAppOptions['prepare']): Promise<RenderedApp> {
   const app = await renderApp({ hasLocalProfile: true, prepare });
   await openTab('Models');
   return app;
 }
 
-async function testAddress(address: string): Promise<void> {
+async function submitAddress(address: string): Promise<void> {
   await typeText('Ollama address', address);
   await pressButton('Test the Ollama server');
 }
 
 test('shows the model count and the normalised address after a successful test', async () => {
   const { url } = await startMockOllama();
-  await renderCard();
+  await renderOllamaCard();
 
-  await testAddress(`${url}/api/tags`);
+  await submitAddress(`${url}/api/tags`);
 
   expect(await screen.findByText('Connected · 1 model')).toBeOnTheScreen();
   expect(screen.getByLabelText('Ollama address')).toHaveDisplayValue(url);
 });
 
 test('shows an inline error and makes no request for an incomplete address', async () => {
-  const { adapters } = await renderCard();
+  const { adapters } = await renderOllamaCard();
 
-  await testAddress('http://');
+  await submitAddress('http://');
 
-  expect(await screen.findByText(ADDRESS_ADVICE)).toBeOnTheScreen();
+  expect(await screen.findByText(ADDRESS_ERROR_TEXT)).toBeOnTheScreen();
   expect(adapters.network.requests).toEqual([]);
 });
 
 test('launches normally and shows an inline error when the stored address is incomplete', async () => {
-  await renderCard((services) => services.preferences.setState({ ollamaUrl: 'http' }));
+  await renderOllamaCard((services) => services.preferences.setState({ ollamaUrl: 'http' }));
 
-  expect(await screen.findByText(ADDRESS_ADVICE)).toBeOnTheScreen();
+  expect(await screen.findByText(ADDRESS_ERROR_TEXT)).toBeOnTheScreen();
 });
 
 test('asks for the token after a 401 and connects with it', async () => {
   const { url } = await startMockOllama({ prefix: '/ollama', token: 'proxy-token' });
-  await renderCard();
-  await testAddress(url);
+  await renderOllamaCard();
+  await submitAddress(url);
 
   await typeText('Access token', 'proxy-token');
   await pressButton('Test the Ollama server');
@@ -57,7 +57,7 @@ test('asks for the token after a 401 and connects with it', async () => {
 test('shows why the saved server is unreachable', async () => {
   const mock = await startMockOllama();
 
-  await renderCard(async (services) => {
+  await renderOllamaCard(async (services) => {
     await services.ollama.connectServer({ url: mock.url });
     mock.failureStatus = 403;
   });
@@ -67,7 +67,7 @@ test('shows why the saved server is unreachable', async () => {
 
 test('clears the address when the server is removed', async () => {
   const { url } = await startMockOllama();
-  await renderCard((services) => services.ollama.connectServer({ url }));
+  await renderOllamaCard((services) => services.ollama.connectServer({ url }));
 
   await pressButton('Ollama options');
   await pressButton('Remove server');

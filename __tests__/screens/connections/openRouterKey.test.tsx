@@ -8,7 +8,7 @@ import {
 import { createTestAdapters } from '../../support/createTestAdapters';
 import { pressButton } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
-import { openTab, typeText } from '../account/accountSteps';
+import { openTab, typeText } from '../../support/userActions';
 
 async function renderKeyScreen({ hasKey = false } = {}): Promise<MockKeyEndpoint> {
   const mock = await startMockKeyEndpoint();

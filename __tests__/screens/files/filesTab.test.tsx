@@ -24,7 +24,7 @@ test('a filter lists only its kinds', async () => {
   expect(screen.queryByText('fruits.csv')).toBeNull();
 });
 
-test('a filter without files leads back to all files', async () => {
+test('Show all files clears a filter that matches no file', async () => {
   await renderFiles([FRUIT_CALL]);
   fireEvent.press(await screen.findByRole('radio', { name: 'Video' }));
   await pressButton('Show all files');
@@ -41,7 +41,7 @@ test('a PDF opens in the system viewer', async () => {
   );
 });
 
-test('Share hands over the file under its own name', async () => {
+test('Share passes the file name and MIME type to the share sheet', async () => {
   const { adapters } = await renderFiles([FRUIT_CALL]);
   await pressButton('More for fruits.csv');
   await pressButton('Share');
@@ -69,7 +69,7 @@ test('Delete removes the file after a confirmation', async () => {
   await waitFor(async () => expect(await adapters.files.listDirectory('artifacts')).toEqual([]));
 });
 
-test('a missing file is flagged and can be made again', async () => {
+test('a missing file is flagged and can be regenerated', async () => {
   await renderFiles([FRUIT_CALL], ({ adapters }) => adapters.files.deletePath('artifacts'));
   await pressButton(/^fruits\.csv, File missing/);
   await pressButton('Make it again');

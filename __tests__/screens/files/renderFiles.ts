@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { MediaInput } from '@/services/artifacts/ArtifactService';
 import type { DocumentCall } from '@/services/artifacts/FileCall';
 
@@ -9,6 +7,7 @@ import { FRUITS } from '../../services/artifacts/support/sampleContent';
 import type { TestServices } from '../../support/createTestServices';
 import { pressButton } from '../../support/pressButton';
 import { renderApp, type RenderedApp } from '../../support/renderApp';
+import { openTab } from '../../support/userActions';
 
 export const FRUIT_CALL = createCall('csv', FRUITS, 'fruits');
 
@@ -25,7 +24,7 @@ export async function renderFiles(
       await afterStoring?.(services);
     },
   });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Files' }));
+  await openTab('Files');
   return app;
 }
 

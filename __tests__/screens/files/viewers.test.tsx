@@ -5,7 +5,8 @@ import { artifacts } from '@/db/schema/artifacts';
 import { createCall } from '../../services/artifacts/support/renderContent';
 import { BUDGET, DECK, REPORT } from '../../services/artifacts/support/sampleContent';
 import { pressButton } from '../../support/pressButton';
-import { renderChat, sendMessage } from '../chat/renderChat';
+import { sendMessage } from '../../support/userActions';
+import { renderChat } from '../chat/renderChat';
 import { openFile, renderFiles } from './renderFiles';
 
 const BUDGET_CALL = createCall('xlsx', BUDGET, 'budget');
@@ -77,7 +78,7 @@ test.each([
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 });
 
-test('damaged content offers another app', async () => {
+test('corrupt content offers another app', async () => {
   await renderFiles([BUDGET_CALL], ({ database }) =>
     database.transaction((session) => session.update(artifacts).set({ content: '{' })),
   );

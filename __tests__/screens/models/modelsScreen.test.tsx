@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeLlama } from '../../services/models/support/createFakeLlama';
 import { createGgufFixture } from '../../services/models/support/ggufFixtures';
@@ -9,20 +9,21 @@ import {
 import { createTestAdapters, type TestAdapters } from '../../support/createTestAdapters';
 import { pressButton } from '../../support/pressButton';
 import { renderApp, type RenderAppOptions } from '../../support/renderApp';
+import { openTab, typeText } from '../../support/userActions';
 import { waitUntil } from '../../support/waitUntil';
 
 const LARGE_FILE_OPTIONS = { announcedSize: 4.4e9, stallOffset: 1000 };
 
 async function openModelsTab(options: RenderAppOptions = {}): Promise<TestAdapters> {
   const { adapters } = await renderApp({ hasLocalProfile: true, ...options });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Models' }));
+  await openTab('Models');
   return adapters;
 }
 
 async function submitFileUrl(content: Buffer, options?: Partial<FileServerOptions>) {
   const server = await startFileServer(content, options);
   await pressButton('Add');
-  fireEvent.changeText(await screen.findByLabelText('Model URL'), server.url);
+  await typeText('Model URL', server.url);
   await pressButton('Continue');
   return server;
 }
@@ -139,6 +140,7 @@ test('Load anyway dismisses the memory warning', async () => {
   const adapters = createTestAdapters();
   adapters.device.totalMemoryBytes = 1e9;
   await openModelDetails(adapters);
+  await screen.findByText('This model may not fit in memory');
 
   await pressButton('Load anyway');
 

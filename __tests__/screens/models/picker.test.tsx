@@ -72,7 +72,7 @@ test('an online model is disabled and marked Offline in airplane mode', async ()
   expect(screen.getByRole('button', { name: /^Open 70B,.*Offline/ })).toBeDisabled();
 });
 
-test('a listed model that is too large asks before it downloads', async () => {
+test('a listed model that is too large needs confirmation before its download', async () => {
   const entry = { name: 'Giant', url: 'http://127.0.0.1:1/giant.gguf', fileSize: 42.5e9 };
   const { adapters } = await openPicker([createModelEntry('local:giant', entry)]);
 

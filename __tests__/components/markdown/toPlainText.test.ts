@@ -1,0 +1,7 @@
+import { toPlainText } from '@/components/markdown/toPlainText';
+
+test('converts Markdown to the plain text that can be selected', () => {
+  const markdown = '# Plan\n\n2. **Pack** `bags`\n   - Socks\n\n| A | B |\n|-|-|\n| 1 | 2 |';
+
+  expect(toPlainText(markdown)).toBe('Plan\n\n2. Pack bags\n    • Socks\n\nA\tB\n1\t2');
+});
