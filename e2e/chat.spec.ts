@@ -129,16 +129,16 @@ test('the transcript follows a reply until the user scrolls up', async ({ app, p
   await chat.completeTurn('Show some markdown');
   await chat.sendMessage('Never stop');
   const reply = page.locator('[data-testid=assistant-message][aria-busy=true]');
-  const getHeight = async () => (await reply.boundingBox())?.height ?? 0;
-  await expect.poll(getHeight).toBeGreaterThan(400);
+  const getReplyHeight = async () => (await reply.boundingBox())?.height ?? 0;
+  await expect.poll(getReplyHeight).toBeGreaterThan(400);
   await expect(reply.getByText('●')).toBeInViewport();
 
   await chat.scrollBy(-300);
   await expect(app.getButton('Jump to latest')).toBeVisible();
-  const before = (await reply.boundingBox())!;
-  await expect.poll(getHeight).toBeGreaterThan(before.height + 400);
+  const initialBox = (await reply.boundingBox())!;
+  await expect.poll(getReplyHeight).toBeGreaterThan(initialBox.height + 400);
 
-  expect(Math.abs((await reply.boundingBox())!.y - before.y)).toBeLessThanOrEqual(2);
+  expect(Math.abs((await reply.boundingBox())!.y - initialBox.y)).toBeLessThanOrEqual(2);
   await app.getButton('Jump to latest').click();
   await expect(reply.getByText('●')).toBeInViewport();
 });
@@ -158,7 +158,7 @@ test('a chat reopens at the end of a reply that is taller than the screen', asyn
   await expect(app.getButton('Jump to latest')).toBeHidden();
 });
 
-test('a 400-line paste stops the composer at six lines', async ({ app }) => {
+test('a 400-line paste limits the composer to six lines', async ({ app }) => {
   const text = Array.from({ length: 400 }, () => 'x'.repeat(80)).join('\n');
   await app.continueOffline();
   const chat = new ChatDriver(app);

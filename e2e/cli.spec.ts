@@ -20,9 +20,9 @@ async function pairCli(app: AppDriver): Promise<PairedCli> {
   const bundlePath = buildCli(directory);
 
   function startCommand(...commandArguments: string[]): CliProcess {
-    const started = startProcess([process.execPath, bundlePath, ...commandArguments], directory);
-    started.child.stdin.end();
-    return started;
+    const cliProcess = startProcess([process.execPath, bundlePath, ...commandArguments], directory);
+    cliProcess.child.stdin.end();
+    return cliProcess;
   }
 
   await app.openTab('Settings');
@@ -53,7 +53,7 @@ test('a paired CLI works on the plan until it is downgraded', async ({ app, page
     expect(strFromU8(parts['xl/sharedStrings.xml']!)).toContain('Marketing');
   });
 
-  await test.step('raises the usage that the app shows', async () => {
+  await test.step('increases the usage that the app shows', async () => {
     const { stdout } = await startCommand('usage').completion;
     const [usageText = ''] = /[1-9][\d,]* of 300,000 used/.exec(stdout) ?? [];
     expect(usageText).not.toBe('');
@@ -72,7 +72,7 @@ test('a paired CLI works on the plan until it is downgraded', async ({ app, page
   });
 });
 
-test('revoking the device in the app cuts off a running reply', async ({ app }) => {
+test('revoking the device in the app aborts a running reply', async ({ app }) => {
   await app.signIn({ plan: 'starter' });
   const { startCommand } = await pairCli(app);
   const { result, completion } = startCommand('ask', 'Never stop');

@@ -89,7 +89,7 @@ test('a presentation opens as slides with a chart', async ({ app, page }) => {
   );
 });
 
-test('a PDF opens in the system viewer', async ({ app, page }) => {
+test('a PDF opens in the system viewer and can then be shared', async ({ app, page }) => {
   await requestFile(app, 'Make an invoice PDF');
 
   const [viewer] = await Promise.all([

@@ -73,3 +73,14 @@ test('a download resumes from its partial file after a restart', async ({ app, p
   await expect(app.getButton('Details of Compact 3B')).toBeVisible();
   expect(server.requests.at(-1)?.range).toMatch(/^bytes=[1-9]\d+-$/);
 });
+
+test('keeps a downloaded model after a restart in airplane mode', async ({ app }) => {
+  await app.continueOffline();
+  await app.installScriptedModel();
+  await app.setAirplaneMode(true);
+
+  await app.launch();
+  await app.openTab('Models');
+
+  await expect(app.getButton(`Details of ${SCRIPTED_MODEL_NAME}`)).toBeVisible();
+});

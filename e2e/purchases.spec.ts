@@ -55,7 +55,10 @@ test('a pending purchase is credited when the store approves it', async ({ app, 
   await expect(page.getByText('1,000,000 tokens were added')).toBeVisible();
 });
 
-test('a receipt that the server never saw is credited after a restart', async ({ app, page }) => {
+test('a receipt that the server did not receive is credited after a restart', async ({
+  app,
+  page,
+}) => {
   await app.signIn({ plan: 'starter' });
   await app.openTab('Plan');
   await injectRequestFault(app, '/purchases', 'refused');

@@ -9,7 +9,7 @@ const QUESTION = 'What is 2+2?';
 const PENDING_TEXT = '5 usage records waiting to sync';
 
 /** Waits until the open chat has `replyCount` finished replies, and returns their total tokens. */
-async function readReplyTokens({ page }: AppDriver, replyCount: number): Promise<number> {
+async function waitForReplyTokens({ page }: AppDriver, replyCount: number): Promise<number> {
   const captions = page.getByText(/\d+ tokens/);
   await expect(captions).toHaveCount(replyCount);
   const texts = await captions.allTextContents();
@@ -24,18 +24,18 @@ async function recordFiveOfflineEvents(app: AppDriver): Promise<number> {
   await app.setAirplaneMode(true);
   await chat.sendMessage(QUESTION);
   await app.getButton(`Use ${SCRIPTED_MODEL_NAME}`).click();
-  await readReplyTokens(app, 1);
+  await waitForReplyTokens(app, 1);
   await chat.sendMessage(QUESTION);
-  await readReplyTokens(app, 2);
+  await waitForReplyTokens(app, 2);
   await chat.sendMessage(QUESTION);
-  const hostedChatTokens = await readReplyTokens(app, 3);
+  const hostedChatTokens = await waitForReplyTokens(app, 3);
   await app.getButton('Back').click();
 
   await chat.startChat();
   await chat.sendMessage(QUESTION);
-  await readReplyTokens(app, 1);
+  await waitForReplyTokens(app, 1);
   await chat.sendMessage(QUESTION);
-  const localChatTokens = await readReplyTokens(app, 2);
+  const localChatTokens = await waitForReplyTokens(app, 2);
   await app.getButton('Back').click();
 
   await app.openTab('Plan');
@@ -87,17 +87,18 @@ test('acceptance 8: a batch whose response is lost counts once', async ({ app, p
 });
 
 test('charges a hosted reply to the allowance once', async ({ app, page }) => {
-  await app.signIn({ plan: 'starter' });
+  const testAccount = await app.signIn({ plan: 'starter' });
   const chat = new ChatDriver(app);
   await chat.startChat('Satchel Swift');
 
   await chat.sendMessage(QUESTION);
 
-  const outputTokens = await readReplyTokens(app, 1);
+  const outputTokens = await waitForReplyTokens(app, 1);
   await app.getButton('Back').click();
   await app.openTab('Plan');
-  await expect(page.getByText(/waiting to sync/)).toBeHidden();
   await expect(page.getByText(`${outputTokens} of 300,000 used`)).toBeVisible();
+  await expect(page.getByText(/waiting to sync/)).toBeHidden();
+  expect((await getAccount(testAccount)).allowanceUsedTokens).toBe(outputTokens);
 });
 
 test('counts a free reply without charging it', async ({ app }) => {
@@ -108,7 +109,7 @@ test('counts a free reply without charging it', async ({ app }) => {
   await chat.sendMessage(QUESTION);
   await app.getButton('Agree and send').click();
 
-  const outputTokens = await readReplyTokens(app, 1);
+  const outputTokens = await waitForReplyTokens(app, 1);
   expect(await getAccount(testAccount)).toMatchObject({
     totalOutputTokens: outputTokens,
     allowanceUsedTokens: 0,
