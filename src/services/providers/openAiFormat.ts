@@ -21,7 +21,7 @@ export interface OpenAiTool {
   function: ToolDefinition;
 }
 
-export function toImagePart(image: PromptImage): OpenAiContentPart {
+function toImagePart(image: PromptImage): OpenAiContentPart {
   return { type: 'image_url', image_url: { url: `data:${image.mimeType};base64,${image.base64}` } };
 }
 
