@@ -81,14 +81,15 @@ export async function receiveFile(
 
   const resumePoint = { offset, totalBytes: file.bytes, validator: file.validator };
   const download = await openDownload(network.fetch, url, resumePoint, signal);
+  // A chunked response announces no size, but the server's model list may have.
+  const totalBytes = download.totalBytes ?? file.bytes;
   try {
     if (download.offset === 0) {
       // The old bytes go before the new validator is saved, so that a kill cannot pair the two.
       await files.deletePath(partialPath);
-      onResponse({ bytes: download.totalBytes, validator: download.validator });
+      onResponse({ bytes: totalBytes, validator: download.validator });
       onProgress({ phase: 'receiving', receivedBytes: 0, bytesPerSecond: null });
     }
-    const { totalBytes } = download;
     const requiredBytes = totalBytes === null ? 0 : totalBytes - download.offset;
     await writeWithSpaceCheck(files, { requiredBytes, totalBytes }, () =>
       copyBody(download, createAppender(files, partialPath), onProgress),
