@@ -14,7 +14,9 @@ import { toSendFrame } from './toSendFrame';
 export interface ServerProviderOptions {
   serverUrl: string | null;
   openSocket: Network['openSocket'];
-  account: Pick<AccountService, 'getSessionToken' | 'handleUnauthorized' | 'applyBalance'>;
+  /** A caller that stores no account, such as the CLI, omits `refreshAccount`. */
+  account: Pick<AccountService, 'getSessionToken' | 'handleUnauthorized' | 'applyBalance'> &
+    Partial<Pick<AccountService, 'refreshAccount'>>;
 }
 
 function writeDelta(writer: ReplyWriter, { reasoning, text, toolCall, media }: DeltaFrame): void {
@@ -47,6 +49,8 @@ export function createServerProvider(options: ServerProviderOptions): Provider {
         onDelta: (delta) => writeDelta(writer, delta),
       });
       if (frame.balance && account.getSessionToken() === token) account.applyBalance(frame.balance);
+      // The app sends only what the stored plan allows, so this refusal means that it is stale.
+      if (frame.type === 'error' && frame.code === 'plan_required') void account.refreshAccount?.();
       return frame;
     } catch (error) {
       const isRefused = error instanceof AppError && error.code === 'session_expired';
