@@ -190,7 +190,7 @@ test('picking a model with the missing capability answers the request', async ({
   const chat = await startHostedChat(app);
   await chat.completeTurn('Draw a lighthouse');
   await expect(chat.replies).toContainText(
-    "This model can't make image – pick one with the image filter.",
+    "This model can't make images – pick one with the image filter.",
   );
 
   await app.getButton('Show image models').click();
