@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useServices } from '@/hooks/useServices';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,12 +25,16 @@ export function Chip({
   icon,
   role = 'checkbox',
 }: ChipProps): ReactElement {
+  const { device } = useServices().adapters;
   return (
     <Touchable
       label={label}
       role={role}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => {
+        device.playHaptic('selection');
+        onPress();
+      }}
       className="min-h-11 min-w-11 justify-center"
     >
       <View

@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useServices } from '@/hooks/useServices';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { device } = useServices().adapters;
   return (
     <View
       role="tablist"
@@ -39,7 +42,10 @@ export function SegmentedControl<Value extends string>({
               label={option.label}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
+              onPress={() => {
+                if (!isSelected) device.playHaptic('selection');
+                onChange(option.value);
+              }}
               className="min-h-11 min-w-11 grow py-1"
             >
               <View

@@ -8,6 +8,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useServices } from '@/hooks/useServices';
 import { getPriceMinor } from '@/services/account/planOffers';
 import type { BillingPeriod, Plan } from '@/types/account';
 
@@ -26,6 +27,7 @@ export function PlanOption(props: PlanOptionProps): ReactElement {
   const { plan, billingPeriod, currency, isCurrent, isSelected, onSelect } = props;
   const { t } = useTranslation('plan');
   const { formatNumber } = useFormatters();
+  const { device } = useServices().adapters;
   const formatPrice = usePriceFormatter();
   const isFree = plan.id === 'free';
   const name = t(`names.${plan.id}`);
@@ -42,7 +44,10 @@ export function PlanOption(props: PlanOptionProps): ReactElement {
       label={[name, isCurrent && t('plans.current'), summary, price + priceSuffix]
         .filter(Boolean)
         .join(', ')}
-      onPress={onSelect}
+      onPress={() => {
+        if (!isSelected) device.playHaptic('selection');
+        onSelect();
+      }}
       className={clsx(
         'flex-row items-center gap-3 rounded-card bg-surface',
         // The padding offsets the wider border, so that selecting does not move the content.

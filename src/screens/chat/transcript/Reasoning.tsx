@@ -1,12 +1,14 @@
 import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Markdown } from '@/components/markdown/Markdown';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { REVEAL_DURATION_MS } from '@/theme/metrics';
 import type { TranscriptMessage } from '@/types/conversation';
 
 import { useActiveReply } from './useActiveReply';
@@ -64,7 +66,11 @@ export function Reasoning({ message }: ReasoningProps): ReactElement | null {
         </Text>
         <Icon name={isExpanded ? 'expand-more' : 'chevron-right'} size={18} />
       </Touchable>
-      {isExpanded && <ReasoningText message={message} isThinking={isThinking} />}
+      {isExpanded && (
+        <Animated.View entering={FadeIn.duration(REVEAL_DURATION_MS)}>
+          <ReasoningText message={message} isThinking={isThinking} />
+        </Animated.View>
+      )}
     </View>
   );
 }
