@@ -27,6 +27,7 @@ export function Banner({
   const { color, backgroundClassName } = TONES[tone];
   return (
     <View
+      testID="banner"
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       className={clsx(

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { CardGroup } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -12,6 +11,7 @@ import { hasReplyTokens, isAllowanceLow } from '@/services/account/balance';
 import type { ColorRole } from '@/theme/colors';
 import type { Account } from '@/types/account';
 
+import { StatusCaption } from './StatusCaption';
 import { TokenFigure } from './TokenFigure';
 
 function getBarTone(account: Account): ColorRole {
@@ -22,12 +22,12 @@ function getBarTone(account: Account): ColorRole {
 function BalanceNotice({ account }: { account: Account }): ReactElement | null {
   const { t } = useTranslation('plan');
   if (!hasReplyTokens(account)) {
-    return <Banner tone="danger" icon="block" text={t('balance.exhausted')} />;
+    return <StatusCaption tone="danger" icon="block" text={t('balance.exhausted')} />;
   }
   if (!isAllowanceLow(account)) return null;
   const percent = Math.floor((100 * account.allowanceUsedTokens) / account.allowanceTokens);
   const key = account.prepaidTokens > 0 ? 'balance.lowWithPrepaid' : 'balance.low';
-  return <Banner tone="warning" icon="data-usage" text={t(key, { percent })} />;
+  return <StatusCaption tone="warning" icon="data-usage" text={t(key, { percent })} />;
 }
 
 interface PaidBalanceCardProps {

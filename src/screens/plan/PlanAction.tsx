@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
@@ -13,6 +12,7 @@ import { useServices } from '@/hooks/useServices';
 import { getPlanChange, getPriceMinor } from '@/services/account/planOffers';
 import type { BillingPeriod, Plan, PlanList } from '@/types/account';
 
+import { StatusCaption } from './StatusCaption';
 import { usePriceFormatter } from './usePriceFormatter';
 
 interface PlanActionProps {
@@ -33,13 +33,19 @@ export function PlanAction({ planList, plan, billingPeriod }: PlanActionProps): 
   const change = getPlanChange(planList, account, { plan, billingPeriod });
   const productId = plan.productIds?.[billingPeriod];
 
-  if (change === 'cancel') return <Banner icon="info-outline" text={t('action.cancelInStore')} />;
+  if (change === 'cancel') {
+    return <StatusCaption isCentered icon="info-outline" text={t('action.cancelInStore')} />;
+  }
   if (account === null) {
     return <Button label={t('action.signIn')} onPress={() => navigation.navigate('SignIn')} />;
   }
-  if (change === 'none' || !productId) return <Banner icon="check" text={t('action.none')} />;
+  if (change === 'none' || !productId) {
+    return <StatusCaption isCentered icon="check" text={t('action.none')} />;
+  }
   if (isStoreAvailable === false) {
-    return <Banner icon="storefront" text={t('checkout.unavailable.description')} />;
+    return (
+      <StatusCaption isCentered icon="storefront" text={t('checkout.unavailable.description')} />
+    );
   }
 
   const price = formatPrice(getPriceMinor(plan, billingPeriod), planList.currency);
@@ -49,7 +55,7 @@ export function PlanAction({ planList, plan, billingPeriod }: PlanActionProps): 
   });
   return (
     <View className="gap-2.5">
-      {!isOnline && <Banner icon="cloud-off" text={t('action.offline')} />}
+      {!isOnline && <StatusCaption isCentered icon="cloud-off" text={t('action.offline')} />}
       <Button
         label={label}
         isDisabled={!isOnline}

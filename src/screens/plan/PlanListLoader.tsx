@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FailureBanner } from '@/components/forms/FailureBanner';
-import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import type { PlanList } from '@/types/account';
+
+import { StatusCaption } from './StatusCaption';
 
 interface PlanListLoaderProps {
   children: (planList: PlanList) => ReactElement;
@@ -17,6 +20,7 @@ interface PlanListLoaderProps {
 /** Renders `children` with the plans and prices, or the reason that they have not loaded. */
 export function PlanListLoader({ children }: PlanListLoaderProps): ReactElement {
   const { t } = useTranslation(['plan', 'common']);
+  const { translateFailure } = useFormatters();
   const { purchases } = useServices();
   const planList = useStore(purchases.store, (state) => state.planList);
   const failure = useStore(purchases.store, (state) => state.planListFailure);
@@ -24,12 +28,23 @@ export function PlanListLoader({ children }: PlanListLoaderProps): ReactElement 
   const retry = useAsyncAction(purchases.refreshPurchases);
 
   if (planList) return children(planList);
-  if (!isOnline) return <Banner icon="cloud-off" text={t('plans.offline')} />;
+  if (!isOnline) return <StatusCaption isCentered icon="cloud-off" text={t('plans.offline')} />;
   if (!failure) return <LoadingState label={t('plans.loading')} />;
   return (
-    <FailureBanner
-      failure={failure}
-      action={{ label: t('common:retry'), isLoading: retry.isPending, onPress: () => retry.run() }}
-    />
+    <View className="items-center gap-1">
+      <StatusCaption
+        isCentered
+        tone="danger"
+        icon="error-outline"
+        text={translateFailure(failure)}
+      />
+      <Button
+        variant="tinted"
+        size="small"
+        label={t('common:retry')}
+        isLoading={retry.isPending}
+        onPress={() => retry.run()}
+      />
+    </View>
   );
 }
