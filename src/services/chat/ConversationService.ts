@@ -47,6 +47,12 @@ export type ConversationChanges = Partial<
   Pick<Conversation, 'title' | 'isPinned' | 'presetId' | 'temperature' | 'maxOutputTokens'>
 >;
 
+/** The unsent new version of a user message. */
+export interface DraftEdit {
+  messageId: string;
+  text: string;
+}
+
 export interface ConversationService {
   store: StoreApi<ConversationListState>;
   loadMore(): Promise<void>;
@@ -62,6 +68,8 @@ export interface ConversationService {
   shareConversation(conversationId: string, format: 'markdown' | 'pdf'): Promise<void>;
   getDraft(conversationId: string): string;
   saveDraft(conversationId: string, text: string): void;
+  getDraftEdit(conversationId: string): DraftEdit | null;
+  saveDraftEdit(conversationId: string, edit: DraftEdit | null): void;
   /** Unlike the text, a draft's attachments are held in memory only. */
   getDraftAttachments(conversationId: string): Attachment[];
   saveDraftAttachments(conversationId: string, attachments: Attachment[]): void;

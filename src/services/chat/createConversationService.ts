@@ -15,7 +15,7 @@ import type { Attachment } from '@/types/attachment';
 import type { Conversation } from '@/types/conversation';
 
 import { createConversationViews } from './conversations/createConversationViews';
-import { readDraft, writeDraft } from './conversations/drafts';
+import { readDraft, readDraftEdit, writeDraft, writeDraftEdit } from './conversations/drafts';
 import { formatMarkdown, getDisplayTitle } from './conversations/formatMarkdown';
 import { deleteOrphanFiles, purgeDeletedConversations } from './conversations/purgeStorage';
 import type { ConversationService, ConversationUpdates } from './ConversationService';
@@ -134,6 +134,9 @@ export async function createConversationService(
     searchConversations: (query) => searchConversations(database, query),
     getDraft: (conversationId) => readDraft(adapters.keyValue, conversationId),
     saveDraft: (conversationId, text) => writeDraft(adapters.keyValue, conversationId, text),
+    getDraftEdit: (conversationId) => readDraftEdit(adapters.keyValue, conversationId),
+    saveDraftEdit: (conversationId, edit) =>
+      writeDraftEdit(adapters.keyValue, conversationId, edit),
     getDraftAttachments: (conversationId) => draftAttachments.get(conversationId) ?? [],
     saveDraftAttachments: (conversationId, attachments) =>
       void draftAttachments.set(conversationId, attachments),

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
 import type { ReplyOptions, SendResult } from '@/services/chat/ChatService';
+import type { DraftEdit } from '@/services/chat/ConversationService';
 import type { Attachment } from '@/types/attachment';
 import type { TranscriptMessage } from '@/types/conversation';
 
@@ -29,7 +30,7 @@ export function useDraft(conversationId: string, onChange: () => void): Draft {
   const { chat, conversations, attachments: attachmentService } = useServices();
   const reportError = useReportError();
   const [newText, setNewText] = useState(() => conversations.getDraft(conversationId));
-  const [edit, setEdit] = useState<{ messageId: string; text: string } | null>(null);
+  const [edit, setEdit] = useState(() => conversations.getDraftEdit(conversationId));
   const [attachments, setAttachments] = useState(() =>
     conversations.getDraftAttachments(conversationId),
   );
@@ -38,6 +39,11 @@ export function useDraft(conversationId: string, onChange: () => void): Draft {
   function saveNewText(text: string): void {
     setNewText(text);
     conversations.saveDraft(conversationId, text);
+  }
+
+  function saveEdit(updatedEdit: DraftEdit | null): void {
+    setEdit(updatedEdit);
+    conversations.saveDraftEdit(conversationId, updatedEdit);
   }
 
   function updateAttachments(update: (current: Attachment[]) => Attachment[]): void {
@@ -60,7 +66,7 @@ export function useDraft(conversationId: string, onChange: () => void): Draft {
   async function sendDraft(options: ReplyOptions): Promise<SendResult> {
     if (edit) {
       const result = await chat.editMessage(edit.messageId, edit.text, options);
-      if (result.status === 'started') setEdit(null);
+      if (result.status === 'started') saveEdit(null);
       return result;
     }
     const result = await chat.sendMessage(conversationId, { text: newText, attachments }, options);
@@ -85,7 +91,7 @@ export function useDraft(conversationId: string, onChange: () => void): Draft {
     attachments: edit ? [] : attachments,
     readingFileName,
     isEditing: edit !== null,
-    setText: notifyBefore((text) => (edit ? setEdit({ ...edit, text }) : saveNewText(text))),
+    setText: notifyBefore((text) => (edit ? saveEdit({ ...edit, text }) : saveNewText(text))),
     attachDocument: notifyBefore(() =>
       addAttachment(attachmentService.pickDocument(setReadingFileName)),
     ),
@@ -94,8 +100,10 @@ export function useDraft(conversationId: string, onChange: () => void): Draft {
       dropAttachments([attachment]);
       attachmentService.discardAttachment(attachment).catch(reportError);
     }),
-    startEditing: notifyBefore((message) => setEdit({ messageId: message.id, text: message.text })),
-    cancelEditing: notifyBefore(() => setEdit(null)),
+    startEditing: notifyBefore((message) =>
+      saveEdit({ messageId: message.id, text: message.text }),
+    ),
+    cancelEditing: notifyBefore(() => saveEdit(null)),
     sendDraft,
   };
 }

@@ -1,7 +1,18 @@
+import { z } from 'zod';
+
 import type { KeyValueStore } from '@/adapters/KeyValueStore';
+import { tryParseJson } from '@/api/parseJson';
+
+import type { DraftEdit } from '../ConversationService';
+
+const draftEditSchema = z.object({ messageId: z.string(), text: z.string() });
 
 function getDraftKey(conversationId: string): string {
   return `draft.${conversationId}`;
+}
+
+function getEditKey(conversationId: string): string {
+  return `draftEdit.${conversationId}`;
 }
 
 export function readDraft(keyValue: KeyValueStore, conversationId: string): string {
@@ -11,4 +22,18 @@ export function readDraft(keyValue: KeyValueStore, conversationId: string): stri
 export function writeDraft(keyValue: KeyValueStore, conversationId: string, text: string): void {
   if (text === '') keyValue.removeItem(getDraftKey(conversationId));
   else keyValue.setItem(getDraftKey(conversationId), text);
+}
+
+export function readDraftEdit(keyValue: KeyValueStore, conversationId: string): DraftEdit | null {
+  const json = keyValue.getItem(getEditKey(conversationId));
+  return json === null ? null : tryParseJson(draftEditSchema, json);
+}
+
+export function writeDraftEdit(
+  keyValue: KeyValueStore,
+  conversationId: string,
+  edit: DraftEdit | null,
+): void {
+  if (edit === null) keyValue.removeItem(getEditKey(conversationId));
+  else keyValue.setItem(getEditKey(conversationId), JSON.stringify(edit));
 }

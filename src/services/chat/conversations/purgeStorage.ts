@@ -4,7 +4,7 @@ import { ARTIFACT_DIRECTORY } from '@/services/artifacts/fileNames';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { ATTACHMENT_DIRECTORY } from '@/types/attachment';
 
-import { writeDraft } from './drafts';
+import { writeDraft, writeDraftEdit } from './drafts';
 
 type StorageContext = Pick<ServiceContext, 'adapters' | 'database'>;
 
@@ -18,6 +18,7 @@ export async function purgeDeletedConversations(context: StorageContext): Promis
     );
     for (const path of paths) await adapters.files.deletePath(path);
     writeDraft(adapters.keyValue, conversationId, '');
+    writeDraftEdit(adapters.keyValue, conversationId, null);
     await database.transaction((session) => deleteConversationRow(session, conversationId));
   }
 }
