@@ -10,6 +10,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { BlockReason } from '@/services/chat/ChatService';
+import type { FilterChip } from '@/services/models/listPickerItems';
 import type { Model } from '@/types/model';
 
 import { describeBlock, type ConfirmationName } from './describeBlock';
@@ -50,7 +51,7 @@ function useConfirmations({ resubmitRequest }: BlockedRequest): Record<Confirmat
 
 interface BlockNoticeProps extends SendBlockCardProps {
   reason: BlockReason;
-  onOpenPicker: () => void;
+  onOpenPicker: (chip?: FilterChip) => void;
   onSelectModel: (model: Model) => void;
 }
 
@@ -69,7 +70,13 @@ function BlockNotice(props: BlockNoticeProps): ReactElement | null {
   });
   useAnnouncement(description?.title);
   if (!description) {
-    return modelId ? <ModelLoadWarning modelId={modelId} onChooseModel={onOpenPicker} /> : null;
+    return modelId ? (
+      <ModelLoadWarning
+        modelId={modelId}
+        onChooseModel={() => onOpenPicker()}
+        onOverride={() => guard.resubmitRequest({})}
+      />
+    ) : null;
   }
 
   return (
@@ -98,7 +105,7 @@ function BlockNotice(props: BlockNoticeProps): ReactElement | null {
 export function SendBlockCard(props: SendBlockCardProps): ReactElement {
   const { guard, conversationId, modelId } = props;
   const { conversations } = useServices();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [pickerRequest, setPickerRequest] = useState<{ chip?: FilterChip } | null>(null);
   const reason = guard.blockReason;
   const needsVision = reason?.type === 'failure' && reason.failure.code === 'vision_required';
 
@@ -112,16 +119,16 @@ export function SendBlockCard(props: SendBlockCardProps): ReactElement {
         <BlockNotice
           {...props}
           reason={reason}
-          onOpenPicker={() => setIsPickerOpen(true)}
+          onOpenPicker={(chip) => setPickerRequest({ chip: needsVision ? 'vision' : chip })}
           onSelectModel={resubmitWithModel}
         />
       )}
       <ModelPicker
-        isOpen={isPickerOpen}
+        isOpen={pickerRequest !== null}
         selectedModelId={modelId}
-        initialCapability={needsVision ? 'vision' : undefined}
+        initialChip={pickerRequest?.chip}
         onSelect={resubmitWithModel}
-        onClose={() => setIsPickerOpen(false)}
+        onClose={() => setPickerRequest(null)}
       />
     </>
   );

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useServices } from '@/hooks/useServices';
+import type { FilterChip } from '@/services/models/listPickerItems';
 import type { ErrorCode } from '@/types/AppError';
 import type { Model } from '@/types/model';
 
@@ -47,7 +48,7 @@ export const FAILURE_REMEDIES: Partial<Record<ErrorCode, RemedyName>> = {
 };
 
 interface RemedyHandlers {
-  onOpenPicker: () => void;
+  onOpenPicker: (chip?: FilterChip) => void;
   onSelectModel: (model: Model) => void;
 }
 
@@ -69,8 +70,8 @@ export function useRemedies({ onOpenPicker, onSelectModel }: RemedyHandlers): Re
   return {
     offlineModel,
     remedies: {
-      chooseModel: { label: t('remedy.chooseModel'), onPress: onOpenPicker },
-      useFreeModel: { label: t('remedy.useFreeModel'), onPress: onOpenPicker },
+      chooseModel: { label: t('remedy.chooseModel'), onPress: () => onOpenPicker() },
+      useFreeModel: { label: t('remedy.useFreeModel'), onPress: () => onOpenPicker('free') },
       useOfflineModel: offlineModel
         ? {
             label: t('remedy.useModel', { modelName: offlineModel.name }),

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ModelCaption } from '@/components/modelPicker/ModelCaption';
+import { ACCESS_TONES } from '@/components/modelPicker/modelStyles';
 import { ModelTile } from '@/components/modelPicker/ModelTile';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -44,7 +45,10 @@ export function DownloadableRow({ model }: { model: Model }): ReactElement {
             {name}
           </Text>
           <ModelCaption text={caption.filter(Boolean).join(' · ')} capabilities={capabilities} />
-          <MemoryFitTag fit={fit} />
+          <View className="flex-row flex-wrap gap-1">
+            <Tag label={t(`access.${model.access}`)} tone={ACCESS_TONES[model.access]} />
+            <MemoryFitTag fit={fit} />
+          </View>
         </View>
       </View>
       {isOnline ? (

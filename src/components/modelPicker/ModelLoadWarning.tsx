@@ -16,12 +16,15 @@ interface ModelLoadWarningProps {
   modelId: string;
   /** Omit it where there is no conversation to choose a model for. */
   onChooseModel?: () => void;
+  /** Runs after the user has allowed the load. */
+  onOverride?: () => void;
 }
 
 /** Explains why a local model is not loaded, and lets the user override that. Otherwise renders nothing. */
 export function ModelLoadWarning({
   modelId,
   onChooseModel,
+  onOverride,
 }: ModelLoadWarningProps): ReactElement | null {
   const { t } = useTranslation('models');
   const { translateFailure } = useFormatters();
@@ -65,7 +68,10 @@ export function ModelLoadWarning({
           size="small"
           variant="tinted"
           label={t(`loadWarning.${reason}.override`)}
-          onPress={() => localModels.updateLoadPolicy(modelId, override)}
+          onPress={() => {
+            localModels.updateLoadPolicy(modelId, override);
+            onOverride?.();
+          }}
           className="max-w-full grow"
         />
       </View>

@@ -8,10 +8,11 @@ import { useOpenTab } from '@/hooks/useOpenTab';
 import { useServices } from '@/hooks/useServices';
 import {
   listPickerItems,
+  type FilterChip,
   type ModelFilter,
   type PickerItem,
 } from '@/services/models/listPickerItems';
-import type { Capability, Model, UnavailableReason } from '@/types/model';
+import type { Model, UnavailableReason } from '@/types/model';
 
 import { PickerEmptyState } from './PickerEmptyState';
 import { PickerFilters } from './PickerFilters';
@@ -20,8 +21,8 @@ import { PickerList } from './PickerList';
 interface ModelPickerProps {
   isOpen: boolean;
   selectedModelId: string | null;
-  /** The capability filter that is set when the picker opens. */
-  initialCapability?: Capability | null;
+  /** The chip that is set when the picker opens. */
+  initialChip?: FilterChip;
   /** `onClose` follows it. */
   onSelect: (model: Model) => void;
   onClose: () => void;
@@ -30,7 +31,7 @@ interface ModelPickerProps {
 /** Mounted while the sheet is on screen, so the filters reset each time it opens. */
 function PickerContent({
   selectedModelId,
-  initialCapability,
+  initialChip,
   onSelect,
   onClose,
 }: ModelPickerProps): ReactElement {
@@ -42,7 +43,8 @@ function PickerContent({
   const access = useStore(catalog.store, (state) => state.access);
   const [filter, setFilter] = useState<ModelFilter>({
     source: 'all',
-    capabilities: initialCapability ? [initialCapability] : [],
+    capabilities: initialChip && initialChip !== 'free' ? [initialChip] : [],
+    isFreeOnly: initialChip === 'free',
     query: '',
   });
   const items = listPickerItems({ models, recentModelIds, access }, filter);
@@ -71,7 +73,7 @@ function PickerContent({
       <PickerFilters
         filter={filter}
         modelCount={models.length}
-        leadingCapability={initialCapability}
+        leadingChip={initialChip}
         onChange={setFilter}
       />
       {items.length > 0 ? (

@@ -7,7 +7,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsTablet } from '@/hooks/useIsTablet';
-import type { ModelFilter } from '@/services/models/listPickerItems';
+import type { FilterChip, ModelFilter } from '@/services/models/listPickerItems';
 import { CAPABILITIES, type Capability, MODEL_SOURCES } from '@/types/model';
 
 import { CAPABILITY_ICONS } from './modelStyles';
@@ -17,22 +17,22 @@ const SOURCE_TABS = ['all', ...MODEL_SOURCES] as const;
 interface PickerFiltersProps {
   filter: ModelFilter;
   modelCount: number;
-  /** Its chip comes first, so that a filter that the user did not set is never out of view. */
-  leadingCapability?: Capability | null;
+  /** Comes first, so that a filter that the user did not set is never out of view. */
+  leadingChip?: FilterChip;
   onChange: (filter: ModelFilter) => void;
 }
 
 export function PickerFilters({
   filter,
   modelCount,
-  leadingCapability,
+  leadingChip,
   onChange,
 }: PickerFiltersProps): ReactElement {
   const { t } = useTranslation('models');
   const { formatNumber } = useFormatters();
   const isTablet = useIsTablet();
-  const chipCapabilities = leadingCapability
-    ? [leadingCapability, ...CAPABILITIES.filter((other) => other !== leadingCapability)]
+  const chipNames = leadingChip
+    ? [leadingChip, ...CAPABILITIES.filter((other) => other !== leadingChip)]
     : CAPABILITIES;
 
   function toggleCapability(capability: Capability): void {
@@ -42,15 +42,25 @@ export function PickerFilters({
     onChange({ ...filter, capabilities });
   }
 
-  const chips = chipCapabilities.map((capability) => (
-    <Chip
-      key={capability}
-      label={t(`capabilities.${capability}`)}
-      icon={CAPABILITY_ICONS[capability]}
-      isSelected={filter.capabilities.includes(capability)}
-      onPress={() => toggleCapability(capability)}
-    />
-  ));
+  const chips = chipNames.map((name) =>
+    name === 'free' ? (
+      <Chip
+        key={name}
+        label={t('access.free')}
+        icon="money-off"
+        isSelected={filter.isFreeOnly ?? false}
+        onPress={() => onChange({ ...filter, isFreeOnly: !filter.isFreeOnly })}
+      />
+    ) : (
+      <Chip
+        key={name}
+        label={t(`capabilities.${name}`)}
+        icon={CAPABILITY_ICONS[name]}
+        isSelected={filter.capabilities.includes(name)}
+        onPress={() => toggleCapability(name)}
+      />
+    ),
+  );
 
   return (
     <View className="gap-1">

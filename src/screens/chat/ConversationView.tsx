@@ -110,7 +110,7 @@ export function ConversationView(props: ConversationViewProps): ReactElement {
       <ModelPicker
         isOpen={actions.pickerRequest !== null}
         selectedModelId={modelId}
-        initialCapability={actions.pickerRequest?.capability}
+        initialChip={actions.pickerRequest?.chip}
         onSelect={actions.selectModel}
         onClose={actions.closePicker}
       />

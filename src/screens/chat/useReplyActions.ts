@@ -3,15 +3,16 @@ import { useMemo, useState } from 'react';
 import type { SendGuard } from '@/components/chat/useSendGuard';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
+import type { FilterChip } from '@/services/models/listPickerItems';
 import type { TranscriptMessage } from '@/types/conversation';
-import type { Capability, Model } from '@/types/model';
+import type { Model } from '@/types/model';
 
 import type { TranscriptActions } from './transcript/TranscriptActions';
 
 interface PickerRequest {
   /** The reply that the chosen model regenerates. */
   messageId?: string;
-  capability?: Capability;
+  chip?: FilterChip;
 }
 
 export interface ReplyActions {
@@ -43,7 +44,7 @@ export function useReplyActions(conversationId: string, guard: SendGuard): Reply
         ),
       continueReply: (messageId) =>
         void submitRequest((options) => chat.continueReply(messageId, options)),
-      chooseModelForReply: (messageId, capability) => setPickerRequest({ messageId, capability }),
+      chooseModelForReply: (messageId, chip) => setPickerRequest({ messageId, chip }),
       openMenu: setMenuMessage,
     }),
     [chat, conversations, conversationId, submitRequest],

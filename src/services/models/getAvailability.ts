@@ -56,7 +56,8 @@ function getUnavailableReason(model: Model, access: AccessState): UnavailableRea
 
 /** Returns whether a model works without the internet. */
 export function isOfflineModel(model: Model): boolean {
-  return model.source === 'local' || (model.source === 'ollama' && !model.isRemote);
+  if (model.source === 'local') return model.downloadState === 'ready';
+  return model.source === 'ollama' && !model.isRemote;
 }
 
 /** Decides whether a request can be sent to a model now. The picker and the chat service share it. */

@@ -7,8 +7,12 @@ export interface ModelFilter {
   source: ModelSource | 'all';
   /** A model must have all of them. */
   capabilities: Capability[];
+  isFreeOnly?: boolean;
   query: string;
 }
+
+/** A chip of the picker that can be set before it opens. */
+export type FilterChip = Capability | 'free';
 
 export type PickerSection = 'recent' | 'ready' | 'more';
 
@@ -18,10 +22,12 @@ export interface PickerItem {
   availability: Availability;
 }
 
-function createMatcher({ source, capabilities, query }: ModelFilter): (model: Model) => boolean {
+function createMatcher(filter: ModelFilter): (model: Model) => boolean {
+  const { source, capabilities, isFreeOnly, query } = filter;
   const words = query.toLowerCase().split(/\s+/).filter(Boolean);
   return (model) =>
     (source === 'all' || model.source === source) &&
+    (!isFreeOnly || model.access === 'free') &&
     capabilities.every((capability) => model.capabilities.includes(capability)) &&
     words.every((word) => model.name.toLowerCase().includes(word));
 }

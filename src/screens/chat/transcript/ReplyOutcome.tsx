@@ -2,48 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NoticeCard } from '@/components/chat/NoticeCard';
+import { getMissingKind, MissingCapabilityCard } from '@/components/chat/MissingCapabilityCard';
 import { FAILURE_REMEDIES, useRemedies } from '@/components/chat/useRemedies';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import type { IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Failure } from '@/types/AppError';
-import { MEDIA_KINDS, type MediaKind } from '@/types/artifact';
 import type { TranscriptMessage } from '@/types/conversation';
 
 import { useTranscriptActions } from './TranscriptActions';
 
-const MEDIA_ICONS: Record<MediaKind, IconName> = {
-  image: 'image',
-  audio: 'music-note',
-  video: 'movie',
-};
-
 interface FailureProps {
   messageId: string;
   failure: Failure;
-}
-
-function MissingCapabilityCard({
-  messageId,
-  failure,
-  kind,
-}: FailureProps & { kind: MediaKind }): ReactElement {
-  const { t } = useTranslation('chat');
-  const { translateFailure } = useFormatters();
-  const { chooseModelForReply } = useTranscriptActions();
-  const label = t(`reply.showModels.${kind}`);
-  return (
-    <NoticeCard
-      icon={MEDIA_ICONS[kind]}
-      tone="warning"
-      buttons={[{ label, variant: 'tinted', onPress: () => chooseModelForReply(messageId, kind) }]}
-    >
-      <Text>{translateFailure(failure)}</Text>
-    </NoticeCard>
-  );
 }
 
 function ReplyFailure({ messageId, failure }: FailureProps): ReactElement {
@@ -51,7 +22,7 @@ function ReplyFailure({ messageId, failure }: FailureProps): ReactElement {
   const { translateFailure } = useFormatters();
   const { regenerateReply, chooseModelForReply } = useTranscriptActions();
   const { remedies } = useRemedies({
-    onOpenPicker: () => chooseModelForReply(messageId),
+    onOpenPicker: (chip) => chooseModelForReply(messageId, chip),
     onSelectModel: (model) => regenerateReply(messageId, model),
   });
   const remedyName = FAILURE_REMEDIES[failure.code];
@@ -76,13 +47,13 @@ interface ReplyOutcomeProps {
 /** Explains a reply that did not end normally, and offers Retry or Continue. */
 export function ReplyOutcome({ message, isLast }: ReplyOutcomeProps): ReactElement | null {
   const { t } = useTranslation(['chat', 'common']);
-  const { regenerateReply, continueReply } = useTranscriptActions();
+  const { regenerateReply, continueReply, chooseModelForReply } = useTranscriptActions();
   const { id, failure } = message;
 
   if (failure) {
-    const kind = MEDIA_KINDS.find((mediaKind) => mediaKind === failure.params?.kind);
-    return failure.code === 'missing_capability' && kind ? (
-      <MissingCapabilityCard messageId={id} failure={failure} kind={kind} />
+    const kind = getMissingKind(failure);
+    return kind ? (
+      <MissingCapabilityCard kind={kind} onShowModels={() => chooseModelForReply(id, kind)} />
     ) : (
       <ReplyFailure messageId={id} failure={failure} />
     );

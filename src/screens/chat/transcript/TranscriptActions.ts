@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
 
+import type { FilterChip } from '@/services/models/listPickerItems';
 import type { TranscriptMessage } from '@/types/conversation';
-import type { Capability, Model } from '@/types/model';
+import type { Model } from '@/types/model';
 
 /** What a row can ask of the screen. Its identity is stable, so that rows do not re-render. */
 export interface TranscriptActions {
@@ -9,7 +10,7 @@ export interface TranscriptActions {
   regenerateReply: (messageId: string, model?: Model) => void;
   continueReply: (messageId: string) => void;
   /** Opens the picker, whose choice regenerates the reply. */
-  chooseModelForReply: (messageId: string, capability?: Capability) => void;
+  chooseModelForReply: (messageId: string, chip?: FilterChip) => void;
   openMenu: (message: TranscriptMessage) => void;
 }
 

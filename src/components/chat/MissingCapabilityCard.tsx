@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Failure } from '@/types/AppError';
+import { MEDIA_KINDS, type MediaKind } from '@/types/artifact';
+
+import { NoticeCard } from './NoticeCard';
+
+const MEDIA_ICONS: Record<MediaKind, IconName> = {
+  image: 'image',
+  audio: 'music-note',
+  video: 'movie',
+};
+
+/** Returns the media kind that the model could not make, or undefined for any other failure. */
+export function getMissingKind({ code, params }: Failure): MediaKind | undefined {
+  if (code !== 'missing_capability') return undefined;
+  return MEDIA_KINDS.find((kind) => kind === params?.kind);
+}
+
+interface MissingCapabilityCardProps {
+  kind: MediaKind;
+  onShowModels: () => void;
+}
+
+export function MissingCapabilityCard({
+  kind,
+  onShowModels,
+}: MissingCapabilityCardProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const { translateFailure } = useFormatters();
+  return (
+    <NoticeCard
+      icon={MEDIA_ICONS[kind]}
+      tone="warning"
+      buttons={[{ label: t(`reply.showModels.${kind}`), variant: 'tinted', onPress: onShowModels }]}
+    >
+      <Text>{translateFailure({ code: 'missing_capability', params: { kind } })}</Text>
+    </NoticeCard>
+  );
+}
