@@ -17,6 +17,8 @@ export interface VoiceState<Block> {
   conversationId: string | null;
   phase: VoicePhase;
   transcript: string;
+  /** The reply to `transcript`, if it failed. */
+  failedReplyId: string | null;
   /** The speakable text of the latest answer. */
   answer: string;
   artifacts: Artifact[];
@@ -31,6 +33,7 @@ export function createVoiceStore<Block>(): StoreApi<VoiceState<Block>> {
     conversationId: null,
     phase: 'idle',
     transcript: '',
+    failedReplyId: null,
     answer: '',
     artifacts: [],
     level: 0,

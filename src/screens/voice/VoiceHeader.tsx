@@ -22,6 +22,12 @@ export function VoiceHeader({ conversation }: { conversation: Conversation | nul
     setIsPickerOpen(true);
   }
 
+  function resolveNotice(): void {
+    const { notice } = voice.store.getState();
+    if (notice?.type === 'blocked') voice.resendTranscript();
+    else if (notice?.type === 'failure') voice.dismissNotice();
+  }
+
   return (
     <View className="min-h-[56px] flex-row items-center gap-2 px-3">
       <IconButton icon="close" variant="inset" label={t('close')} onPress={navigation.goBack} />
@@ -37,7 +43,7 @@ export function VoiceHeader({ conversation }: { conversation: Conversation | nul
               isOpen={isPickerOpen}
               selectedModelId={conversation.modelId}
               onSelect={(model) =>
-                conversations.setModel(conversation.id, model).catch(reportError)
+                conversations.setModel(conversation.id, model).then(resolveNotice, reportError)
               }
               onClose={() => setIsPickerOpen(false)}
             />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { getMissingKind } from '@/components/chat/MissingCapabilityCard';
 import { NoticeCard } from '@/components/chat/NoticeCard';
 import { FailureBanner } from '@/components/forms/FailureBanner';
 import type { ButtonProps } from '@/components/ui/Button';
@@ -30,7 +31,7 @@ function Explanation({ icon, title, description, button }: ExplanationProps): Re
   );
 }
 
-/** Explains why the conversation stopped. SendBlockCard covers a blocked message. */
+/** Explains why the conversation stopped. VoiceBlockCard and VoiceCapabilityCard cover the rest. */
 export function VoiceNoticeCard(): ReactElement | null {
   const { t } = useTranslation('voice');
   const { voice, preferences, adapters } = useServices();
@@ -73,7 +74,7 @@ export function VoiceNoticeCard(): ReactElement | null {
         />
       );
     case 'failure':
-      return <FailureBanner failure={notice.failure} />;
+      return getMissingKind(notice.failure) ? null : <FailureBanner failure={notice.failure} />;
     default:
       return null;
   }

@@ -17,6 +17,7 @@ import { ThemeScope } from '@/theme/ThemeScope';
 
 import { useVoiceSession } from './useVoiceSession';
 import { VoiceBlockCard } from './VoiceBlockCard';
+import { VoiceCapabilityCard } from './VoiceCapabilityCard';
 import { VoiceGlow } from './VoiceGlow';
 import { VoiceHeader } from './VoiceHeader';
 import { VoiceNoticeCard } from './VoiceNoticeCard';
@@ -37,6 +38,7 @@ export function VoiceScreen({
   const { t } = useTranslation('voice');
   const { voice } = useServices();
   const { conversation } = useTranscript(conversationId);
+  const modelId = conversation?.modelId ?? null;
   const phase = useStore(voice.store, (state) => state.phase);
   const showsServiceNote = useStore(
     voice.store,
@@ -67,17 +69,15 @@ export function VoiceScreen({
         <VoiceHeader conversation={conversation} />
         <ScrollView
           ref={scrollView}
-          // Touches in the model picker of VoiceBlockCard pass through this ancestor.
+          // Touches in the model pickers of the cards pass through this ancestor.
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={scrollToLatest}
           className="flex-1"
         >
           <ContentColumn className="gap-4 py-5">
             <VoiceNoticeCard />
-            <VoiceBlockCard
-              conversationId={conversationId}
-              modelId={conversation?.modelId ?? null}
-            />
+            <VoiceBlockCard conversationId={conversationId} modelId={modelId} />
+            <VoiceCapabilityCard conversationId={conversationId} modelId={modelId} />
             {showsServiceNote && <Banner icon="info-outline" text={t('systemService')} />}
             <VoiceTranscript />
           </ContentColumn>

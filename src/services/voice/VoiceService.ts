@@ -17,7 +17,7 @@ export interface VoiceService {
   handleTap(): void;
   /** Returns to idle without stopping a reply in progress. */
   pauseSession(): void;
-  /** Sends the transcript that was blocked. */
+  /** Sends the transcript that was blocked, or regenerates its failed reply. */
   resendTranscript(options?: ReplyOptions): void;
   dismissNotice(): void;
   downloadLanguage(): Promise<void>;

@@ -20,7 +20,7 @@ export type Step =
 export type RunStep = (step: Step, conversationId: string, signal: AbortSignal) => Promise<Step>;
 
 interface Dependencies {
-  chat: Pick<ChatService, 'store' | 'sendMessage'>;
+  chat: Pick<ChatService, 'store' | 'sendMessage' | 'regenerateReply'>;
   listener: Listener;
   speaker: Speaker;
   store: VoiceStore;
@@ -37,6 +37,7 @@ export function createStepRunner(
   }
 
   async function runListenStep(signal: AbortSignal): Promise<Step> {
+    store.setState({ failedReplyId: null });
     const result = await listener.listen(signal);
     if ('transcript' in result) return { type: 'send', text: result.transcript };
     return result.notice ? { type: 'report', notice: result.notice } : { type: 'idle' };
@@ -48,8 +49,11 @@ export function createStepRunner(
     options?: ReplyOptions,
   ): Promise<Step> {
     store.setState({ phase: 'thinking', level: 0, answer: '', artifacts: [] });
-    const spokenLanguage = preferences.getState().language;
-    const result = await chat.sendMessage(conversationId, { text }, { ...options, spokenLanguage });
+    const replyOptions = { ...options, spokenLanguage: preferences.getState().language };
+    const { failedReplyId } = store.getState();
+    const result = failedReplyId
+      ? await chat.regenerateReply(failedReplyId, replyOptions)
+      : await chat.sendMessage(conversationId, { text }, replyOptions);
     if (result.status === 'started') return { type: 'answer', completion: result.completion };
     return { type: 'report', notice: { type: 'blocked', reason: result.reason } };
   }
@@ -74,7 +78,8 @@ export function createStepRunner(
     for (const { fileName } of reply.artifacts) {
       queue.add(i18n.t('voice:fileReady', { fileName, lng: locale }), locale);
     }
-    store.setState({ phase: 'speaking', artifacts: reply.artifacts });
+    const failedReplyId = reply.failure ? reply.id : null;
+    store.setState({ phase: 'speaking', artifacts: reply.artifacts, failedReplyId });
     await queue.waitUntilSpoken();
     if (!reply.failure) return { type: 'listen' };
     return { type: 'report', notice: { type: 'failure', failure: reply.failure } };

@@ -10,7 +10,7 @@ import { createStepRunner, type Step } from './createStepRunner';
 import type { VoiceService } from './VoiceService';
 
 interface Dependencies {
-  chat: Pick<ChatService, 'store' | 'sendMessage' | 'stopReply'>;
+  chat: Pick<ChatService, 'store' | 'sendMessage' | 'regenerateReply' | 'stopReply'>;
   speaker: Speaker;
 }
 
