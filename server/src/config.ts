@@ -1,7 +1,9 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 
 const DEFAULT_MODELS_FILE = fileURLToPath(new URL('../models.json', import.meta.url));
+const MAX_DEFAULT_WORKER_COUNT = 4;
 
 const requiredString = z.string({ error: 'is required' });
 const baseUrl = requiredString
@@ -14,6 +16,7 @@ const variablesSchema = z.object({
   DATABASE_POOL_SIZE: count.min(1).default(20),
   HOST: z.string().default('127.0.0.1'),
   PORT: count.max(65_535).default(8787),
+  WORKER_COUNT: count.min(1).optional(),
   PUBLIC_URL: baseUrl,
   TRUSTED_PROXY_COUNT: count.default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -46,7 +49,9 @@ const variablesSchema = z.object({
   SMS_DAILY_MESSAGE_LIMIT: count.default(50),
 });
 
-export type Config = z.infer<typeof variablesSchema>;
+type Variables = z.infer<typeof variablesSchema>;
+
+export type Config = Variables & { WORKER_COUNT: number };
 
 /** The variables of a group enable one feature, so they are all set or all unset. */
 const VARIABLE_GROUPS: (keyof Config)[][] = [
@@ -83,9 +88,15 @@ function parseVariables<Output>(schema: z.ZodType<Output>, environment: Environm
   throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
 }
 
+/** Each worker holds an SMPP bind, and an SMPP account can be limited to one. */
+function getDefaultWorkerCount({ SMPP_URL }: Variables): number {
+  return SMPP_URL ? 1 : Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT);
+}
+
 /** An empty variable counts as unset. Throws a ConfigError that names each invalid variable. */
 export function parseConfig(environment: Environment): Config {
-  return parseVariables(configSchema, environment);
+  const variables = parseVariables(configSchema, environment);
+  return { ...variables, WORKER_COUNT: variables.WORKER_COUNT ?? getDefaultWorkerCount(variables) };
 }
 
 export function parseDatabaseUrl(environment: Environment): string {

@@ -1,5 +1,4 @@
 import type { Logger } from 'pino';
-import type { Dispatcher } from 'undici';
 import type { Config } from './config.js';
 import type { Database } from './db/database.js';
 import type { Mailer } from './mail/mailer.js';
@@ -8,6 +7,8 @@ import type { StoreVerifiers } from './purchases/store-verifier.js';
 import type { RateLimiter } from './rate-limits/rate-limiter.js';
 import type { SmppClient } from './sms/smpp-client.js';
 import type { Timeouts } from './timeouts.js';
+import type { ReadPacer } from './upstream/read-pacer.js';
+import type { UpstreamAgents } from './upstream/upstream-agents.js';
 
 /** The dependencies of one server instance. Services take it as their first parameter. */
 export interface ServerContext {
@@ -17,8 +18,8 @@ export interface ServerContext {
   getNow: () => Date;
   db: Database;
   rateLimiter: RateLimiter;
-  /** The connection pool for upstream HTTP requests. */
-  dispatcher: Dispatcher;
+  upstreamAgents: UpstreamAgents;
+  readPacer: ReadPacer;
   catalog: ModelCatalog;
   /** Undefined when SMTP_URL is unset. */
   mailer: Mailer | undefined;

@@ -3,7 +3,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { createAdaptorServer } from '@hono/node-server';
 import type { Hono } from 'hono';
 import type { Logger } from 'pino';
-import { Agent } from 'undici';
 import { WebSocketServer } from 'ws';
 import { createApp } from './app.js';
 import { MAX_FRAME_BYTES, startSocketHub } from './chat/socket-hub.js';
@@ -24,6 +23,8 @@ import { createRateLimitRules } from './rate-limits/rules.js';
 import { startSmsBridge } from './sms/bridge.js';
 import { createSmppClient } from './sms/smpp-client.js';
 import { DEFAULT_TIMEOUTS, type Timeouts } from './timeouts.js';
+import { ReadPacer } from './upstream/read-pacer.js';
+import { createUpstreamAgents } from './upstream/upstream-agents.js';
 
 /** Replacements for what the server otherwise derives from its configuration. */
 export interface ServerOverrides {
@@ -48,8 +49,6 @@ function createContext(config: Config, overrides: ServerOverrides): ServerContex
   const modelsFile = overrides.modelsFile ?? readModelsFile(config.MODELS_FILE);
   const storeVerifiers = overrides.storeVerifiers ?? createStoreVerifiers(config, getNow);
   const db = createDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
-  // Each caller sets its own deadline.
-  const dispatcher = new Agent({ headersTimeout: 0, bodyTimeout: 0 });
 
   return {
     config,
@@ -58,8 +57,9 @@ function createContext(config: Config, overrides: ServerOverrides): ServerContex
     getNow,
     db,
     rateLimiter: createRateLimiter(db.$client, createRateLimitRules(config), getNow),
-    dispatcher,
-    catalog: createModelCatalog({ config, dispatcher, logger, getNow }, modelsFile),
+    upstreamAgents: createUpstreamAgents(),
+    readPacer: new ReadPacer(timeouts.deltaIntervalMs),
+    catalog: createModelCatalog({ config, logger, getNow }, modelsFile),
     mailer: createMailer(config),
     smppClient: createSmppClient({ config, logger, timeouts }),
     storeVerifiers,
@@ -90,7 +90,8 @@ export async function startServer(
     ]);
     for (const socket of socketServer.clients) socket.terminate();
     httpServer.closeAllConnections();
-    await context.dispatcher.destroy();
+    context.upstreamAgents.http.destroy();
+    context.upstreamAgents.https.destroy();
     await context.db.$client.end();
   }
 

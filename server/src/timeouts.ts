@@ -5,7 +5,7 @@ export const DEFAULT_TIMEOUTS = {
   heartbeatIntervalMs: 30_000,
   /** Between two events of an upstream stream. */
   upstreamIdleMs: 60_000,
-  /** Deltas that arrive within this interval share a frame. */
+  /** The shortest pause between two reads of an upstream stream. The deltas of a read share a frame. */
   deltaIntervalMs: 80,
   mediaDeadlineMs: 5 * 60_000,
   mediaProgressIntervalMs: 10_000,

@@ -15,6 +15,12 @@ test('applies safe defaults', () => {
   });
 });
 
+test('defaults to one worker, and so to one SMPP bind, when SMPP_URL is set', () => {
+  const smsVariables = { SMPP_URL: 'smpp://smsc.test', SMS_NUMBER: '+14155550100' };
+
+  expect(parseConfig({ ...MINIMAL_ENVIRONMENT, ...smsVariables }).WORKER_COUNT).toBe(1);
+});
+
 test('names every missing variable', () => {
   expect(() => parseConfig({ DATABASE_URL: '' })).toThrow(
     /DATABASE_URL: is required\s+PUBLIC_URL: is required/,

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../context.js';
 import type { ReplySink } from '../upstream/relay-chat.js';
 import type { SendFrame } from './client-frames.js';
-import { DeltaCoalescer } from './delta-coalescer.js';
 import type { FrameWriter } from './frame-writer.js';
 import { createReplyLimitError, ReplyError } from './reply-error.js';
 import { runReply } from './run-reply.js';
@@ -33,12 +32,9 @@ export class ReplyDispatcher {
     }
 
     const controller = new AbortController();
-    const coalescer = new DeltaCoalescer(
-      (delta) => this.writer.sendFrame({ type: 'delta', conversationId, requestId, ...delta }),
-      this.context.timeouts.deltaIntervalMs,
-    );
     const sink: ReplySink = {
-      sendDelta: (delta) => coalescer.addDelta(delta),
+      sendDelta: (delta) =>
+        this.writer.sendFrame({ type: 'delta', conversationId, requestId, ...delta }),
       waitForDrain: (signal) => this.writer.waitForDrain(signal),
     };
     const finished = runReply(this.context, {
@@ -48,7 +44,6 @@ export class ReplyDispatcher {
       signal: controller.signal,
     }).then((finalFrame) => {
       this.replyByConversationId.delete(conversationId);
-      coalescer.finish();
       this.writer.sendFrame(finalFrame);
     });
     this.replyByConversationId.set(conversationId, { controller, finished });

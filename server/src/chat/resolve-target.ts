@@ -26,9 +26,6 @@ function getUpstream(config: Config, model: Model): Upstream {
   if (model.access !== 'free') {
     throw new ReplyError('key_required', `${model.id} needs the user's own OpenRouter key`);
   }
-  if (!config.OPENROUTER_API_KEY) {
-    throw new ReplyError('feature_unavailable', 'OPENROUTER_API_KEY is not configured');
-  }
   return { baseUrl: config.OPENROUTER_BASE_URL, apiKey: config.OPENROUTER_API_KEY };
 }
 

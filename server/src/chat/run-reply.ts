@@ -8,6 +8,7 @@ import { renewReservation, settleReply, type Reservation } from '../metering/res
 import { buildChatRequest } from '../upstream/chat-request.js';
 import { relayChat, type RelayCall, type ReplySink } from '../upstream/relay-chat.js';
 import { relayMedia } from '../upstream/relay-media.js';
+import { ToolsUnsupportedError } from '../upstream/upstream-error.js';
 import { admitReply, type Admission } from './admit-reply.js';
 import type { SendFrame } from './client-frames.js';
 import { ReplyError } from './reply-error.js';
@@ -43,7 +44,7 @@ function toErrorOutcome(
   return { type: 'error', code, message, resetAt: resetAt?.toISOString() };
 }
 
-function relayTarget(
+async function relayTarget(
   context: ServerContext,
   call: RelayCall,
   { target, maxTokens }: Admission,
@@ -51,9 +52,16 @@ function relayTarget(
 ): Promise<FinishReason> {
   if (target.mediaKind) return relayMedia(context, call, target, frame.text);
   const { model, upstreamModel } = target;
-  const supportsTools = model.capabilities.includes('document');
-  const requestBody = buildChatRequest(frame, { upstreamModel, supportsTools, maxTokens });
-  return relayChat(context, call, requestBody, maxTokens);
+  const relayRequest = (supportsTools: boolean) => {
+    const requestBody = buildChatRequest(frame, { upstreamModel, supportsTools, maxTokens });
+    return relayChat(context, call, requestBody, maxTokens);
+  };
+  try {
+    return await relayRequest(model.capabilities.includes('document'));
+  } catch (error) {
+    if (error instanceof ToolsUnsupportedError) return relayRequest(false);
+    throw error;
+  }
 }
 
 async function relayReply(

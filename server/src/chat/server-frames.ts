@@ -16,7 +16,6 @@ const replyErrorCodeSchema = z
     'invalid_frame',
     'upstream_timeout',
     'upstream_error',
-    'feature_unavailable',
     'service_unavailable',
   ])
   .openapi('ReplyErrorCode');

@@ -24,7 +24,7 @@ export interface ModelCatalog {
   findRemoteModel(modelId: string): Promise<RemoteModel | undefined>;
 }
 
-type CatalogContext = Pick<ServerContext, 'config' | 'dispatcher' | 'logger' | 'getNow'>;
+type CatalogContext = Pick<ServerContext, 'config' | 'logger' | 'getNow'>;
 
 const TEXT_MODEL_FIELDS = { canChat: true, mediaEndpoint: null, price: null } as const;
 
@@ -39,12 +39,12 @@ function toDownloadModel({ id, ...entry }: ModelsFile['downloads'][number]): Mod
 }
 
 async function fetchOpenRouterModels(
-  { config, dispatcher, logger, getNow }: CatalogContext,
+  { config, logger, getNow }: CatalogContext,
   freeImageModelIds: string[],
 ): Promise<RemoteModel[]> {
   const [entries, speechEntries] = await Promise.all([
-    fetchEntries(config.OPENROUTER_BASE_URL, dispatcher),
-    fetchSpeechEntries(config.OPENROUTER_BASE_URL, dispatcher).catch(
+    fetchEntries(config.OPENROUTER_BASE_URL),
+    fetchSpeechEntries(config.OPENROUTER_BASE_URL).catch(
       (error: unknown): OpenRouterSpeechEntry[] => {
         logger.warn({ err: error }, 'OpenRouter speech listing failed; using default parameters');
         return [];
@@ -54,11 +54,14 @@ async function fetchOpenRouterModels(
 
   return entries
     .filter((entry) => isUsable(entry, getNow()))
-    .map((entry) => {
+    .map((entry): RemoteModel => {
       const speechEntry = speechEntries.find(({ id }) => id === entry.id);
       const model = toModel(entry, speechEntry);
+      const upstreamModel = entry.id;
+      // Without the server's key, a free model works only with the user's.
+      if (!config.OPENROUTER_API_KEY) return { model: { ...model, access: 'byok' }, upstreamModel };
       const isFreeImage = model.mediaEndpoint === 'images' && freeImageModelIds.includes(entry.id);
-      return { model: isFreeImage ? toFreeImageModel(model) : model, upstreamModel: entry.id };
+      return { model: isFreeImage ? toFreeImageModel(model) : model, upstreamModel };
     });
 }
 
@@ -67,9 +70,7 @@ export function createModelCatalog(context: CatalogContext, modelsFile: ModelsFi
   const { config, logger, getNow } = context;
   const hostedModels = config.HOSTED_BASE_URL ? modelsFile.hosted.map(toHostedModel) : [];
   const downloadModels = modelsFile.downloads.map(toDownloadModel);
-  const freeImageModelIds = config.OPENROUTER_API_KEY
-    ? modelsFile.freeImageModels.map(({ id }) => id)
-    : [];
+  const freeImageModelIds = modelsFile.freeImageModels.map(({ id }) => id);
 
   let openRouterModels: RemoteModel[] | undefined;
   let latestRefresh = Promise.resolve();

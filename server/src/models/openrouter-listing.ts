@@ -1,4 +1,3 @@
-import { request, type Dispatcher } from 'undici';
 import { z } from 'zod';
 
 const REQUEST_TIMEOUT_MS = 8000;
@@ -43,29 +42,22 @@ function parseEntries<Entry>(body: unknown, schema: z.ZodType<Entry>): Entry[] {
   return listSchema.parse(body).data.flatMap((entry) => schema.safeParse(entry).data ?? []);
 }
 
-async function fetchJson(url: string, dispatcher: Dispatcher): Promise<unknown> {
-  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-  const { statusCode, body } = await request(url, { dispatcher, signal });
-  if (statusCode === 200) return body.json();
-  await body.dump();
-  throw new Error(`GET ${url} responded with status ${statusCode}`);
+async function fetchJson(url: string): Promise<unknown> {
+  const response = await fetch(url, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+  if (response.ok) return response.json();
+  await response.body?.cancel();
+  throw new Error(`GET ${url} responded with status ${response.status}`);
 }
 
-export async function fetchEntries(
-  baseUrl: string,
-  dispatcher: Dispatcher,
-): Promise<OpenRouterEntry[]> {
+export async function fetchEntries(baseUrl: string): Promise<OpenRouterEntry[]> {
   // The default listing omits the models that output no text.
   const url = `${baseUrl}/models?output_modalities=text,image,audio,speech,video`;
-  const entries = parseEntries(await fetchJson(url, dispatcher), entrySchema);
+  const entries = parseEntries(await fetchJson(url), entrySchema);
   if (entries.length === 0) throw new Error(`GET ${url} listed no readable model`);
   return entries;
 }
 
-export async function fetchSpeechEntries(
-  baseUrl: string,
-  dispatcher: Dispatcher,
-): Promise<OpenRouterSpeechEntry[]> {
-  const body = await fetchJson(`${baseUrl}/audio/speech/models`, dispatcher);
+export async function fetchSpeechEntries(baseUrl: string): Promise<OpenRouterSpeechEntry[]> {
+  const body = await fetchJson(`${baseUrl}/audio/speech/models`);
   return parseEntries(body, speechEntrySchema);
 }

@@ -1,4 +1,6 @@
-import { request, type Dispatcher } from 'undici';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { text } from 'node:stream/consumers';
 import { z } from 'zod';
 import type { ServerContext } from '../context.js';
 import { parseJson } from '../lib/parse-json.js';
@@ -21,25 +23,38 @@ const errorBodySchema = z.union([
   upstreamErrorSchema,
 ]);
 
-/** Returns the response of a successful request, and throws a ReplyError for any other status. */
-export async function postUpstream(
-  { dispatcher, getNow }: ServerContext,
+function sendRequest(
+  { upstreamAgents }: ServerContext,
   { upstream, signal }: UpstreamCall,
   path: string,
   body: object,
-): Promise<Dispatcher.ResponseData> {
-  const response = await request(upstream.baseUrl + path, {
-    method: 'POST',
-    headers: {
-      'content-type': 'application/json',
-      authorization: upstream.apiKey && `Bearer ${upstream.apiKey}`,
-    },
-    body: JSON.stringify(body),
-    dispatcher,
-    signal,
+): Promise<IncomingMessage> {
+  const url = new URL(upstream.baseUrl + path);
+  const [client, agent] =
+    url.protocol === 'https:' ? [https, upstreamAgents.https] : [http, upstreamAgents.http];
+  const headers = {
+    'content-type': 'application/json',
+    ...(upstream.apiKey && { authorization: `Bearer ${upstream.apiKey}` }),
+  };
+  return new Promise((resolve, reject) => {
+    client
+      .request(url, { method: 'POST', headers, agent, signal }, resolve)
+      .on('error', reject)
+      .end(JSON.stringify(body));
   });
-  if (response.statusCode === 200) return response;
+}
 
-  const error = errorBodySchema.safeParse(parseJson(await response.body.text())).data;
-  throw toReplyError({ status: response.statusCode, headers: response.headers, error }, getNow());
+/** Returns the response of a successful request, and throws a ReplyError for any other status. */
+export async function postUpstream(
+  context: ServerContext,
+  call: UpstreamCall,
+  path: string,
+  body: object,
+): Promise<IncomingMessage> {
+  const response = await sendRequest(context, call, path, body);
+  const { statusCode: status = 0, headers } = response;
+  if (status === 200) return response;
+
+  const error = errorBodySchema.safeParse(parseJson(await text(response))).data;
+  throw toReplyError({ status, headers, error }, context.getNow());
 }

@@ -5,6 +5,7 @@ import type { DeltaContent, FinishReason } from '../chat/server-frames.js';
 import type { ServerContext } from '../context.js';
 import type { OutputMeter } from '../metering/output-meter.js';
 import { parseChatChunk } from './chat-chunk.js';
+import { DeltaBuffer } from './delta-buffer.js';
 import { postUpstream, type UpstreamCall } from './post-upstream.js';
 
 /** The receiver of a reply's content. */
@@ -37,35 +38,44 @@ export async function relayChat(
     idleController.abort(new ReplyError('upstream_timeout', message));
   }, upstreamIdleMs);
 
-  let finishReason: FinishReason | undefined;
+  const deltaBuffer = new DeltaBuffer((delta) => sink.sendDelta(delta));
   const pendingEvents: string[] = [];
   const parser = createParser({ onEvent: ({ data }) => pendingEvents.push(data) });
   const decoder = new StringDecoder('utf8');
+  let finishReason: FinishReason | undefined;
 
   try {
     const call = { upstream, signal };
-    const { body } = await postUpstream(context, call, '/chat/completions', requestBody);
+    const response = await postUpstream(context, call, '/chat/completions', requestBody);
 
-    for await (const bytes of body as AsyncIterable<Buffer>) {
+    for await (const bytes of response as AsyncIterable<Buffer>) {
       parser.feed(decoder.write(bytes));
+      if (pendingEvents.length > 0) idleTimer.refresh();
       for (const data of pendingEvents.splice(0)) {
-        idleTimer.refresh();
-        if (data === '[DONE]') return finishReason ?? 'stop';
-
+        if (data === '[DONE]') {
+          finishReason ??= 'stop';
+          // Leaving the loop closes the connection. Reading to the end returns it to the pool.
+          if (response.complete) break;
+          return finishReason;
+        }
         const chunk = parseChatChunk(data, context.getNow);
         if (chunk.deltas.length > 0 && meter.chunkCount >= maxTokens) return 'length';
         meter.recordChunk(chunk.deltas);
         if (chunk.completionTokens !== undefined) meter.recordUsage(chunk.completionTokens);
         finishReason ??= chunk.finishReason;
-        for (const delta of chunk.deltas) sink.sendDelta(delta);
+        for (const delta of chunk.deltas) deltaBuffer.addDelta(delta);
       }
-      const drained = sink.waitForDrain?.(signal);
-      if (drained) await drained;
+      if (deltaBuffer.isEmpty) continue;
+
+      deltaBuffer.flushDelta();
+      await context.readPacer.pauseResponse(response, bytes.length);
+      await sink.waitForDrain?.(signal);
     }
   } catch (error) {
     throw signal.aborted ? signal.reason : error;
   } finally {
     clearTimeout(idleTimer);
+    deltaBuffer.flushDelta();
   }
 
   if (finishReason) return finishReason;

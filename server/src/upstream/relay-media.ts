@@ -1,3 +1,4 @@
+import { buffer, text } from 'node:stream/consumers';
 import { z } from 'zod';
 import { ReplyError } from '../chat/reply-error.js';
 import type { FinishReason, Media } from '../chat/server-frames.js';
@@ -18,8 +19,8 @@ async function generateImage(
   { upstreamModel }: RemoteModel,
   prompt: string,
 ): Promise<Media> {
-  const { body } = await postUpstream(context, call, '/images', { model: upstreamModel, prompt });
-  const image = imageResponseSchema.safeParse(parseJson(await body.text())).data?.data[0];
+  const response = await postUpstream(context, call, '/images', { model: upstreamModel, prompt });
+  const image = imageResponseSchema.safeParse(parseJson(await text(response))).data?.data[0];
   if (!image) throw new ReplyError('upstream_error', 'The upstream response holds no image');
   return { kind: 'image', mimeType: image.media_type ?? 'image/png', base64: image.b64_json };
 }
@@ -31,13 +32,13 @@ async function generateSpeech(
   input: string,
 ): Promise<Media> {
   const format = model.speech?.format ?? 'pcm';
-  const { body } = await postUpstream(context, call, '/audio/speech', {
+  const response = await postUpstream(context, call, '/audio/speech', {
     model: upstreamModel,
     input,
     voice: model.speech?.voices[0],
     response_format: format,
   });
-  const base64 = Buffer.from(await body.arrayBuffer()).toString('base64');
+  const base64 = (await buffer(response)).toString('base64');
   return { kind: 'audio', mimeType: MIME_TYPE_BY_SPEECH_FORMAT[format], base64 };
 }
 

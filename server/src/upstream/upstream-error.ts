@@ -22,6 +22,13 @@ export interface UpstreamFailure {
   headers?: Record<string, string | string[] | undefined>;
 }
 
+/** OpenRouter lists `tools` for the model, but no provider that the key may use supports them. */
+export class ToolsUnsupportedError extends ReplyError {
+  constructor() {
+    super('upstream_error', 'No upstream provider of the model supports tools');
+  }
+}
+
 function getResetAt({ headers = {} }: UpstreamFailure, now: Date): Date | undefined {
   const candidates = [
     addSeconds(now, Number(headers['retry-after'])),
@@ -50,6 +57,7 @@ export function toReplyError(failure: UpstreamFailure, now: Date): ReplyError {
     const resetAt = getResetAt(failure, now);
     return new ReplyError('rate_limited', 'The upstream rate limit is reached', { resetAt });
   }
+  if (status === 404 && details.includes('tool use')) return new ToolsUnsupportedError();
   if (status === 413 || CONTEXT_OVERFLOW_PATTERN.test(details)) {
     return new ReplyError('prompt_too_long', 'The prompt exceeds the context of the model');
   }

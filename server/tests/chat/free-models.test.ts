@@ -63,11 +63,11 @@ describe('a free account', () => {
     expect(server.upstream.requests).toMatchObject([{ path: '/api/v1/images' }]);
   });
 
-  test('gets feature_unavailable without OPENROUTER_API_KEY', async () => {
+  test('gets key_required without OPENROUTER_API_KEY', async () => {
     const { socket } = await startChat(FREE_ACCOUNT, { environment: { OPENROUTER_API_KEY: '' } });
 
     expect((await socket.requestReply(CHAT_REQUEST)).finalFrame).toMatchObject({
-      code: 'feature_unavailable',
+      code: 'key_required',
     });
   });
 });

@@ -19,7 +19,6 @@ const APP_CODE_BY_FRAME_CODE = new Map<string, ErrorCode>(
     invalid_frame: 'reply_request_rejected',
     upstream_timeout: 'reply_timeout',
     upstream_error: 'reply_upstream_failed',
-    feature_unavailable: 'feature_unavailable',
     service_unavailable: 'server_error',
   } satisfies Record<components['schemas']['ReplyErrorCode'], ErrorCode>),
 );
