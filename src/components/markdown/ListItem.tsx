@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,40 +27,26 @@ function TaskMarker({ isDone }: { isDone: boolean }): ReactElement {
   );
 }
 
-const ListMarker = memo(function ListMarker({
-  task,
-  itemNumber,
-}: {
-  task: string | undefined;
-  itemNumber: number | null;
-}): ReactElement {
-  if (task) return <TaskMarker isDone={task === 'done'} />;
-  return (
-    <Text variant="message" tone="secondary" isTabular className="min-w-4 text-center">
-      {itemNumber === null ? '•' : `${itemNumber}.`}
-    </Text>
-  );
-});
-
 interface ListItemProps {
   node: MarkdownNode;
-  /** Null in a bullet list. */
-  itemNumber: number | null;
-  renderBlock: (node: MarkdownNode) => ReactElement | null;
+  children: ReactNode;
 }
 
-export const ListItem = memo(function ListItem({
-  node,
-  itemNumber,
-  renderBlock,
-}: ListItemProps): ReactElement {
+export function ListItem({ node, children }: ListItemProps): ReactElement {
+  const { task, marker } = node.attributes;
   return (
     <View
       role="listitem"
       className={clsx('gap-2', isRightToLeft(getNodeText(node)) ? 'flex-row-reverse' : 'flex-row')}
     >
-      <ListMarker task={node.attributes.task} itemNumber={itemNumber} />
-      <View className="flex-1 gap-1.5">{node.children.map(renderBlock)}</View>
+      {task ? (
+        <TaskMarker isDone={task === 'done'} />
+      ) : (
+        <Text variant="message" tone="secondary" isTabular className="min-w-4 text-center">
+          {marker}
+        </Text>
+      )}
+      <View className="flex-1 gap-1.5">{children}</View>
     </View>
   );
-});
+}

@@ -1,20 +1,32 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createMarkdownParser } from './parser/createMarkdownParser';
 import { renderBlock } from './renderBlock';
 
+/**
+ * Returns the formatted blocks of `text`, for a `MarkdownLayout`. When `text` grows, only the blocks
+ * that changed render again. While `isStreaming`, half-written syntax is withheld or closed, and a
+ * cursor follows the text.
+ */
+export function useMarkdownBlocks(text: string, isStreaming: boolean): ReactNode[] {
+  const [parseMarkdown] = useState(createMarkdownParser);
+  return parseMarkdown(text, isStreaming).map(renderBlock);
+}
+
+export function MarkdownLayout({ children }: { children: ReactNode }): ReactElement {
+  return <View className="gap-3">{children}</View>;
+}
+
 interface MarkdownProps {
   text: string;
-  /** While true, half-written syntax is withheld or closed, and a cursor follows the text. */
   isStreaming?: boolean;
 }
 
-/** Formats Markdown. When `text` grows, only the blocks that changed render again. */
 export const Markdown = memo(function Markdown({
   text,
   isStreaming = false,
 }: MarkdownProps): ReactElement {
-  const [parseMarkdown] = useState(createMarkdownParser);
-  return <View style={{ gap: 12 }}>{parseMarkdown(text, isStreaming).map(renderBlock)}</View>;
+  const blocks = useMarkdownBlocks(text, isStreaming);
+  return <MarkdownLayout>{blocks}</MarkdownLayout>;
 });

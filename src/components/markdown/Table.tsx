@@ -6,9 +6,9 @@ import { shallow } from 'zustand/shallow';
 import { Card } from '@/components/ui/Card';
 import { useFontScale } from '@/hooks/useFontScale';
 
-import { InlineContent } from './InlineContent';
-import { getNodeText, type MarkdownNode } from './parser/MarkdownNode';
 import { HorizontalScroll } from './HorizontalScroll';
+import { getNodeText, type MarkdownNode } from './parser/MarkdownNode';
+import { renderInlineContent } from './renderInlineContent';
 
 const CHARACTER_WIDTH = 8;
 const CELL_PADDING = 12;
@@ -33,28 +33,19 @@ function estimateColumnWidths(rows: MarkdownNode[], fontScale: number): number[]
   });
 }
 
-const Cell = memo(function Cell({
-  node,
-  width,
-}: {
-  node: MarkdownNode;
-  width: number | undefined;
-}): ReactElement {
+function renderCell(node: MarkdownNode, width: number | undefined): ReactElement {
   const isHeader = node.type === 'th';
-  return (
-    <InlineContent
-      node={node}
-      role={isHeader ? 'columnheader' : 'cell'}
-      variant={isHeader ? 'caption' : 'row'}
-      weight={isHeader ? 'semibold' : undefined}
-      tone={isHeader ? 'secondary' : 'ink'}
-      style={[
-        { width, flexGrow: width, paddingHorizontal: CELL_PADDING, paddingVertical: 9 },
-        ALIGNMENTS[node.attributes.style],
-      ]}
-    />
-  );
-});
+  return renderInlineContent(node, {
+    role: isHeader ? 'columnheader' : 'cell',
+    variant: isHeader ? 'caption' : 'row',
+    weight: isHeader ? 'semibold' : undefined,
+    tone: isHeader ? 'secondary' : 'ink',
+    style: [
+      { width, flexGrow: width, paddingHorizontal: CELL_PADDING, paddingVertical: 9 },
+      ALIGNMENTS[node.attributes.style],
+    ],
+  });
+}
 
 interface RowProps {
   node: MarkdownNode;
@@ -69,9 +60,7 @@ const Row = memo(
         role="row"
         className={clsx('flex-row', isHeader ? 'bg-inset' : 'border-t border-border')}
       >
-        {node.children.map((cell) => (
-          <Cell key={cell.key} node={cell} width={columnWidths[cell.index]} />
-        ))}
+        {node.children.map((cell) => renderCell(cell, columnWidths[cell.index]))}
       </View>
     );
   },

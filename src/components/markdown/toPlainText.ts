@@ -1,5 +1,5 @@
 import { createMarkdownParser } from './parser/createMarkdownParser';
-import { getItemNumber, type MarkdownNode } from './parser/MarkdownNode';
+import type { MarkdownNode } from './parser/MarkdownNode';
 
 /** What separates the children of a node. Other nodes join them directly. */
 const CHILD_SEPARATORS: Partial<Record<string, string>> = {
@@ -11,10 +11,8 @@ const CHILD_SEPARATORS: Partial<Record<string, string>> = {
   tr: '\t',
 };
 
-function formatListItem(list: MarkdownNode, item: MarkdownNode): string {
-  const itemNumber = getItemNumber(list, item);
-  const marker = itemNumber === null ? '•' : `${itemNumber}.`;
-  return `${marker} ${formatNode(item).replace(/\n/g, '\n    ')}`;
+function formatListItem(item: MarkdownNode): string {
+  return `${item.attributes.marker} ${formatNode(item).replace(/\n/g, '\n    ')}`;
 }
 
 function formatNode(node: MarkdownNode): string {
@@ -24,7 +22,7 @@ function formatNode(node: MarkdownNode): string {
       return '\n';
     case 'bullet_list':
     case 'ordered_list':
-      return node.children.map((item) => formatListItem(node, item)).join('\n');
+      return node.children.map(formatListItem).join('\n');
     case 'fence':
     case 'code_block':
       return node.content.trimEnd();

@@ -1,4 +1,14 @@
-import { lazy, memo, Suspense, useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import {
+  createContext,
+  lazy,
+  memo,
+  Suspense,
+  use,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,19 +19,23 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useCopyText } from '@/hooks/useCopyText';
 
 import { HorizontalScroll } from '../HorizontalScroll';
-import { getLanguage } from './languages';
+import { getLanguage, type Language } from './languages';
 
 const HighlightedLines = lazy(async () => ({
   default: (await import('./HighlightedLines')).HighlightedLines,
 }));
 
-const CodeHeader = memo(function CodeHeader({
+/** Carries the growing source past the frame, which therefore renders once. */
+const SourceContext = createContext('');
+
+const removeFinalLineFeed = (source: string): string => source.replace(/\n$/, '');
+
+function CodeHeader({
   label,
-  codeRef,
+  sourceRef,
 }: {
   label: string | undefined;
-  /** A ref, so that the header does not render again for each streamed token. */
-  codeRef: RefObject<string>;
+  sourceRef: RefObject<string>;
 }): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { isCopied, copyText } = useCopyText();
@@ -38,7 +52,7 @@ const CodeHeader = memo(function CodeHeader({
       </Text>
       <Touchable
         label={t(isCopied ? 'common:copied' : 'markdown.copyCode')}
-        onPress={() => copyText(codeRef.current)}
+        onPress={() => copyText(removeFinalLineFeed(sourceRef.current))}
         className="min-h-11 flex-row items-center gap-1 px-3.5"
       >
         <Icon name={isCopied ? 'check' : 'content-copy'} size={16} />
@@ -47,6 +61,44 @@ const CodeHeader = memo(function CodeHeader({
         </Text>
       </Touchable>
     </View>
+  );
+}
+
+function PlainLines(): ReactElement {
+  return <Text variant="code">{removeFinalLineFeed(use(SourceContext))}</Text>;
+}
+
+function CodeLines({ language }: { language: Language }): ReactElement {
+  const source = use(SourceContext);
+  const completeLines = source.slice(0, source.lastIndexOf('\n') + 1);
+  return (
+    <HighlightedLines
+      completeLines={completeLines}
+      openLine={source.slice(completeLines.length)}
+      grammar={language.grammar}
+    />
+  );
+}
+
+const CodeFrame = memo(function CodeFrame({
+  info,
+  sourceRef,
+}: {
+  info: string;
+  sourceRef: RefObject<string>;
+}): ReactElement {
+  const language = getLanguage(info);
+  return (
+    <Card>
+      <CodeHeader label={language?.label} sourceRef={sourceRef} />
+      <HorizontalScroll>
+        <View className="px-3.5 py-3">
+          <Suspense fallback={<PlainLines />}>
+            {language ? <CodeLines language={language} /> : <PlainLines />}
+          </Suspense>
+        </View>
+      </HorizontalScroll>
+    </Card>
   );
 });
 
@@ -57,33 +109,14 @@ interface CodeBlockProps {
 }
 
 export function CodeBlock({ source, info }: CodeBlockProps): ReactElement {
-  const language = getLanguage(info);
-  const completeLines = source.slice(0, source.lastIndexOf('\n') + 1);
-  const code = source.replace(/\n$/, '');
-  const codeRef = useRef(code);
+  const sourceRef = useRef(source);
   useEffect(() => {
-    codeRef.current = code;
-  }, [code]);
+    sourceRef.current = source;
+  }, [source]);
 
-  const plainCode = <Text variant="code">{code}</Text>;
   return (
-    <Card>
-      <CodeHeader label={language?.label} codeRef={codeRef} />
-      <HorizontalScroll>
-        <View className="px-3.5 py-3">
-          {language ? (
-            <Suspense fallback={plainCode}>
-              <HighlightedLines
-                completeLines={completeLines}
-                openLine={source.slice(completeLines.length)}
-                grammar={language.grammar}
-              />
-            </Suspense>
-          ) : (
-            plainCode
-          )}
-        </View>
-      </HorizontalScroll>
-    </Card>
+    <SourceContext value={source}>
+      <CodeFrame info={info} sourceRef={sourceRef} />
+    </SourceContext>
   );
 }

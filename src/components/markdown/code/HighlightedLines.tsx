@@ -1,34 +1,36 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Text as Span } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/theme/ThemeScope';
 
 import { highlightCode, type CodeSegment } from './highlightCode';
 
-const CodeLine = memo(
-  function CodeLine({ segments }: { segments: CodeSegment[] }): ReactElement {
-    const colors = useColors();
-    const spans = segments.map(({ text, tone }, index) =>
-      tone ? (
-        <Span key={index} style={{ color: colors[tone] }}>
-          {text}
-        </Span>
-      ) : (
-        text
-      ),
-    );
-    // An empty text view has no height.
-    return <Text variant="code">{segments.some(({ text }) => text) ? spans : ' '}</Text>;
-  },
-  (previous, next) =>
-    previous.segments.length === next.segments.length &&
-    previous.segments.every((segment, index) => shallow(segment, next.segments[index])),
-);
+function CodeLine({ segments }: { segments: CodeSegment[] }): ReactElement {
+  const colors = useColors();
+  const spans = segments.map(({ text, tone }, index) =>
+    tone ? (
+      <Span key={index} style={{ color: colors[tone] }}>
+        {text}
+      </Span>
+    ) : (
+      text
+    ),
+  );
+  // An empty text view has no height.
+  return <Text variant="code">{segments.some(({ text }) => text) ? spans : ' '}</Text>;
+}
 
-function renderLine(segments: CodeSegment[], lineIndex: number): ReactElement {
-  return <CodeLine key={lineIndex} segments={segments} />;
+/** The renderer returns a line's previous element while its segments are equal, which React skips. */
+function createLineRenderer(): (segments: CodeSegment[], lineIndex: number) => ReactElement {
+  const lines: { json: string; element: ReactElement }[] = [];
+  return (segments, lineIndex) => {
+    const json = JSON.stringify(segments);
+    if (lines[lineIndex]?.json !== json) {
+      lines[lineIndex] = { json, element: <CodeLine key={lineIndex} segments={segments} /> };
+    }
+    return lines[lineIndex].element;
+  };
 }
 
 interface HighlightedLinesProps {
@@ -45,9 +47,10 @@ export function HighlightedLines({
   openLine,
   grammar,
 }: HighlightedLinesProps): ReactElement[] {
+  const [renderLine] = useState(createLineRenderer);
   const completeElements = useMemo(
     () => highlightCode(completeLines, grammar).slice(0, -1).map(renderLine),
-    [completeLines, grammar],
+    [completeLines, grammar, renderLine],
   );
   const [openSegments] = highlightCode(openLine, grammar);
   if (openLine === '' || !openSegments) return completeElements;

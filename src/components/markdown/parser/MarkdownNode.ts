@@ -17,8 +17,3 @@ export interface ParseEnvironment {
 export function getNodeText(node: MarkdownNode): string {
   return node.children.length > 0 ? node.children.map(getNodeText).join('') : node.content;
 }
-
-/** Returns the number that an item shows, or null in a bullet list. */
-export function getItemNumber(list: MarkdownNode, item: MarkdownNode): number | null {
-  return list.type === 'ordered_list' ? Number(list.attributes.start ?? 1) + item.index : null;
-}

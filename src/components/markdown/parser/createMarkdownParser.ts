@@ -1,11 +1,11 @@
 import MarkdownIt from 'markdown-it';
 import { tokensToAST } from 'react-native-markdown-display';
 
+import { applyListPlugin } from './listPlugin';
 import type { MarkdownNode, ParseEnvironment } from './MarkdownNode';
 import { applyMathPlugin } from './mathPlugin';
 import { reuseNodes } from './reuseNodes';
 import { applyStreamingPlugin } from './streamingPlugin';
-import { applyTaskListPlugin } from './taskListPlugin';
 
 /** Appended text can change the last block, or merge it into the one before it, as `2` to `2.` does. */
 const OPEN_BLOCK_COUNT = 2;
@@ -14,7 +14,7 @@ const OPEN_BLOCK_COUNT = 2;
 const markdownIt = new MarkdownIt({ breaks: true, linkify: true })
   .disable('reference')
   .use(applyMathPlugin)
-  .use(applyTaskListPlugin)
+  .use(applyListPlugin)
   .use(applyStreamingPlugin);
 // File names such as `main.py` would otherwise become links.
 markdownIt.linkify.set({ fuzzyLink: false, fuzzyEmail: false });

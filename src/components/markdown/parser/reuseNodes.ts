@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { MarkdownNode } from './MarkdownNode';
 
 function isSameNode(first: MarkdownNode, second: MarkdownNode): boolean {
@@ -8,8 +6,9 @@ function isSameNode(first: MarkdownNode, second: MarkdownNode): boolean {
     first.content === second.content &&
     first.markup === second.markup &&
     first.sourceInfo === second.sourceInfo &&
-    shallow(first.attributes, second.attributes) &&
-    shallow(first.children, second.children)
+    first.children.length === second.children.length &&
+    first.children.every((child, index) => child === second.children[index]) &&
+    JSON.stringify(first.attributes) === JSON.stringify(second.attributes)
   );
 }
 

@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ArtifactCard } from '@/components/artifacts/ArtifactCard';
-import { Markdown } from '@/components/markdown/Markdown';
+import { MarkdownLayout, useMarkdownBlocks } from '@/components/markdown/Markdown';
 import type { TranscriptMessage } from '@/types/conversation';
 
 import { OmittedMessagesMarker } from './Markers';
@@ -13,10 +13,21 @@ import { ReplyOutcome } from './ReplyOutcome';
 import { useActiveReply } from './useActiveReply';
 
 /** One element shows the live text and then the stored text, so nothing remounts at the end. */
-function ReplyText({ message }: { message: TranscriptMessage }): ReactElement | null {
+function ReplyBlocks({ message }: { message: TranscriptMessage }): ReactNode {
   const text = useActiveReply(message, (reply) => reply.text) ?? message.text;
   const isStreaming = useActiveReply(message, (reply) => reply.phase === 'streaming');
-  return text === '' ? null : <Markdown text={text} isStreaming={isStreaming} />;
+  return useMarkdownBlocks(text, isStreaming ?? false);
+}
+
+/** The layout is outside the component that follows the text, so a delta does not render it. */
+function ReplyText({ message }: { message: TranscriptMessage }): ReactElement | null {
+  const hasText = useActiveReply(message, (reply) => reply.text !== '') ?? message.text !== '';
+  if (!hasText) return null;
+  return (
+    <MarkdownLayout>
+      <ReplyBlocks message={message} />
+    </MarkdownLayout>
+  );
 }
 
 interface AssistantMessageProps {

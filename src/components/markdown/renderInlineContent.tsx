@@ -12,6 +12,7 @@ import { FONT_FAMILIES } from '@/theme/typography';
 
 import { CodeSpan, CursorSpan, ImageSpan, LinkSpan } from './InlineSpans';
 import { InlineFormula } from './math/Formula';
+import { memoizeByNode } from './memoizeByNode';
 import { getNodeText, type MarkdownNode } from './parser/MarkdownNode';
 import { getDirectionStyle } from './textDirection';
 
@@ -60,26 +61,18 @@ const INLINE_RULES: RenderRules = {
 };
 
 const inlineRenderer = new AstRenderer(INLINE_RULES, {});
-const spanElements = new WeakMap<MarkdownNode, ReactNode>();
+const renderSpan = memoizeByNode((node) => inlineRenderer.renderNode(node, []));
 
-/** Returns the same element for the same node, so React skips the finished spans of a growing block. */
-function renderSpan(node: MarkdownNode): ReactNode {
-  const element = spanElements.get(node) ?? inlineRenderer.renderNode(node, []);
-  spanElements.set(node, element);
-  return element;
-}
-
-interface InlineContentProps extends TextProps {
-  /** A paragraph, heading or table cell. */
-  node: MarkdownNode;
-}
-
-/** Renders a block's text and spans as one native text view. */
-export function InlineContent({ node, style, ...props }: InlineContentProps): ReactElement {
+/** Renders the text and spans of a paragraph, heading or table cell as one native text view. */
+export function renderInlineContent(
+  node: MarkdownNode,
+  { style, ...props }: TextProps = {},
+): ReactElement {
   const [inlineNode] = node.children;
   const text = getNodeText(node);
   return (
     <Text
+      key={node.key}
       variant="message"
       style={[
         getDirectionStyle(text),
