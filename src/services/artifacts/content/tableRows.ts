@@ -26,7 +26,7 @@ export function padRows(rows: string[][]): string[][] {
 }
 
 function isNumericText(text: string): boolean {
-  const plainText = text.replace(/\*/g, '');
+  const plainText = text.replaceAll('*', '');
   return plainText.length < 32 && NUMERIC_TEXT.test(plainText);
 }
 

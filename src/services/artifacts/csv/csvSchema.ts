@@ -12,14 +12,15 @@ const QUOTED_FIELD = /(^|[,;\t|]) *("[^"]*(?:""[^"]*)*")/gm;
 const SAMPLE_ROW_COUNT = 50;
 const SEPARATOR_HINT = /^"?sep=(.)"?\n/i;
 
+function trimField(field: string, index: number, row: string[]): void {
+  row[index] = field.trim();
+}
+
+/** Trims each field and drops blank rows. Papa Parse's options for both copy every row. */
 function parseRows(text: string, delimiter: string, preview = 0): Papa.ParseResult<string[]> {
-  return Papa.parse<string[]>(text, {
-    delimiter,
-    preview,
-    newline: '\n',
-    skipEmptyLines: 'greedy',
-    transform: (field) => field.trim(),
-  });
+  const result = Papa.parse<string[]>(text, { delimiter, preview, newline: '\n' });
+  for (const row of result.data) row.forEach(trimField);
+  return { ...result, data: result.data.filter((row) => row.some(Boolean)) };
 }
 
 /** The header is the first row with several cells; rows above it are titles. */

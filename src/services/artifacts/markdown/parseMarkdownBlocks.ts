@@ -10,7 +10,7 @@ type MarkdownBlock =
   | { type: 'bullets' | 'numbered'; items: string[]; start?: number }
   | { type: 'table'; rows: string[][] };
 
-const TABLE_DELIMITER_ROW = /^(?=.*\|)(?=.*-)[ |:-]+$/m;
+const TABLE_DELIMITER_ROW = /^(?=[ :-]*\|)(?=[ |:]*-)[ |:-]+$/m;
 
 /** Adds text to the list that encloses it. A list resumes its numbering after a code block or table. */
 function appendListText(blocks: MarkdownBlock[], text: string, ancestors: Token[]): void {
