@@ -54,7 +54,7 @@ export async function runTurn(session: ChatSession, text: string): Promise<void>
   const stopReply = (): void => controller.abort();
   process.once('SIGINT', stopReply);
   try {
-    await generation.run();
+    await generation.generateReply();
     status = controller.signal.aborted ? 'stopped' : 'done';
   } finally {
     process.off('SIGINT', stopReply);

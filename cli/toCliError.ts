@@ -35,7 +35,7 @@ const TEXT_BY_CODE: Partial<Record<ErrorCode, string>> = {
     'This computer is no longer paired: its token was revoked, or your plan no longer includes ' +
     'the command-line tool. On a paid plan, get a new code in Settings > Devices & CLI.',
   missing_capability:
-    'This model can’t make {{kind}}. Run "satchel models" and choose one that can with --model.',
+    'This model can’t make $t(transcripts:mediaOutputs.{{kind}}). Run "satchel models" and choose one that can with --model.',
   reply_tokens_exhausted:
     'You’re out of hosted tokens. Buy tokens in the app, or choose a free model with --model.',
   reply_rate_limited: 'Too many requests. Try again in a moment.',

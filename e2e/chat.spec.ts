@@ -65,7 +65,7 @@ for (const [clockName, clockStepMs] of [
     }
 
     await page.setViewportSize({ width: 390, height: 4000 });
-    await app.launch();
+    await app.launchApp();
     await app.getButton(/^1\. What is 2\+2/).click();
 
     await expect
@@ -79,7 +79,7 @@ test('an offline chat and its file survive a restart', async ({ app, page }) => 
   await chat.completeTurn('hi');
   await chat.completeTurn('Make a CSV of three fruits and prices');
 
-  await app.launch();
+  await app.launchApp();
   await app.getButton(/^hi/i).click();
 
   await expect

@@ -22,7 +22,7 @@ async function createChat(app: AppDriver, turnCount: number): Promise<ChatDriver
 
 test('scrolling up loads earlier pages back to the first message', async ({ app }) => {
   const chat = await createChat(app, TURN_COUNT);
-  await app.launch();
+  await app.launchApp();
   await app.getButton(/^Zebra question/).click();
 
   await expect(async () => {
@@ -35,7 +35,7 @@ test('scrolling up loads earlier pages back to the first message', async ({ app 
 
 test('a search result opens at a message before the newest page', async ({ app, page }) => {
   const chat = await createChat(app, TURN_COUNT);
-  await app.launch();
+  await app.launchApp();
 
   await page.getByLabel('Search chats and messages').fill('zebra');
   await page.getByTestId('search-result').first().click();

@@ -65,7 +65,7 @@ test('a download resumes from its partial file after a restart', async ({ app, p
   await app.getButton('Download').click();
   await page.waitForFunction(() => window.simulator.adapters.files.backupExcludedPaths.length > 0);
 
-  await app.launch();
+  await app.launchApp();
   server.stallOffset = null;
   await app.openTab('Models');
   await app.getButton('Resume model').click();
@@ -79,7 +79,7 @@ test('keeps a downloaded model after a restart in airplane mode', async ({ app }
   await app.installScriptedModel();
   await app.setAirplaneMode(true);
 
-  await app.launch();
+  await app.launchApp();
   await app.openTab('Models');
 
   await expect(app.getButton(`Details of ${SCRIPTED_MODEL_NAME}`)).toBeVisible();

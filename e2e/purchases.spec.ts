@@ -65,7 +65,7 @@ test('a receipt that the server did not receive is credited after a restart', as
   await buyTokens(app);
   await expect(page.getByText('Not confirmed yet')).toBeVisible();
 
-  await app.launch();
+  await app.launchApp();
 
   await app.openTab('Plan');
   await expect(page.getByText('1,000,000 prepaid')).toBeVisible();

@@ -63,7 +63,7 @@ test('returns to Sign-in on a 401 and keeps the conversations', async ({ app, pa
   const body = { password: 'changed on another device' };
   await requestDevServer('PUT', '/account/password', { body, sessionToken });
 
-  await page.evaluate(() => window.simulator.adapters.lifecycle.emit('foreground'));
+  await page.evaluate(() => window.simulator.adapters.lifecycle.emitEvent('foreground'));
 
   await expect(page.getByText('You’ve been signed out')).toBeVisible();
   await app.continueOffline();

@@ -12,7 +12,7 @@ jest.mock('expo-speech', () => ({
 
 function startUtterance() {
   const utterance = { text: 'Bonjour', language: 'fr-FR', voiceId: 'amelie', rate: 1.2 };
-  const completion = createNativeSynthesizer().speak(utterance);
+  const completion = createNativeSynthesizer().speakUtterance(utterance);
   return { completion, options: jest.mocked(ExpoSpeech.speak).mock.lastCall![1] };
 }
 

@@ -112,5 +112,5 @@ test('names the option to use when the model cannot make the requested media', a
 
   const { stderr } = await requestFile(cli, createFileReply('image', 'a.png', 'A lighthouse'));
 
-  expect(stderr).toContain('This model can’t make image. Run "satchel models"');
+  expect(stderr).toContain('This model can’t make images. Run "satchel models"');
 });

@@ -24,8 +24,8 @@ async function fillDiskDuringReply() {
   const stream = engine.provider.queueOpenStream();
   const result = await engine.chat.sendMessage(chatId, { text: 'Hi' });
   await setDiskFull(engine, true);
-  stream.write(createTextEvent(LONG_TEXT), FINISH);
-  stream.end();
+  stream.writeEvents(createTextEvent(LONG_TEXT), FINISH);
+  stream.endReply();
   await waitForReply(result);
   return { engine, chatId };
 }

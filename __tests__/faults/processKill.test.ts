@@ -123,7 +123,7 @@ async function expectCompletedDownload(
   const weights = getWeights();
   if (outputLines.includes('downloadStarted')) expect(weights).toBeDefined();
   if (weights) {
-    adapters.lifecycle.emit('foreground');
+    adapters.lifecycle.emitEvent('foreground');
     await waitUntil(() => getWeights()?.status.state === 'ready');
     expect(readFileSync(path.join(adapters.dataDirectory, weights.path)).equals(MODEL_BYTES)).toBe(
       true,

@@ -14,7 +14,7 @@ let server: OllamaServer;
 beforeAll(async () => {
   server = await startOllama();
 });
-afterAll(() => server?.stop());
+afterAll(() => server?.stopServer());
 
 async function createChat(modelId = TOOLS_MODEL_ID) {
   const services = await createTestServices();

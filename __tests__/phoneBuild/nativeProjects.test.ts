@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { DomUtils, parseDocument } from 'htmlparser2';
 
-import { MODELS_DIRECTORY } from '@/services/models/modelFiles';
+import { MODELS_DIRECTORY } from '@/services/models/modelRecords';
 
 import packageJson from '../../package.json';
 import { BUILD_TIMEOUT_MS, runExpo } from './runExpo';

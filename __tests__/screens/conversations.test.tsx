@@ -12,7 +12,7 @@ function getRowTitles(): string[] {
 function renderList(titles: string[]): Promise<RenderedApp> {
   return renderApp({
     hasLocalProfile: true,
-    async prepare({ conversations }) {
+    async prepareServices({ conversations }) {
       for (const title of titles) {
         const { id } = await conversations.createConversation();
         await conversations.updateConversation(id, { title });
@@ -39,7 +39,7 @@ test('acceptance 1: New on a fresh offline profile lists one untitled conversati
 test('shows the Offline badge for a conversation on a local model', async () => {
   await renderApp({
     hasScriptedModel: true,
-    prepare: ({ conversations }) => conversations.createConversation(),
+    prepareServices: ({ conversations }) => conversations.createConversation(),
   });
   expect(
     within(await screen.findByTestId('conversation-row')).getByText('Offline'),

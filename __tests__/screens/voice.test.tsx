@@ -8,7 +8,7 @@ async function openVoice(adapters: TestAdapters, preferences = {}): Promise<void
   await renderApp({
     adapters,
     hasScriptedModel: true,
-    prepare: (services) => services.preferences.setState(preferences),
+    prepareServices: (services) => services.preferences.setState(preferences),
   });
   await pressButton('New chat');
   await pressButton('Start voice mode');
@@ -34,7 +34,7 @@ test('acceptance 10: a French voice shows the transcript and speaks the reply in
   adapters.speech.setUtteranceDuration(60_000);
   await openVoice(adapters, { language: 'fr-FR', voiceId: 'test.fr-FR.thomas' });
   await screen.findByText('Listening');
-  await act(async () => adapters.speech.say('Bonjour'));
+  await act(async () => adapters.speech.recognizeText('Bonjour'));
   await waitFor(() =>
     expect(adapters.speech.utterances).toMatchObject([
       {

@@ -13,9 +13,11 @@ const VIDEO_CALL = JSON.stringify({
   parameters: { kind: 'video', fileName: 'waves.mp4', content: 'Waves' },
 });
 
-async function openVoice(prepare?: RenderChatOptions['prepare']): Promise<FakeChat> {
+async function openVoice(
+  prepareServices?: RenderChatOptions['prepareServices'],
+): Promise<FakeChat> {
   const server = await startListingServer(ONLINE_ENTRIES);
-  const chat = await renderFakeChat({ adapters: { serverUrl: server.url }, prepare });
+  const chat = await renderFakeChat({ adapters: { serverUrl: server.url }, prepareServices });
   await pressButton('Start voice mode');
   await screen.findByText('Listening');
   return chat;
@@ -23,7 +25,7 @@ async function openVoice(prepare?: RenderChatOptions['prepare']): Promise<FakeCh
 
 async function sayText({ adapters: { speech } }: FakeChat, text: string): Promise<void> {
   await waitFor(() => expect(speech.calls).toContain('listen'));
-  await act(async () => speech.say(text));
+  await act(async () => speech.recognizeText(text));
 }
 
 async function selectOption(name: string | RegExp): Promise<void> {
@@ -69,8 +71,8 @@ test('overriding a load warning sends the blocked question', async () => {
 test('a missing capability offers the picker with that filter', async () => {
   const chat = await openVoice();
   const completion = await chat.captureCompletion(() => sayText(chat, 'Make a video'));
-  completion.emit({ content: VIDEO_CALL });
-  completion.finish();
+  completion.emitToken({ content: VIDEO_CALL });
+  completion.resolveCompletion();
 
   await pressButton('Show video models');
 
@@ -90,7 +92,7 @@ test('the voice selector changes the voice', async () => {
 test('Settings saves the chosen voice', async () => {
   await renderApp({
     hasLocalProfile: true,
-    prepare: ({ preferences }) => preferences.setState({ language: 'fr-FR' }),
+    prepareServices: ({ preferences }) => preferences.setState({ language: 'fr-FR' }),
   });
   await openTab('Settings');
   await pressButton('Voice and language, Amélie');

@@ -16,13 +16,13 @@ export interface RenderAppOptions {
   /** Starts with the scripted GGUF installed. It implies `hasLocalProfile`. */
   hasScriptedModel?: boolean;
   /** Stores data through the services of an earlier launch. */
-  prepare?: (services: TestServices) => unknown;
+  prepareServices?: (services: TestServices) => unknown;
 }
 
 export interface RenderedApp {
   adapters: TestAdapters;
   /** Kills the app and launches it on the files as they were at that instant. */
-  relaunch(): Promise<RenderedApp>;
+  relaunchApp(): Promise<RenderedApp>;
 }
 
 /** Real I/O updates the app at any time, as on a phone, so React must not expect `act` around updates. */
@@ -34,11 +34,11 @@ function disableActWarnings(): void {
 
 async function prepareDevice(adapters: TestAdapters, options: RenderAppOptions): Promise<void> {
   const hasLocalProfile = options.hasLocalProfile || options.hasScriptedModel;
-  if (!hasLocalProfile && !options.prepare) return;
+  if (!hasLocalProfile && !options.prepareServices) return;
   const services = await createTestServices(adapters);
   if (hasLocalProfile) services.account.continueOffline();
   if (options.hasScriptedModel) await installScriptedModel(services);
-  await options.prepare?.(services);
+  await options.prepareServices?.(services);
   await services.dispose();
 }
 
@@ -59,7 +59,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
 
   return {
     adapters,
-    async relaunch() {
+    async relaunchApp() {
       const snapshot = snapshotDevice(adapters);
       await closeApp();
       return renderApp({ adapters: snapshot });

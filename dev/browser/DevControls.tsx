@@ -32,7 +32,7 @@ export function DevControls({ adapters, settings }: DevControlsProps): ReactElem
           />
         </label>
       ))}
-      <form action={(form) => adapters.speech.say(String(form.get('text')))}>
+      <form action={(form) => adapters.speech.recognizeText(String(form.get('text')))}>
         <input name="text" aria-label="Spoken text" placeholder="Speak into the microphone" />
         <button>Say</button>
       </form>
@@ -52,7 +52,9 @@ export function DevControls({ adapters, settings }: DevControlsProps): ReactElem
       <button onClick={() => adapters.billing.approvePendingPurchases()}>
         Approve pending purchases
       </button>
-      <button onClick={() => adapters.lifecycle.emit('memoryWarning')}>Send memory warning</button>
+      <button onClick={() => adapters.lifecycle.emitEvent('memoryWarning')}>
+        Send memory warning
+      </button>
       <a href={`${adapters.serverUrl}/dev/inbox`} target="_blank" rel="noreferrer">
         Mail inbox
       </a>

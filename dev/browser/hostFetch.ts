@@ -11,7 +11,7 @@ function createBody(exchange: HttpExchange, signal: AbortSignal): ReadableStream
       if (chunk) controller.enqueue(chunk);
       else controller.close();
     },
-    cancel: () => exchange.abort(),
+    cancel: () => exchange.abortRequest(),
   });
 }
 
@@ -30,7 +30,7 @@ export function createHostFetch(startRequest: DeviceApi['startRequest']): typeof
       }),
     );
     signal.throwIfAborted();
-    signal.addEventListener('abort', () => void exchange.abort());
+    signal.addEventListener('abort', () => void exchange.abortRequest());
     try {
       const { status, headers, hasBody } = await exchange.readHead();
       return new Response(hasBody ? createBody(exchange, signal) : null, { status, headers });

@@ -1,7 +1,7 @@
 import type { Lifecycle, LifecycleEvent } from '@/adapters/Lifecycle';
 
 export interface FakeLifecycle extends Lifecycle {
-  emit(event: LifecycleEvent): void;
+  emitEvent(event: LifecycleEvent): void;
   getListenerCount(): number;
   getWakeLockCount(): number;
   getBackgroundWorkCount(): number;
@@ -20,7 +20,7 @@ export function createFakeLifecycle(): FakeLifecycle {
     subscribe: (listener) => addToSet(listeners, listener),
     acquireWakeLock: () => addToSet(wakeLocks, Symbol()),
     startBackgroundWork: () => addToSet(backgroundWork, Symbol()),
-    emit: (event) => [...listeners].forEach((listener) => listener(event)),
+    emitEvent: (event) => [...listeners].forEach((listener) => listener(event)),
     getListenerCount: () => listeners.size,
     getWakeLockCount: () => wakeLocks.size,
     getBackgroundWorkCount: () => backgroundWork.size,

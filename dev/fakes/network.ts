@@ -38,7 +38,7 @@ function monitorSocket(inner: Socket, linkSignal: AbortSignal, sentFrames: strin
     },
     close: (code) => inner.close(code),
   };
-  function disconnect(): void {
+  function closeConnections(): void {
     Object.assign(inner, { onopen: null, onmessage: null, onclose: null, onerror() {} });
     inner.close();
     reportDisconnection(socket);
@@ -47,10 +47,10 @@ function monitorSocket(inner: Socket, linkSignal: AbortSignal, sentFrames: strin
   inner.onmessage = (event) => socket.onmessage?.(event);
   inner.onerror = () => socket.onerror?.();
   inner.onclose = (event) => {
-    linkSignal.removeEventListener('abort', disconnect);
+    linkSignal.removeEventListener('abort', closeConnections);
     socket.onclose?.(event);
   };
-  linkSignal.addEventListener('abort', disconnect);
+  linkSignal.addEventListener('abort', closeConnections);
   return socket;
 }
 

@@ -34,8 +34,8 @@ export interface FakeSpeech extends Speech {
   /** Every audio operation in order. */
   calls: ('listen' | 'closeMicrophone' | 'configurePlayback' | 'speak')[];
   /** Delivers `text` as a complete utterance. It is lost unless the microphone is open. */
-  say(text: string): void;
-  emit(event: RecognitionEvent): void;
+  recognizeText(text: string): void;
+  emitEvent(event: RecognitionEvent): void;
   getListenerCount(): number;
   setPermission(isGranted: boolean): void;
   setInstalledLocales(locales: string[]): void;
@@ -54,10 +54,10 @@ export function createFakeSpeech(): FakeSpeech {
     utterances: [],
     recognitions: [],
     calls: [],
-    emit: (event) => listeners.forEach((listener) => listener(event)),
-    say(text) {
-      speech.emit({ type: 'result', transcript: text, isFinal: true });
-      speech.emit({ type: 'end' });
+    emitEvent: (event) => listeners.forEach((listener) => listener(event)),
+    recognizeText(text) {
+      speech.emitEvent({ type: 'result', transcript: text, isFinal: true });
+      speech.emitEvent({ type: 'end' });
     },
     getListenerCount: () => listeners.size,
     setPermission(value) {
@@ -78,16 +78,16 @@ export function createFakeSpeech(): FakeSpeech {
       getLocales: async () => locales,
       downloadLanguage: async (language) =>
         speech.setInstalledLocales([...locales.installed, language]),
-      start(options, listener) {
+      startRecognition(options, listener) {
         speech.recognitions.push(options);
         speech.calls.push('listen');
         listeners.add(listener);
         return {
-          stop: () => queueMicrotask(() => speech.emit({ type: 'end' })),
-          abort() {
+          stopRecording: () => queueMicrotask(() => speech.emitEvent({ type: 'end' })),
+          abortRecognition() {
             queueMicrotask(() => {
-              speech.emit({ type: 'error', code: 'aborted' });
-              speech.emit({ type: 'end' });
+              speech.emitEvent({ type: 'error', code: 'aborted' });
+              speech.emitEvent({ type: 'end' });
             });
           },
           close() {
@@ -100,7 +100,7 @@ export function createFakeSpeech(): FakeSpeech {
     synthesizer: {
       maxInputLength: 4000,
       listVoices: async () => VOICES,
-      speak(utterance) {
+      speakUtterance(utterance) {
         speech.utterances.push(utterance);
         speech.calls.push('speak');
         return new Promise((resolve) => {
@@ -111,7 +111,7 @@ export function createFakeSpeech(): FakeSpeech {
           };
         });
       },
-      stop: async () => endUtterance?.(),
+      stopSpeaking: async () => endUtterance?.(),
     },
   };
   return speech;

@@ -17,7 +17,7 @@ export interface HttpExchange {
   readHead(): Promise<{ status: number; headers: [string, string][]; hasBody: boolean }>;
   /** Resolves to null at the end of the body. */
   readChunk(): Promise<Uint8Array | null>;
-  abort(): Promise<void>;
+  abortRequest(): Promise<void>;
 }
 
 /** One device on the device host. File URIs are URLs below `/devices/<name>/`. */

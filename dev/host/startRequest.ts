@@ -13,6 +13,6 @@ export function startRequest(request: HttpRequest, deviceSignal: AbortSignal): H
       return { status: response.status, headers: [...response.headers], hasBody: Boolean(reader) };
     },
     readChunk: async () => (await reader?.read())?.value ?? null,
-    abort: async () => controller.abort(),
+    abortRequest: async () => controller.abort(),
   };
 }

@@ -1,7 +1,7 @@
 import type {
   LlamaChat,
   LlamaCompletionParams,
-  LlamaCompletionResult,
+  CompletionOutput,
   LlamaContextParams,
   LlamaOutput,
 } from '@/adapters/Llama';
@@ -14,7 +14,7 @@ export interface NativeContext {
   completion(
     params: LlamaCompletionParams,
     onToken: (token: NativeToken) => void,
-  ): Promise<LlamaCompletionResult>;
+  ): Promise<CompletionOutput>;
   stopCompletion(): void;
   getFormattedChat(
     messages: LlamaChat['messages'],

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 import type {
   LlamaCompletionParams,
-  LlamaCompletionResult,
+  CompletionOutput,
   LlamaContext,
   LlamaContextParams,
   LlamaOutput,
@@ -24,7 +24,7 @@ async function runCompletion(
   params: LlamaCompletionParams,
   onToken: (output: LlamaOutput) => void,
   { tokenIntervalMs, signal }: { tokenIntervalMs: number; signal: AbortSignal },
-): Promise<LlamaCompletionResult> {
+): Promise<CompletionOutput> {
   const tokens: NativeToken[] = [];
   let isSettled = false;
   const completion = context.completion(params, (token) => {

@@ -83,7 +83,7 @@ test('a local model that is loading, and was killed during the load', async ({ a
   await expect(page.getByText('Loading model')).toBeVisible();
   await app.captureScreen('chat-loading-model');
 
-  await app.launch();
+  await app.launchApp();
   await app.getButton(/^hi/i).click();
   await app.captureScreen('chat-load-warning');
 });
@@ -156,7 +156,7 @@ test('blocked messages on a plan', async ({ app, page }) => {
 
   await app.setAirplaneMode(false);
   await updateAccount(account.id, { usedTokens: 299_900 });
-  await app.launch();
+  await app.launchApp();
   await app.getButton(/^What is 2/).click();
   await app.getButton('Send').click();
   await expect(app.getButton('Buy tokens')).toBeVisible();

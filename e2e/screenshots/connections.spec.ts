@@ -13,7 +13,7 @@ async function testAddress(app: AppDriver, address: string): Promise<void> {
 async function captureCard(app: AppDriver, name: string, text: string | RegExp): Promise<void> {
   const target = app.page.getByText(text);
   const scrollToEnd = () => target.evaluate((element) => element.scrollIntoView());
-  await app.captureScreen(`ollama-${name}`, { prepare: scrollToEnd });
+  await app.captureScreen(`ollama-${name}`, { prepareScreen: scrollToEnd });
 }
 
 test.beforeEach(({ app }) => app.continueOffline());

@@ -156,7 +156,7 @@ test('the Files tab', async ({ app, page }) => {
 test('a missing file', async ({ app, page }) => {
   await startFileChat(app);
   await deleteStoredFiles(app);
-  await app.launch();
+  await app.launchApp();
   await app.getButton(/^Quarterly review/).click();
   await expect(app.getButton('Make it again')).toBeVisible();
   await app.captureScreen('file-card-missing', PHONES);

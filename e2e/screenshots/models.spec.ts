@@ -161,7 +161,7 @@ test('a crash during a load', async ({ app, page }) => {
   await app.getButton('Send').click();
   await expect(page.getByText(/^Loading/).last()).toBeVisible();
 
-  await app.launch();
+  await app.launchApp();
   await app.getButton(/^hi,/).click();
   await expect(app.getButton('Retry on CPU only')).toBeVisible();
   await app.captureScreen('model-crash-warning');

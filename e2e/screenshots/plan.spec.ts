@@ -20,7 +20,7 @@ function createMonthOfUsage(): Parameters<typeof uploadUsage>[1] {
 function captureAt(app: AppDriver, name: string, text: string): Promise<void> {
   const target = app.page.getByText(text, { exact: true }).last();
   return app.captureScreen(name, {
-    prepare: () => target.evaluate((element) => element.scrollIntoView()),
+    prepareScreen: () => target.evaluate((element) => element.scrollIntoView()),
   });
 }
 
@@ -67,7 +67,7 @@ test('plan of a subscriber', async ({ app, page }) => {
     ['plan-exhausted', 299_900],
   ] as const) {
     await updateAccount(account.id, { usedTokens, prepaidTokens: 0 });
-    await app.launch();
+    await app.launchApp();
     await app.openTab('Plan');
     await expect(page.getByText(`${usedTokens.toLocaleString('en')} of 300,000`)).toBeVisible();
     await app.captureScreen(name, PHONES);

@@ -9,7 +9,10 @@ const PHONES = { profiles: [PHONE, SMALL_PHONE] };
 
 function captureEnd(app: AppDriver, name: string): Promise<void> {
   const version = app.page.getByText(/^Satchel \d/);
-  return app.captureScreen(name, { ...PHONES, prepare: () => version.scrollIntoViewIfNeeded() });
+  return app.captureScreen(name, {
+    ...PHONES,
+    prepareScreen: () => version.scrollIntoViewIfNeeded(),
+  });
 }
 
 test('settings of a local profile', async ({ app, page }) => {

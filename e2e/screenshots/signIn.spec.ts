@@ -47,7 +47,7 @@ test('sign-in by password', async ({ app, page }) => {
 test('sign-in after a refused session, and from a local profile', async ({ app, page }) => {
   const { sessionToken } = await app.signIn();
   await requestDevServer('DELETE', '/account', { sessionToken });
-  await app.launch();
+  await app.launchApp();
   await expect(page.getByText('You’ve been signed out')).toBeVisible();
   await app.captureScreen('sign-in-expired', PHONES);
 

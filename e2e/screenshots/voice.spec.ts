@@ -5,7 +5,7 @@ import type { RecognitionEvent } from '@/adapters/Speech';
 import { expect, test } from '../support/fixtures';
 
 function emitRecognitionEvent(page: Page, event: RecognitionEvent): Promise<void> {
-  return page.evaluate((value) => window.simulator.adapters.speech.emit(value), event);
+  return page.evaluate((value) => window.simulator.adapters.speech.emitEvent(value), event);
 }
 
 /** Drops the pause, silence and end timers, which would change the phase during a capture. */

@@ -25,7 +25,7 @@ export class AppDriver {
   ) {}
 
   /** Loads the app. If it is running, this kills it first; its files and device settings stay. */
-  async launch(url = `/?device=${this.deviceName}`): Promise<void> {
+  async launchApp(url = `/?device=${this.deviceName}`): Promise<void> {
     const timeout = LAUNCH_TIMEOUT_MS;
     const [bundle] = await Promise.all([
       this.page.waitForResponse((response) => response.request().resourceType() === 'script', {
@@ -87,7 +87,10 @@ export class AppDriver {
   /** Waits until the microphone is open and speaks `text` into it. */
   async sayText(text: string): Promise<void> {
     await this.page.waitForFunction(() => window.simulator.adapters.speech.getListenerCount() > 0);
-    await this.page.evaluate((value) => window.simulator.adapters.speech.say(value), text);
+    await this.page.evaluate(
+      (value) => window.simulator.adapters.speech.recognizeText(value),
+      text,
+    );
   }
 
   /** Presses `trigger` and answers the picker that it opens. */

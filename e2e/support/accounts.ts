@@ -38,7 +38,7 @@ export async function submitSignInCode(app: AppDriver, code: string): Promise<vo
 
 /** Launches the app with the path and query of `satchel://sign-in?token=…`. */
 export async function openSignInLink(app: AppDriver, token: string): Promise<void> {
-  await app.launch(`/sign-in?token=${token}`);
+  await app.launchApp(`/sign-in?token=${token}`);
 }
 
 /** Claims the pairing code that the Devices screen shows, as the CLI does. */

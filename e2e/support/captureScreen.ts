@@ -23,7 +23,7 @@ export interface CaptureOptions {
   /** Defaults to the tablet and both phones. */
   profiles?: ScreenProfile[];
   /** Runs after each change of size, to restore state or a scroll position that the change resets. */
-  prepare?: (profile: ScreenProfile) => Promise<unknown>;
+  prepareScreen?: (profile: ScreenProfile) => Promise<unknown>;
 }
 
 function waitForLayout(page: Page): Promise<void> {
@@ -53,13 +53,13 @@ export async function captureScreen(
   page: Page,
   emulateScreen: ScreenEmulator,
   name: string,
-  { profiles = [PHONE, SMALL_PHONE, TABLET], prepare }: CaptureOptions = {},
+  { profiles = [PHONE, SMALL_PHONE, TABLET], prepareScreen }: CaptureOptions = {},
 ): Promise<void> {
   await page.mouse.move(0, 0);
   for (const [index, profile] of profiles.entries()) {
     await emulateScreen(profile);
     await waitForLayout(page);
-    await prepare?.(profile);
+    await prepareScreen?.(profile);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await waitForLayout(page);

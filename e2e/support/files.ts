@@ -51,7 +51,7 @@ function installScriptedFetch(storageKey: string): void {
 /** Starts a chat whose replies `scriptFileCall` can supply. */
 export async function startScriptedChat(app: AppDriver): Promise<ChatDriver> {
   await app.page.addInitScript(installScriptedFetch, EVENTS_STORAGE_KEY);
-  await app.launch();
+  await app.launchApp();
   return startKeyChat(app, 'Scripted Coder');
 }
 

@@ -16,7 +16,7 @@ export const test = base.extend<{ app: AppDriver }>({
 
     const app = new AppDriver(page, await createScreenEmulator(page));
     await app.emulateScreen(PHONE);
-    await app.launch();
+    await app.launchApp();
     await use(app);
 
     expect(pageErrors).toEqual([]);

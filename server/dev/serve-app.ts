@@ -1,6 +1,6 @@
 import type { Server } from 'node:http';
 import { createAdaptorServer } from '@hono/node-server';
-import { listen } from '../src/lib/listen.js';
+import { listenOnPort } from '../src/lib/listen-on-port.js';
 
 export interface ServedApp {
   url: string;
@@ -15,7 +15,7 @@ export async function serveApp(
   port = 0,
 ): Promise<ServedApp> {
   const server = createAdaptorServer({ fetch }) as Server;
-  const boundPort = await listen(server, host, port);
+  const boundPort = await listenOnPort(server, host, port);
   return {
     url: `http://127.0.0.1:${boundPort}`,
     async close() {

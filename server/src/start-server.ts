@@ -10,7 +10,7 @@ import type { Config } from './config.js';
 import type { ServerContext } from './context.js';
 import { createDatabase } from './db/database.js';
 import type { AppEnv } from './http/router.js';
-import { listen } from './lib/listen.js';
+import { listenOnPort } from './lib/listen-on-port.js';
 import { createLogger } from './logger.js';
 import { createMailer } from './mail/mailer.js';
 import { scheduleMaintenance } from './maintenance.js';
@@ -78,7 +78,7 @@ export async function startServer(
     fetch: createApp(context, socketHub, overrides.extension).fetch,
     websocket: { server: socketServer },
   }) as Server;
-  const port = await listen(httpServer, config.HOST, config.PORT);
+  const port = await listenOnPort(httpServer, config.HOST, config.PORT);
   const stopMaintenance = scheduleMaintenance(context);
   const stopSmsBridge = startSmsBridge(context);
 

@@ -11,7 +11,11 @@ test.each([
   async (proxyCount, firstAddress, secondAddress, expectedStatus) => {
     const { api } = await startTestServer({ environment: { TRUSTED_PROXY_COUNT: proxyCount } });
     const claimFromAddress = (address: string) =>
-      api.request('POST /devices/claim', { code: 'A', label: 'A' }, { 'x-forwarded-for': address });
+      api.sendRequest(
+        'POST /devices/claim',
+        { code: 'A', label: 'A' },
+        { 'x-forwarded-for': address },
+      );
     await Promise.all(Array.from({ length: 20 }, () => claimFromAddress(firstAddress)));
 
     expect((await claimFromAddress(secondAddress)).status).toBe(expectedStatus);

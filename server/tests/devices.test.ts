@@ -7,14 +7,16 @@ import { startServerWithProUser, startTestServer, type TestServer } from './supp
 import { openSocket } from './support/socket.js';
 
 function claimCode(server: TestServer, code: string) {
-  return server.api.request('POST /devices/claim', { code, label: 'Laptop' });
+  return server.api.sendRequest('POST /devices/claim', { code, label: 'Laptop' });
 }
 
 describe('pairing', () => {
   test('is refused on the free plan', async () => {
     const user = await (await startTestServer()).createUser();
 
-    expect((await user.api.request('POST /devices/pair')).body.error?.code).toBe('plan_required');
+    expect((await user.api.sendRequest('POST /devices/pair')).body.error?.code).toBe(
+      'plan_required',
+    );
   });
 
   test('refuses a 61st code for one IP address in an hour', async () => {
@@ -22,7 +24,9 @@ describe('pairing', () => {
     const users = await Promise.all([1, 2, 3, 4].map(() => server.createUser({ plan: 'pro' })));
 
     const responses = await Promise.all(
-      Array.from({ length: 61 }, (_, index) => users[index % 4]!.api.request('POST /devices/pair')),
+      Array.from({ length: 61 }, (_, index) =>
+        users[index % 4]!.api.sendRequest('POST /devices/pair'),
+      ),
     );
 
     expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
@@ -88,7 +92,7 @@ describe('a device token', () => {
   ])('gets from %s with body %j the status %i', async (route, body, expectedStatus) => {
     const device = await pairDevice((await startServerWithProUser()).user);
 
-    expect((await device.api.request(route, body)).status).toBe(expectedStatus);
+    expect((await device.api.sendRequest(route, body)).status).toBe(expectedStatus);
   });
 
   test('is listed with its label and last use', async () => {
@@ -107,8 +111,8 @@ describe('a device token', () => {
     const { user } = await startServerWithProUser();
     const [device, otherDevice] = [await pairDevice(user), await pairDevice(user)];
 
-    await device.api.request(`DELETE /devices/${otherDevice.id}`);
-    await device.api.request(`DELETE /devices/${device.id}`);
+    await device.api.sendRequest(`DELETE /devices/${otherDevice.id}`);
+    await device.api.sendRequest(`DELETE /devices/${device.id}`);
 
     expect(await listDevices(user)).toMatchObject([{ id: otherDevice.id }]);
   });
@@ -126,7 +130,7 @@ describe('a device token', () => {
     const device = await pairDevice(user);
     const otherUser = await server.createUser({ plan: 'pro' });
 
-    expect((await otherUser.api.request(`DELETE /devices/${device.id}`)).status).toBe(404);
+    expect((await otherUser.api.sendRequest(`DELETE /devices/${device.id}`)).status).toBe(404);
   });
 });
 
@@ -137,7 +141,7 @@ describe('revocation', () => {
     const socket = await openSocket((await server.startSecondInstance()).url, device.token);
     await socket.startStreamingReply();
 
-    await user.api.request(`DELETE /devices/${device.id}`);
+    await user.api.sendRequest(`DELETE /devices/${device.id}`);
 
     expect(await socket.closeCode).toBe(4401);
   });
@@ -151,7 +155,7 @@ describe('revocation', () => {
     ];
     await Promise.all([deviceSocket.requestReply(), appSocket.requestReply()]);
 
-    await user.api.request(`DELETE /devices/${device.id}`);
+    await user.api.sendRequest(`DELETE /devices/${device.id}`);
     await deviceSocket.closeCode;
 
     expect((await appSocket.requestReply()).finalFrame.type).toBe('done');
@@ -167,7 +171,7 @@ describe('revocation', () => {
 
     await grantPlan(server.context, user.id, plan);
 
-    expect((await device.api.request('GET /account')).status).toBe(expectedStatus);
+    expect((await device.api.sendRequest('GET /account')).status).toBe(expectedStatus);
   });
 
   test("refuses a device's first request after the subscription expires", async () => {
@@ -178,7 +182,7 @@ describe('revocation', () => {
 
     server.clock.advanceTime({ months: 1, days: 1 });
 
-    expect((await device.api.request('GET /account')).status).toBe(401);
+    expect((await device.api.sendRequest('GET /account')).status).toBe(401);
   });
 
   test('closes an idle socket when the subscription expires', async () => {

@@ -12,19 +12,22 @@ test('openapi.json is current (run npm run openapi:generate)', () => {
 test('reports health while the database is reachable', async () => {
   const { api } = await startTestServer();
 
-  expect(await api.request('GET /health')).toMatchObject({ status: 200, body: { status: 'ok' } });
+  expect(await api.sendRequest('GET /health')).toMatchObject({
+    status: 200,
+    body: { status: 'ok' },
+  });
 });
 
 test('returns not_found for an unknown route', async () => {
   const { api } = await startTestServer();
 
-  expect((await api.request('GET /missing')).body.error?.code).toBe('not_found');
+  expect((await api.sendRequest('GET /missing')).body.error?.code).toBe('not_found');
 });
 
 test('names the invalid field of a body', async () => {
   const { api } = await startTestServer();
 
-  const { body } = await api.request('POST /auth/magic-link', { email: 'no-at-sign' });
+  const { body } = await api.sendRequest('POST /auth/magic-link', { email: 'no-at-sign' });
 
   expect(body.error).toEqual({ code: 'invalid_request', message: expect.stringMatching(/^email/) });
 });
@@ -41,7 +44,7 @@ test('returns invalid_request for malformed JSON', async () => {
 test('rejects a body above 1 MB', async () => {
   const { api } = await startTestServer();
 
-  const response = await api.request('POST /auth/verify', { token: 'x'.repeat(1024 * 1024) });
+  const response = await api.sendRequest('POST /auth/verify', { token: 'x'.repeat(1024 * 1024) });
 
   expect(response).toMatchObject({ status: 413, body: { error: { code: 'payload_too_large' } } });
 });
@@ -61,7 +64,7 @@ test.each(securedRoutes)('%s rejects a request without a token', async (route) =
   const validFields = { password: 'long enough', events: [], store: 'app_store', receipt: 'r' };
   const body = route.startsWith('P') ? { ...validFields, phoneNumber: '1', code: '1' } : undefined;
 
-  const response = await api.request(route.replace('{id}', crypto.randomUUID()), body);
+  const response = await api.sendRequest(route.replace('{id}', crypto.randomUUID()), body);
 
   expect(response).toMatchObject({ status: 401, body: { error: { code: 'unauthorized' } } });
 });

@@ -13,7 +13,7 @@ test('logs a request with the x-request-id of its response', async () => {
   const { lines, logger } = createLogCapture();
   const { api } = await startTestServer({ logger });
 
-  const { headers } = await api.request('GET /health');
+  const { headers } = await api.sendRequest('GET /health');
 
   expect(lines.map((line): unknown => JSON.parse(line))).toContainEqual(
     expect.objectContaining({
@@ -29,8 +29,8 @@ test('logs no message text, token, code or key', async () => {
   const server = await startMailTestServer({ logger });
 
   const { code, token } = await server.requestMail('user@satchel.test');
-  await server.api.request(`GET /sign-in?token=${token}`);
-  const { body } = await server.api.request<{ sessionToken: string }>('POST /auth/verify', {
+  await server.api.sendRequest(`GET /sign-in?token=${token}`);
+  const { body } = await server.api.sendRequest<{ sessionToken: string }>('POST /auth/verify', {
     token,
   });
   const socket = await openSocket(server.url, body.sessionToken);

@@ -62,7 +62,7 @@ describe('the session cookie', () => {
 
     await requestPage(server, '/my/sign-out', { token: user.token, form: {} });
 
-    expect((await user.api.request('GET /account')).status).toBe(401);
+    expect((await user.api.sendRequest('GET /account')).status).toBe(401);
   });
 });
 
@@ -99,7 +99,7 @@ test('a page is not cached', async () => {
 test('escapes HTML in a device label', async () => {
   const { server, user } = await startServerWithProUser();
   const code = await createPairingCode(user);
-  await server.api.request('POST /devices/claim', { code, label: '<b>"Laptop"</b>' });
+  await server.api.sendRequest('POST /devices/claim', { code, label: '<b>"Laptop"</b>' });
 
   const page = await (await requestPage(server, '/my/devices', user)).text();
 

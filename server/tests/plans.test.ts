@@ -4,7 +4,7 @@ import { startTestServer } from './support/server.js';
 test('lists the allowances and charges ten months for a year', async () => {
   const { api } = await startTestServer();
 
-  const { body } = await api.request('GET /plans');
+  const { body } = await api.sendRequest('GET /plans');
 
   expect(body).toMatchObject({
     plans: [
@@ -24,7 +24,7 @@ test('reports features without configuration as unavailable', async () => {
     storeVerifiers: {},
   });
 
-  const { body } = await api.request<{ features: object }>('GET /plans');
+  const { body } = await api.sendRequest<{ features: object }>('GET /plans');
 
   expect(body.features).toEqual({
     magicLink: false,

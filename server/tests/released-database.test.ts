@@ -98,7 +98,7 @@ test('the password signs in', async () => {
   const { server } = await startReleasedServer();
   const credentials = { email: EMAIL, password: PASSWORD };
 
-  const response = await server.api.request<Session>('POST /auth/password', credentials);
+  const response = await server.api.sendRequest<Session>('POST /auth/password', credentials);
 
   expect(response).toMatchObject({ status: 200, body: { account: { id: ACCOUNT_ID } } });
 });
@@ -106,7 +106,7 @@ test('the password signs in', async () => {
 test('the usage is listed by day and source', async () => {
   const { user } = await startReleasedServer();
 
-  expect((await user.api.request('GET /usage?dayCount=2')).body).toMatchObject({
+  expect((await user.api.sendRequest('GET /usage?dayCount=2')).body).toMatchObject({
     days: [
       { date: '2027-01-15', local: 100, hosted: 5 },
       { date: '2027-01-16', local: 0, hosted: 0 },
@@ -128,7 +128,7 @@ test('a stored usage event is not counted again', async () => {
 test('the purchases are listed as paid', async () => {
   const { user } = await startReleasedServer();
 
-  expect((await user.api.request('GET /purchases')).body).toMatchObject({
+  expect((await user.api.sendRequest('GET /purchases')).body).toMatchObject({
     purchases: [
       { productId: 'satchel.tokens.1m', tokens: 1_000_000, amountMinor: 999, status: 'paid' },
       { productId: 'satchel.pro.monthly', plan: 'pro', amountMinor: 1499, status: 'paid' },

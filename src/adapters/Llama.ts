@@ -43,7 +43,7 @@ export interface LlamaOutput {
   tool_calls?: LlamaToolCall[];
 }
 
-export interface LlamaCompletionResult extends LlamaOutput {
+export interface CompletionOutput extends LlamaOutput {
   /** The raw output, with the markup of reasoning and tool calls. */
   text: string;
   tokens_predicted: number;
@@ -73,7 +73,7 @@ export interface LlamaContext {
   completion(
     params: LlamaCompletionParams,
     onToken: (output: LlamaOutput) => void,
-  ): Promise<LlamaCompletionResult>;
+  ): Promise<CompletionOutput>;
   /** Makes the running completion resolve with `interrupted: true`. */
   stopCompletion(): Promise<void>;
   /** Returns the number of tokens in the `prompt` of `getFormattedChat(messages, null, { tools })`. */

@@ -17,8 +17,8 @@ export interface SpeechSynthesizer {
   maxInputLength: number;
   listVoices(): Promise<DeviceVoice[]>;
   /** Resolves when the utterance ends or is stopped. */
-  speak(utterance: Utterance): Promise<void>;
-  stop(): Promise<void>;
+  speakUtterance(utterance: Utterance): Promise<void>;
+  stopSpeaking(): Promise<void>;
 }
 
 export interface RecognitionOptions {
@@ -36,9 +36,9 @@ export type RecognitionEvent =
 
 export interface RecognitionSession {
   /** Ends the audio input and asks for a final result. */
-  stop(): void;
+  stopRecording(): void;
   /** Ends the audio input and discards the result. */
-  abort(): void;
+  abortRecognition(): void;
   /** Removes the listener. */
   close(): void;
 }
@@ -57,7 +57,7 @@ export interface SpeechRecognizer {
   getLocales(): Promise<RecognitionLocales>;
   downloadLanguage(language: string): Promise<void>;
   /** Recognises one utterance. */
-  start(
+  startRecognition(
     options: RecognitionOptions,
     listener: (event: RecognitionEvent) => void,
   ): RecognitionSession;

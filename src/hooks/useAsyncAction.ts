@@ -4,7 +4,7 @@ import { toFailure, type Failure } from '@/types/AppError';
 
 export interface AsyncAction<Args extends unknown[]> {
   /** Never rejects, and does nothing while an earlier run is pending. */
-  run(...args: Args): Promise<void>;
+  runAction(...args: Args): Promise<void>;
   isPending: boolean;
   /** Why the last run failed. */
   failure: Failure | null;
@@ -20,7 +20,7 @@ export function useAsyncAction<Args extends unknown[]>(
   // State lags one render behind, which would let a double tap start two runs.
   const isRunning = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsPending(true);
@@ -30,5 +30,5 @@ export function useAsyncAction<Args extends unknown[]>(
     setIsPending(false);
   }
 
-  return { run, isPending, failure, clearFailure: () => setFailure(null) };
+  return { runAction, isPending, failure, clearFailure: () => setFailure(null) };
 }

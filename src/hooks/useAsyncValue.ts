@@ -16,10 +16,10 @@ export function useAsyncValue<Value>(load: () => Promise<Value>, revision = 0): 
 
   useEffect(() => {
     let isCurrent = true;
-    const settle = (result: AsyncValue<Value>) => isCurrent && setSettled({ load, result });
+    const storeResult = (result: AsyncValue<Value>) => isCurrent && setSettled({ load, result });
     load().then(
-      (value) => settle({ status: 'ready', value }),
-      (error: unknown) => isCurrent && settle({ status: 'failed', failure: toFailure(error) }),
+      (value) => storeResult({ status: 'ready', value }),
+      (error: unknown) => isCurrent && storeResult({ status: 'failed', failure: toFailure(error) }),
     );
     return () => {
       isCurrent = false;

@@ -1,4 +1,4 @@
-import { getMemoryFit, type MemoryFit, type MemoryProfile } from '@/services/models/memoryFit';
+import { getMemoryFit, type MemoryFit, type MemoryProfile } from '@/services/models/getMemoryFit';
 
 import { useServices } from './useServices';
 

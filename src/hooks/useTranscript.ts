@@ -17,7 +17,7 @@ const LOADING_STORE = createStore<TranscriptState>(() => ({
 export interface OpenTranscript extends TranscriptState {
   loadEarlier: () => Promise<void>;
   /** Opens the conversation again after a failure. */
-  reload: () => void;
+  reloadTranscript: () => void;
 }
 
 /** Follows a conversation. With `messageId`, it stays `loading` until that message is in `messages`. */
@@ -44,6 +44,6 @@ export function useTranscript(conversationId: string, messageId?: string): OpenT
   return {
     ...state,
     loadEarlier: async () => transcript?.loadEarlier(),
-    reload: () => setAttemptCount((count) => count + 1),
+    reloadTranscript: () => setAttemptCount((count) => count + 1),
   };
 }

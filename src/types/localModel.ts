@@ -24,7 +24,7 @@ export interface ModelFile {
   status: ModelFileStatus;
 }
 
-export interface ModelMetadata {
+export interface GgufSummary {
   name: string | null;
   architecture: string;
   quantization: string | null;
@@ -39,7 +39,7 @@ export interface LocalModel {
   /** True if the name comes from the server's list, which takes precedence over the metadata. */
   isListed: boolean;
   /** Null until the weights are verified. */
-  metadata: ModelMetadata | null;
+  metadata: GgufSummary | null;
   weights: ModelFile;
   projector: ModelFile | null;
   loadPolicy: LoadPolicy;

@@ -79,12 +79,12 @@ const operations: Record<Operation, (engine: Engine) => Promise<unknown>> = {
     const stream = engine.provider.queueOpenStream();
     return sendQuestion(engine, async () => {
       for (let count = 1; count <= CHECKPOINT_COUNT; count += 1) {
-        stream.write(createTextEvent('Delta.'));
+        stream.writeEvents(createTextEvent('Delta.'));
         const text = 'Delta.'.repeat(count);
         await waitUntil(async () => (await readTexts(engine, input.chatId)).includes(text));
         printLine(`text ${text}`);
       }
-      stream.end();
+      stream.endReply();
     });
   },
 

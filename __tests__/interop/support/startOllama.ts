@@ -17,7 +17,7 @@ const PLAIN_MODELFILE = 'FROM ./scripted.gguf\nPARAMETER num_thread 1\n';
 export interface OllamaServer {
   /** A host and port without a scheme. */
   address: string;
-  stop(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 async function findFreePort(): Promise<number> {
@@ -45,7 +45,7 @@ export async function startOllama(): Promise<OllamaServer> {
   const runOllama = (...commandArguments: string[]) =>
     promisify(execFile)(executablePath, commandArguments, { env, cwd: directory });
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     child.kill();
     await exitPromise;
     await rm(directory, { recursive: true });
@@ -59,8 +59,8 @@ export async function startOllama(): Promise<OllamaServer> {
     await runOllama('create', 'scripted');
     await runOllama('create', 'plain', '--file', 'Modelfile.plain');
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
-  return { address, stop };
+  return { address, stopServer };
 }

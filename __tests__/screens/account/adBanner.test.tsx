@@ -25,7 +25,7 @@ test.each([
 
   await renderSignedInApp(
     { plan },
-    { prepare: ({ adapters }) => (adapters.adSlot.loadAd = loadAd) },
+    { prepareServices: ({ adapters }) => (adapters.adSlot.loadAd = loadAd) },
   );
 
   await screen.findByText('No conversations yet – start one');
@@ -53,7 +53,7 @@ test('opens the address of a sponsored ad', async () => {
   const ad = { title: 'Example', description: 'An ad', url: 'https://example.com/' };
   const { adapters } = await renderSignedInApp(
     { plan: 'free' },
-    { prepare: (services) => services.adapters.adSlot.setAd({ type: 'sponsored', ...ad }) },
+    { prepareServices: (services) => services.adapters.adSlot.setAd({ type: 'sponsored', ...ad }) },
   );
 
   await pressButton('Example, An ad');

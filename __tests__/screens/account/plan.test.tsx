@@ -33,7 +33,7 @@ async function renderWithFivePendingEvents(): Promise<AppWithServer & { outputTo
     {},
     {
       hasScriptedModel: true,
-      async prepare(services) {
+      async prepareServices(services) {
         await createHostedConversation(services);
         services.adapters.network.setAirplaneMode(true);
         await insertUsageEvents(services.database, [{ outputTokens: 100 }, { outputTokens: 200 }]);
@@ -59,7 +59,7 @@ async function renderWithFivePendingEvents(): Promise<AppWithServer & { outputTo
 test('acceptance 7: a hosted request with 100 tokens left is blocked on the device', async () => {
   const { adapters } = await renderSignedInApp(
     { allowanceUsedTokens: 299_900 },
-    { prepare: createHostedConversation },
+    { prepareServices: createHostedConversation },
   );
   fireEvent.press(await screen.findByTestId('conversation-row'));
   await screen.findByLabelText('Message');
@@ -108,7 +108,7 @@ test('shows a local profile its own usage', async () => {
     {},
     {
       hasLocalProfile: true,
-      prepare: ({ database }) => insertUsageEvents(database, [{ outputTokens: 1234 }]),
+      prepareServices: ({ database }) => insertUsageEvents(database, [{ outputTokens: 1234 }]),
     },
   );
 
@@ -131,7 +131,10 @@ test('adds a paid token pack to the prepaid balance', async () => {
 test("shows the production build's store as unavailable", async () => {
   await renderSignedInApp(
     { plan: 'free' },
-    { prepare: ({ adapters }) => Object.assign(adapters.billing, createUnavailableBilling()) },
+    {
+      prepareServices: ({ adapters }) =>
+        Object.assign(adapters.billing, createUnavailableBilling()),
+    },
   );
 
   await openTab('Plan');

@@ -27,9 +27,9 @@ export function renderSignedInApp(
 ): Promise<AppWithServer> {
   return renderAppWithServer(accountOverrides, {
     ...options,
-    async prepare(services) {
+    async prepareServices(services) {
       await services.account.signInWithPassword('user@example.com', MOCK_CREDENTIALS.password);
-      await options.prepare?.(services);
+      await options.prepareServices?.(services);
     },
   });
 }

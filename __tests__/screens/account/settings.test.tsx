@@ -12,7 +12,7 @@ import {
 const CONNECTION_TITLES = /^(Devices & CLI|SMS bridge)$/;
 
 async function openDeleteDialog(): Promise<AppWithServer> {
-  const app = await renderSignedInApp({}, { prepare: createHostedConversation });
+  const app = await renderSignedInApp({}, { prepareServices: createHostedConversation });
   await openTab('Settings');
   await pressButton('Delete account');
   await screen.findByText('Delete your account?');
@@ -80,14 +80,14 @@ describe('account deletion', () => {
   });
 
   test('erases nothing when the server fails', async () => {
-    const { server, relaunch } = await openDeleteDialog();
+    const { server, relaunchApp } = await openDeleteDialog();
     server.faults.set('DELETE /account', 'serverError');
 
     fireEvent.press(screen.getByRole('checkbox', { name: /^Also erase/ }));
     await pressButton('Delete account');
 
     await screen.findByText(/^Satchel is having trouble/);
-    await relaunch();
+    await relaunchApp();
     expect(await screen.findByTestId('conversation-row')).toBeOnTheScreen();
   });
 });

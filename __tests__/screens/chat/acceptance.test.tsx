@@ -43,7 +43,7 @@ test.each([
 ])('acceptance 12: 40 messages reload in send order with %s', async (_name, clockStepMs) => {
   const turnNumbers = Array.from({ length: TURN_COUNT }, (_, index) => index + 1);
   const app = await renderFakeChat({
-    async prepare(services, conversationId) {
+    async prepareServices(services, conversationId) {
       const startMs = Date.now();
       const dateNowSpy = jest.spyOn(Date, 'now');
       for (const turnNumber of turnNumbers) {
@@ -54,7 +54,7 @@ test.each([
     },
   });
 
-  await app.relaunch();
+  await app.relaunchApp();
   await openChat();
 
   await screen.findByText('Question 1');

@@ -27,7 +27,9 @@ test('the list row shows a reply in progress', async () => {
 });
 
 test('an edit in progress returns after leaving the chat', async () => {
-  await renderFakeChat({ prepare: (services, id) => storeTurn(services, id, 'First question') });
+  await renderFakeChat({
+    prepareServices: (services, id) => storeTurn(services, id, 'First question'),
+  });
   fireEvent.press(await screen.findByText('First question'));
   fireEvent.press(await screen.findByText('Edit and resend'));
   await screen.findByLabelText('Cancel editing');

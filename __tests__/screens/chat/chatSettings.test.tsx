@@ -30,7 +30,9 @@ test('the reply length limits the next reply', async () => {
 
 test('the chosen preset is in the system prompt', async () => {
   const preset = { name: 'Pirate', systemPrompt: 'Answer like a pirate.' };
-  const chat = await renderFakeChat({ prepare: ({ presets }) => presets.createPreset(preset) });
+  const chat = await renderFakeChat({
+    prepareServices: ({ presets }) => presets.createPreset(preset),
+  });
   await openSettings();
   fireEvent.press(screen.getByRole('radio', { name: preset.name }));
   await screen.findByText(preset.systemPrompt);

@@ -19,7 +19,7 @@ describe('the composer', () => {
     const chat = await renderFakeChat();
     fireEvent.changeText(getComposer(), 'Half a thought');
 
-    await chat.relaunch();
+    await chat.relaunchApp();
     await openChat();
 
     expect(getComposer()).toHaveDisplayValue('Half a thought');

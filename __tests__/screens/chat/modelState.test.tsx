@@ -20,7 +20,7 @@ test('warns at 90% of the allowance', async () => {
 
 test('names a model that has been deleted', async () => {
   await renderFakeChat({
-    prepare: ({ localModels, models }) =>
+    prepareServices: ({ localModels, models }) =>
       localModels.deleteFile(models.getDefaultModel()!.id, 'weights'),
   });
 
@@ -29,7 +29,7 @@ test('names a model that has been deleted', async () => {
 
 test('marks a change of model in the transcript', async () => {
   await renderFakeChat({
-    async prepare(services, conversationId) {
+    async prepareServices(services, conversationId) {
       await storeTurn(services, conversationId, 'Hello');
       const model = { ...services.models.getDefaultModel()!, id: 'local:other', name: 'Other' };
       await services.conversations.setModel(conversationId, model);

@@ -21,7 +21,7 @@ export const CHAT_TITLE = 'Test chat';
 export interface RenderChatOptions {
   adapters?: Partial<Adapters>;
   /** Stores data before the launch. The conversation exists and uses the scripted model. */
-  prepare?: (services: TestServices, conversationId: string) => unknown;
+  prepareServices?: (services: TestServices, conversationId: string) => unknown;
 }
 
 export interface FakeChat extends RenderedApp {
@@ -43,8 +43,8 @@ export function waitUntilIdle(): Promise<void> {
 export async function finishReply(completion: FakeCompletion, content: string): Promise<void> {
   await screen.findByLabelText('Stop');
   await act(async () => {
-    completion.emit({ content });
-    completion.finish();
+    completion.emitToken({ content });
+    completion.resolveCompletion();
   });
   await waitUntilIdle();
 }
@@ -71,10 +71,10 @@ export async function renderChat(options: RenderChatOptions = {}): Promise<Rende
   const app = await renderApp({
     adapters: createTestAdapters(options.adapters),
     hasScriptedModel: true,
-    async prepare(services) {
+    async prepareServices(services) {
       const { id } = await services.conversations.createConversation();
       await services.conversations.updateConversation(id, { title: CHAT_TITLE });
-      await options.prepare?.(services, id);
+      await options.prepareServices?.(services, id);
     },
   });
   await openChat();
@@ -85,8 +85,8 @@ export async function renderChat(options: RenderChatOptions = {}): Promise<Rende
 export async function renderFakeChat(options: RenderChatOptions = {}): Promise<FakeChat> {
   const llama = createFakeLlama();
   llama.onCompletion = (completion) => {
-    completion.emit({ content: `Answer ${llama.completions.length}` });
-    completion.finish();
+    completion.emitToken({ content: `Answer ${llama.completions.length}` });
+    completion.resolveCompletion();
   };
   const app = await renderChat({ ...options, adapters: { llama, ...options.adapters } });
   llama.onCompletion = () => {};
@@ -113,7 +113,7 @@ export async function renderHostedChat(account: Partial<Account> = {}): Promise<
   const server = await startMockAccountServer(account);
   return renderFakeChat({
     adapters: { serverUrl: server.url },
-    async prepare(services, conversationId) {
+    async prepareServices(services, conversationId) {
       await services.account.signInWithPassword(server.account.email, MOCK_CREDENTIALS.password);
       await services.models.refreshModels();
       const model = services.models.getModel(HOSTED_MODEL.id)!;

@@ -42,7 +42,7 @@ describe('a reply in progress', () => {
   test('keeps its text element when it finishes', async () => {
     const chat = await renderFakeChat();
     const completion = await chat.startReply('Hello');
-    completion.emit({ content: 'A **bold' });
+    completion.emitToken({ content: 'A **bold' });
     const streamingElement = await screen.findByText('bold');
 
     await finishReply(completion, 'A **bold** end');
@@ -54,12 +54,12 @@ describe('a reply in progress', () => {
     const chat = await renderFakeChat();
     chat.llama.finishesOnStop = false;
     const completion = await chat.startReply('Hello');
-    completion.emit({ content: 'Partial' });
+    completion.emitToken({ content: 'Partial' });
     await screen.findByText(/^Partial/);
 
     await pressButton('Stop');
-    completion.emit({ content: 'Partial and late' });
-    completion.finish();
+    completion.emitToken({ content: 'Partial and late' });
+    completion.resolveCompletion();
 
     expect(await screen.findByText('Stopped')).toBeOnTheScreen();
     expect(screen.getByText('Partial')).toBeOnTheScreen();
@@ -69,10 +69,10 @@ describe('a reply in progress', () => {
     const chat = await renderFakeChat();
     const completion = await chat.startReply('Hello');
     const database = chat.adapters.sqlite;
-    completion.emit({ content: 'Saved so far' });
+    completion.emitToken({ content: 'Saved so far' });
     await act(() => waitUntil(() => hasStoredText(database.filePath, 'Saved so far')));
 
-    await chat.relaunch();
+    await chat.relaunchApp();
     await openChat();
 
     expect(await screen.findByText('Saved so far')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('a reply in progress', () => {
 
   test('renders 5,000 deltas exactly and leaves earlier messages unchanged', async () => {
     const chat = await renderFakeChat({
-      prepare: (services, conversationId) => storeTurn(services, conversationId, 'Earlier'),
+      prepareServices: (services, conversationId) => storeTurn(services, conversationId, 'Earlier'),
     });
     const completion = await chat.startReply('Count');
     await screen.findByText('Waiting for the model');
@@ -90,7 +90,7 @@ describe('a reply in progress', () => {
     let content = 'Start';
     for (let index = 1; index <= 5000; index += 1) {
       content += ` ${index}`;
-      completion.emit({ content });
+      completion.emitToken({ content });
       if (index % 1000 === 0) await screen.findByText(new RegExp(` ${index} ●$`));
     }
     await finishReply(completion, content);
@@ -102,7 +102,7 @@ describe('a reply in progress', () => {
   test('does not recreate its deleted conversation', async () => {
     const chat = await renderFakeChat();
     const completion = await chat.startReply('Hello');
-    completion.emit({ content: 'Partial' });
+    completion.emitToken({ content: 'Partial' });
 
     await pressButton('Chat options');
     await pressButton('Delete');
@@ -111,7 +111,7 @@ describe('a reply in progress', () => {
 
     expect(await screen.findByText('No conversations yet – start one')).toBeOnTheScreen();
     expect(screen.queryByText(CHAT_TITLE)).toBeNull();
-    await chat.relaunch();
+    await chat.relaunchApp();
     expect(await screen.findByText('No conversations yet – start one')).toBeOnTheScreen();
   });
 });
@@ -130,8 +130,8 @@ describe('a finished reply', () => {
   test('explains that it contains only reasoning', async () => {
     const completion = await (await renderFakeChat()).startReply('Hello');
 
-    completion.emit({ reasoning_content: 'Thinking at length' });
-    completion.finish({ stopped_eos: false });
+    completion.emitToken({ reasoning_content: 'Thinking at length' });
+    completion.resolveCompletion({ stopped_eos: false });
 
     expect(await screen.findByText(/length limit while thinking/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
@@ -140,8 +140,8 @@ describe('a finished reply', () => {
   test('keeps its partial text beside an error', async () => {
     const completion = await (await renderFakeChat()).startReply('Hello');
 
-    completion.emit({ content: 'Partial' });
-    completion.fail(new Error('decode failed'));
+    completion.emitToken({ content: 'Partial' });
+    completion.rejectCompletion(new Error('decode failed'));
 
     expect(await screen.findByLabelText('Retry')).toBeOnTheScreen();
     expect(screen.getByText('Partial')).toBeOnTheScreen();
@@ -150,8 +150,8 @@ describe('a finished reply', () => {
   test('continues from the length limit', async () => {
     const chat = await renderFakeChat();
     const completion = await chat.startReply('Hello');
-    completion.emit({ content: 'First half' });
-    completion.finish({ stopped_eos: false });
+    completion.emitToken({ content: 'First half' });
+    completion.resolveCompletion({ stopped_eos: false });
 
     await finishReply(await chat.captureCompletion(() => pressButton('Continue')), ', second half');
 
@@ -179,7 +179,7 @@ describe('a finished reply', () => {
 
   test('says that earlier messages did not fit the context', async () => {
     await renderFakeChat({
-      async prepare(services, conversationId) {
+      async prepareServices(services, conversationId) {
         services.models.setContextTokens(services.models.getDefaultModel()!.id, 2048);
         for (let turn = 0; turn < 10; turn += 1) {
           await storeTurn(services, conversationId, 'word '.repeat(160));
@@ -193,7 +193,7 @@ describe('a finished reply', () => {
 
 describe('message actions', () => {
   const renderAnsweredChat = () =>
-    renderFakeChat({ prepare: (services, id) => storeTurn(services, id, 'Question') });
+    renderFakeChat({ prepareServices: (services, id) => storeTurn(services, id, 'Question') });
 
   test('Copy puts the reply on the clipboard', async () => {
     const { adapters } = await renderAnsweredChat();

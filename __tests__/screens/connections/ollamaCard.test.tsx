@@ -7,8 +7,10 @@ import { openTab, typeText } from '../../support/userActions';
 
 const ADDRESS_ERROR_TEXT = /^Enter your computer’s address/;
 
-async function renderOllamaCard(prepare?: RenderAppOptions['prepare']): Promise<RenderedApp> {
-  const app = await renderApp({ hasLocalProfile: true, prepare });
+async function renderOllamaCard(
+  prepareServices?: RenderAppOptions['prepareServices'],
+): Promise<RenderedApp> {
+  const app = await renderApp({ hasLocalProfile: true, prepareServices });
   await openTab('Models');
   return app;
 }

@@ -16,7 +16,7 @@ async function renderKeyScreen({ hasKey = false } = {}): Promise<MockKeyEndpoint
   await renderApp({
     adapters,
     hasLocalProfile: true,
-    prepare: (services) => hasKey && services.openRouterKey.saveKey(VALID_KEY),
+    prepareServices: (services) => hasKey && services.openRouterKey.saveKey(VALID_KEY),
   });
   await openTab('Settings');
   await pressButton(/^OpenRouter key/);

@@ -18,7 +18,7 @@ export async function renderFiles(
 ): Promise<RenderedApp> {
   const app = await renderApp({
     hasLocalProfile: true,
-    async prepare(services) {
+    async prepareServices(services) {
       services.adapters.pdf.printHtml = async () => new TextEncoder().encode('%PDF-');
       for (const source of sources) await addArtifact(services, source);
       await afterStoring?.(services);

@@ -28,7 +28,7 @@ async function renderWithModel(entry: ApiModel, entries = ONLINE_ENTRIES): Promi
   return renderApp({
     adapters: createTestAdapters({ serverUrl: server.url }),
     hasLocalProfile: true,
-    async prepare({ models, conversations }) {
+    async prepareServices({ models, conversations }) {
       await models.refreshModels();
       const { id } = await conversations.createConversation();
       await conversations.setModel(id, models.getModel(entry.id)!);

@@ -32,7 +32,7 @@ async function submitFileUrl(content: Buffer, options?: Partial<FileServerOption
 async function openModelDetails(adapters = createTestAdapters(), isLoadPending = false) {
   await openModelsTab({
     adapters,
-    async prepare({ localModels, models }) {
+    async prepareServices({ localModels, models }) {
       adapters.pickers.queueFile('model.gguf', createGgufFixture());
       const modelId = await localModels.importModel();
       await waitUntil(() => models.getModel(modelId ?? '')?.downloadState === 'ready');

@@ -98,7 +98,7 @@ describe('stored balance', () => {
     adapters.network.setAirplaneMode(true);
     jest.spyOn(Date, 'now').mockReturnValue(addDays(Date.now(), 21).getTime());
 
-    adapters.lifecycle.emit('foreground');
+    adapters.lifecycle.emitEvent('foreground');
 
     expect(account.store.getState().account?.remainingTokens).toBe(300_000);
   });

@@ -22,7 +22,7 @@ test('doubles the retry delay up to 5 minutes', async () => {
     throw UNREACHABLE_ERROR;
   });
 
-  await task.run();
+  await task.runTask();
   await jest.advanceTimersByTimeAsync(1_200_000);
 
   const delaySeconds = attemptTimes
@@ -35,7 +35,7 @@ test('stops retrying after a success', async () => {
   const { task, synchronize } = await createTask();
   synchronize.mockRejectedValueOnce(UNREACHABLE_ERROR);
 
-  await task.run();
+  await task.runTask();
   await jest.advanceTimersByTimeAsync(600_000);
 
   expect(synchronize).toHaveBeenCalledTimes(2);
@@ -44,11 +44,11 @@ test('stops retrying after a success', async () => {
 test('merges the requests made during an attempt into one more attempt', async () => {
   const { task, synchronize } = await createTask();
   synchronize.mockImplementationOnce(async () => {
-    void task.run();
-    void task.run();
+    void task.runTask();
+    void task.runTask();
   });
 
-  await task.run();
+  await task.runTask();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(synchronize).toHaveBeenCalledTimes(2);
@@ -58,7 +58,7 @@ test('does not run offline', async () => {
   const { task, synchronize, adapters } = await createTask();
   adapters.network.setAirplaneMode(true);
 
-  await task.run();
+  await task.runTask();
 
   expect(synchronize).not.toHaveBeenCalled();
 });
@@ -66,7 +66,7 @@ test('does not run offline', async () => {
 test('runs on foreground', async () => {
   const { synchronize, adapters } = await createTask();
 
-  adapters.lifecycle.emit('foreground');
+  adapters.lifecycle.emitEvent('foreground');
   await jest.advanceTimersByTimeAsync(0);
 
   expect(synchronize).toHaveBeenCalledTimes(1);
@@ -75,7 +75,7 @@ test('runs on foreground', async () => {
 test('cancels its retry on disposal', async () => {
   const { task, synchronize, dispose } = await createTask();
   synchronize.mockRejectedValue(UNREACHABLE_ERROR);
-  await task.run();
+  await task.runTask();
 
   await dispose();
   await jest.advanceTimersByTimeAsync(600_000);

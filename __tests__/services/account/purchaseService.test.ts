@@ -98,7 +98,7 @@ describe('stored receipts', () => {
     await purchases.purchaseProduct(productId);
     server.faults.clear();
 
-    adapters.lifecycle.emit('foreground');
+    adapters.lifecycle.emitEvent('foreground');
     await waitUntil(() => purchases.store.getState().checkout?.status === 'paid');
 
     expect(account.store.getState().account?.prepaidTokens).toBe(packTokens);

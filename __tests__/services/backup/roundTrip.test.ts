@@ -60,7 +60,7 @@ describe('export', () => {
 
   test('stores a streaming reply as stopped', async () => {
     const { engine, chatId } = await launchChat();
-    engine.provider.queueOpenStream().write(createTextEvent('Partial'));
+    engine.provider.queueOpenStream().writeEvents(createTextEvent('Partial'));
     await engine.chat.sendMessage(chatId, { text: 'Hi' });
     await waitForActiveText(engine, chatId, 'Partial');
 

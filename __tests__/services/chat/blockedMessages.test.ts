@@ -65,7 +65,7 @@ describe('a blocked message', () => {
 
     const result = await engine.chat.sendMessage(chatId, { text: ' \n' });
 
-    expect(result).toMatchObject({ reason: { failure: { code: 'message_empty' } } });
+    expect(result).toMatchObject({ reason: { failure: { code: 'text_required' } } });
   });
 
   test('is the second of two simultaneous sends', async () => {

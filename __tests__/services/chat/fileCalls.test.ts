@@ -64,7 +64,7 @@ describe('a valid call', () => {
 
   test('shows its progress instead of its JSON', async () => {
     const { engine, chatId } = await launchChat(PLAIN_MODEL);
-    engine.provider.queueOpenStream().write(createTextEvent(TEXT_CALL.slice(0, -20)));
+    engine.provider.queueOpenStream().writeEvents(createTextEvent(TEXT_CALL.slice(0, -20)));
 
     await engine.chat.sendMessage(chatId, { text: 'Make a CSV' });
 

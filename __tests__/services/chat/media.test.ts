@@ -111,7 +111,7 @@ describe('a video', () => {
 
   test('resumes its job after a kill', async () => {
     const { engine, chatId } = await launchChat(VIDEO_MODEL);
-    engine.provider.queueOpenStream().write(JOB_EVENT);
+    engine.provider.queueOpenStream().writeEvents(JOB_EVENT);
     await engine.chat.sendMessage(chatId, { text: 'Waves' }, CONFIRMED_OPTIONS);
     await waitUntil(async () => (await readMessages(engine, chatId))[1]?.jobId);
     const provider = createFakeProvider();

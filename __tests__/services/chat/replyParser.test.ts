@@ -10,10 +10,10 @@ const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 1000 };
 function parseChunks(chunks: string[]): ParsedReply & { snapshotTexts: string[] } {
   const parser = new ReplyParser();
   const snapshotTexts = chunks.map((text) => {
-    parser.push({ type: 'text', text });
+    parser.pushEvent({ type: 'text', text });
     return parser.getSnapshot().text;
   });
-  return { ...parser.finish(), snapshotTexts };
+  return { ...parser.finishReply(), snapshotTexts };
 }
 
 function parseByCharacter(text: string): ReturnType<typeof parseChunks> {
@@ -43,10 +43,10 @@ describe('reasoning', () => {
 
   test('excludes a separate reasoning field from the answer', () => {
     const parser = new ReplyParser();
-    parser.push({ type: 'reasoning', text: '2+2' });
-    parser.push({ type: 'text', text: '\n\n4' });
+    parser.pushEvent({ type: 'reasoning', text: '2+2' });
+    parser.pushEvent({ type: 'text', text: '\n\n4' });
 
-    expect(parser.finish()).toEqual({ text: '4', reasoning: '2+2', calls: [] });
+    expect(parser.finishReply()).toEqual({ text: '4', reasoning: '2+2', calls: [] });
   });
 
   test('treats an unclosed block as reasoning', () => {
@@ -113,11 +113,11 @@ describe('calls written as text', () => {
 
 test('joins interleaved tool call fragments by index', () => {
   const parser = new ReplyParser();
-  parser.push({ type: 'toolCall', index: 0, name: 'create_file', arguments: '{"a"' });
-  parser.push({ type: 'toolCall', index: 1, name: 'create_file', arguments: '{"b":2}' });
-  parser.push({ type: 'toolCall', index: 0, arguments: ':1}' });
+  parser.pushEvent({ type: 'toolCall', index: 0, name: 'create_file', arguments: '{"a"' });
+  parser.pushEvent({ type: 'toolCall', index: 1, name: 'create_file', arguments: '{"b":2}' });
+  parser.pushEvent({ type: 'toolCall', index: 0, arguments: ':1}' });
 
-  expect(parser.finish().calls.map((call) => call.arguments)).toEqual(['{"a":1}', '{"b":2}']);
+  expect(parser.finishReply().calls.map((call) => call.arguments)).toEqual(['{"a":1}', '{"b":2}']);
 });
 
 describe('properties', () => {

@@ -15,7 +15,7 @@ describe('after a kill', () => {
     const stream = engine.provider.queueOpenStream();
     jest.useFakeTimers();
     await engine.chat.sendMessage(chatId, { text: 'Hi' });
-    stream.write(...Array.from({ length: 200 }, () => createTextEvent('a ')));
+    stream.writeEvents(...Array.from({ length: 200 }, () => createTextEvent('a ')));
     await jest.advanceTimersByTimeAsync(1000);
     const { requestId } = await waitUntil(() => engine.provider.requests[0]);
     return { engine: await relaunchAfterKill(engine), chatId, requestId };

@@ -19,7 +19,7 @@ async function startStreaming() {
   const { engine, chatId } = await launchChat();
   const stream = engine.provider.queueOpenStream();
   const result = await engine.chat.sendMessage(chatId, { text: 'Hi' });
-  stream.write(createTextEvent('Partial'));
+  stream.writeEvents(createTextEvent('Partial'));
   await waitForActiveText(engine, chatId, 'Partial');
   return { engine, chatId, stream, result };
 }
@@ -36,10 +36,10 @@ async function streamManyDeltas() {
   engine.chat.store.subscribe(() => (updateCount += 1));
 
   for (let startIndex = 0; startIndex < deltas.length; startIndex += 4) {
-    stream.write(...deltas.slice(startIndex, startIndex + 4).map(createTextEvent));
+    stream.writeEvents(...deltas.slice(startIndex, startIndex + 4).map(createTextEvent));
     await jest.advanceTimersByTimeAsync(20);
   }
-  stream.end();
+  stream.endReply();
 
   const reply = await waitForReply(result);
   return { reply, deltas, updatesPerSecond: updateCount / durationSeconds };
@@ -82,7 +82,7 @@ describe('a streaming reply', () => {
       if (!activeReplies[chatId]) statuses.push(store.getState().messages[1]?.status);
     });
 
-    stream.end();
+    stream.endReply();
     await waitForReply(result);
 
     expect(statuses).toEqual(['done']);
@@ -95,10 +95,10 @@ describe('a streaming reply', () => {
     const result = await engine.chat.sendMessage(chatId, { text: 'Hi' });
 
     for (const text of ['<think>a', '</think>4', '.']) {
-      stream.write(createTextEvent(text));
+      stream.writeEvents(createTextEvent(text));
       await jest.advanceTimersByTimeAsync(2000);
     }
-    stream.end();
+    stream.endReply();
 
     expect((await waitForReply(result)).reasoningDurationMs).toBe(2000);
   });
@@ -107,7 +107,7 @@ describe('a streaming reply', () => {
     const { engine, stream, result } = await startStreaming();
     const lockCountWhileStreaming = engine.adapters.lifecycle.getWakeLockCount();
 
-    stream.end();
+    stream.endReply();
     await waitForReply(result);
 
     expect([lockCountWhileStreaming, engine.adapters.lifecycle.getWakeLockCount()]).toEqual([1, 0]);
@@ -135,7 +135,7 @@ describe('stop', () => {
     const { engine, chatId, stream } = await startStreaming();
 
     const stopPromise = engine.chat.stopReply(chatId);
-    stream.write(...['1', '2', '3'].map(createTextEvent));
+    stream.writeEvents(...['1', '2', '3'].map(createTextEvent));
     await stopPromise;
 
     expect((await readMessages(engine, chatId))[1]).toMatchObject({
@@ -167,7 +167,7 @@ describe('stop', () => {
 
   test('stores no fragment of a tag', async () => {
     const { engine, chatId, stream, result } = await startStreaming();
-    stream.write(createTextEvent('.<tool_ca'));
+    stream.writeEvents(createTextEvent('.<tool_ca'));
     await waitForActiveText(engine, chatId, 'Partial.');
 
     await engine.chat.stopReply(chatId);
@@ -188,7 +188,7 @@ describe('a failed reply', () => {
   test('keeps its partial text with the failure', async () => {
     const { stream, result } = await startStreaming();
 
-    stream.write(new AppError('reply_timeout', 'idle timeout'));
+    stream.writeEvents(new AppError('reply_timeout', 'idle timeout'));
 
     expect(await waitForReply(result)).toMatchObject({
       status: 'error',
@@ -225,7 +225,7 @@ describe('deleting the conversation', () => {
   async function deleteWhileStreaming() {
     const { engine, chatId, stream, result } = await startStreaming();
     await engine.conversations.deleteConversations([chatId]);
-    stream.write(createTextEvent(' late'), FINISH);
+    stream.writeEvents(createTextEvent(' late'), FINISH);
     const reply = result.status === 'started' ? await result.completion : undefined;
     return { engine: await relaunchAfterKill(engine), reply };
   }

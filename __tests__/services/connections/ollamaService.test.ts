@@ -134,7 +134,7 @@ describe('refreshModels', () => {
     const { context, ollama, mockOllama } = await createConnectedService();
     mockOllama.models['new:7b'] = {};
 
-    context.adapters.lifecycle.emit('foreground');
+    context.adapters.lifecycle.emitEvent('foreground');
 
     const newModel = await waitUntil(() => ollama.store.getState().models[1]);
     expect(newModel.name).toBe('new:7b');

@@ -26,7 +26,7 @@ describe('the server listing', () => {
   test('is not requested for a local profile that has not opened a model list', async () => {
     const { adapters } = await createListingFixture();
 
-    adapters.lifecycle.emit('foreground');
+    adapters.lifecycle.emitEvent('foreground');
     // The sync task reaches `fetch` through microtasks only.
     await flushMicrotasks();
 

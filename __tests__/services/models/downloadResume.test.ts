@@ -117,7 +117,7 @@ describe('resuming automatically', () => {
   test('resumes when the app returns to the foreground', async () => {
     const { adapters, modelId, waitForTransferEnd } = await startInterruptedDownload();
 
-    adapters.lifecycle.emit('foreground');
+    adapters.lifecycle.emitEvent('foreground');
 
     expect(await waitForTransferEnd(modelId)).toEqual({ state: 'ready' });
   });
@@ -149,7 +149,7 @@ describe('resuming automatically', () => {
     const { adapters, localModels, modelId, getModelRecord } = await startStalledDownload();
     await localModels.pauseDownload(modelId, 'weights');
 
-    adapters.lifecycle.emit('foreground');
+    adapters.lifecycle.emitEvent('foreground');
 
     expect(getModelRecord(modelId).weights.status).toEqual({
       state: 'paused',
@@ -163,7 +163,7 @@ describe('resuming automatically', () => {
     });
 
     adapters.network.setMetered(true);
-    adapters.lifecycle.emit('foreground');
+    adapters.lifecycle.emitEvent('foreground');
 
     expect(getModelRecord(modelId).weights.status).toEqual({
       state: 'paused',
@@ -181,7 +181,7 @@ describe('resuming automatically', () => {
     adapters.network.setMetered(true);
     localModels.resumeDownload(modelId, 'weights');
 
-    adapters.lifecycle.emit('foreground');
+    adapters.lifecycle.emitEvent('foreground');
 
     expect(getModelRecord(modelId).weights.status).toEqual({ state: 'downloading' });
   });

@@ -33,7 +33,7 @@ test('answers a request that immediately follows a stop', async () => {
   const firstReply = startLocalReply(fixture, NEVER_STOP_REQUEST);
   await waitUntil(() => getText(firstReply));
 
-  firstReply.stop();
+  firstReply.stopReply();
   const reply = startLocalReply(fixture);
   await reply.completion;
 

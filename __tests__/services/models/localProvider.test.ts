@@ -23,11 +23,11 @@ describe('streaming', () => {
   test('converts cumulative callbacks to fragments', async () => {
     const { reply, completion } = await startCompletion();
 
-    completion.emit({ reasoning_content: 'Hm' });
-    completion.emit({ reasoning_content: 'Hmm.', content: 'He' });
-    completion.emit({});
-    completion.emit({ reasoning_content: 'Hmm.', content: 'Hello' });
-    completion.finish();
+    completion.emitToken({ reasoning_content: 'Hm' });
+    completion.emitToken({ reasoning_content: 'Hmm.', content: 'He' });
+    completion.emitToken({});
+    completion.emitToken({ reasoning_content: 'Hmm.', content: 'Hello' });
+    completion.resolveCompletion();
     await reply.completion;
 
     expect(reply.events.filter(({ type }) => type !== 'phase')).toEqual([
@@ -43,8 +43,8 @@ describe('streaming', () => {
   test('names a tool call once and streams its arguments', async () => {
     const { reply, completion } = await startCompletion();
 
-    completion.emit(createCallOutput('{'));
-    completion.finish(createCallOutput('{"kind":"csv"}'));
+    completion.emitToken(createCallOutput('{'));
+    completion.resolveCompletion(createCallOutput('{"kind":"csv"}'));
     await reply.completion;
 
     expect(getEvents(reply, 'toolCall')).toEqual([
@@ -56,7 +56,7 @@ describe('streaming', () => {
   test('delivers the raw text when llama.cpp parses none of the output', async () => {
     const { reply, completion } = await startCompletion();
 
-    completion.finish({ text: 'unparsed' });
+    completion.resolveCompletion({ text: 'unparsed' });
     await reply.completion;
 
     expect(getText(reply)).toBe('unparsed');
@@ -70,7 +70,7 @@ describe('streaming', () => {
   ])('finishes with %s for the result %j', async (reason, result) => {
     const { reply, completion } = await startCompletion();
 
-    completion.finish(result);
+    completion.resolveCompletion(result);
     await reply.completion;
 
     expect(reply.events.at(-1)).toEqual({ type: 'finish', reason });
@@ -82,7 +82,7 @@ describe('streaming', () => {
   ])('maps the native error "%s" to %s', async (message, code) => {
     const { reply, completion } = await startCompletion();
 
-    completion.fail(new Error(message));
+    completion.rejectCompletion(new Error(message));
 
     expect((await reply.completion).failure).toMatchObject({ code });
   });
@@ -91,7 +91,7 @@ describe('streaming', () => {
     const { reply, completion, adapters } = await startCompletion();
     const countWhileRunning = adapters.lifecycle.getBackgroundWorkCount();
 
-    completion.finish();
+    completion.resolveCompletion();
     await reply.completion;
 
     expect([countWhileRunning, adapters.lifecycle.getBackgroundWorkCount()]).toEqual([1, 0]);
@@ -102,26 +102,26 @@ describe('stopping', () => {
   test('ends the stream before the engine has stopped, without its late output', async () => {
     const { reply, completion, llama } = await startCompletion();
     llama.finishesOnStop = false;
-    completion.emit({ content: 'Kept' });
+    completion.emitToken({ content: 'Kept' });
     await waitUntil(() => getText(reply));
 
-    reply.stop();
-    ['Kept a', 'Kept a b', 'Kept a b c'].forEach((content) => completion.emit({ content }));
+    reply.stopReply();
+    ['Kept a', 'Kept a b', 'Kept a b c'].forEach((content) => completion.emitToken({ content }));
     await reply.completion;
 
     expect([getText(reply), completion.isSettled]).toEqual(['Kept', false]);
-    completion.finish();
+    completion.resolveCompletion();
   });
 
   test('repeats the stop when a token arrives after it', async () => {
     const { reply, completion, llama } = await startCompletion();
     llama.finishesOnStop = false;
-    reply.stop();
+    reply.stopReply();
 
-    completion.emit({ content: 'Late' });
+    completion.emitToken({ content: 'Late' });
 
     expect(completion.stopCount).toBe(2);
-    completion.finish();
+    completion.resolveCompletion();
   });
 
   test('starts the next completion only after the stopped one has settled', async () => {
@@ -131,20 +131,20 @@ describe('stopping', () => {
     llama.finishesOnStop = false;
     llama.onCompletion = (nextCompletion) => {
       settledStates.push(completion.isSettled);
-      nextCompletion.finish();
+      nextCompletion.resolveCompletion();
     };
-    reply.stop();
+    reply.stopReply();
 
     const nextReply = startLocalReply(fixture);
     await waitUntil(() => fixture.adapters.lifecycle.getBackgroundWorkCount() === 2);
-    completion.finish();
+    completion.resolveCompletion();
 
     expect([(await nextReply.completion).failure, settledStates]).toEqual([null, [true]]);
   });
 
   test('starts no completion when the stop arrives during the load', async () => {
     const fixture = await createFakeLlamaFixture();
-    fixture.llama.onLoad = () => reply.stop();
+    fixture.llama.onLoad = () => reply.stopReply();
 
     const reply = startLocalReply(fixture);
     await waitUntil(() => fixture.localModels.runtimeStore.getState().loadedModel);
@@ -160,7 +160,7 @@ describe('the idle timeout', () => {
     const { reply, completion } = await startCompletion();
 
     await jest.advanceTimersByTimeAsync(300_000);
-    completion.finish({ content: 'Done' });
+    completion.resolveCompletion({ content: 'Done' });
 
     expect([(await reply.completion).failure, getText(reply)]).toEqual([null, 'Done']);
   });
@@ -168,7 +168,7 @@ describe('the idle timeout', () => {
   test('fails the reply and stops the engine after 60 s without a token', async () => {
     jest.useFakeTimers();
     const { reply, completion } = await startCompletion();
-    completion.emit({ content: 'First' });
+    completion.emitToken({ content: 'First' });
 
     await jest.advanceTimersByTimeAsync(60_000);
 

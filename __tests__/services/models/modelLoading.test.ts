@@ -9,7 +9,7 @@ import { getCatalogModel, startLocalReply } from './support/startLocalReply';
 /** A fixture whose completions finish immediately. */
 async function createLoadFixture() {
   const fixture = await createFakeLlamaFixture();
-  fixture.llama.onCompletion = (completion) => completion.finish({ content: 'Hello' });
+  fixture.llama.onCompletion = (completion) => completion.resolveCompletion({ content: 'Hello' });
   return fixture;
 }
 
@@ -186,7 +186,7 @@ describe('unloading', () => {
     const fixture = await createLoadFixture();
     await startLocalReply(fixture).completion;
 
-    fixture.adapters.lifecycle.emit('memoryWarning');
+    fixture.adapters.lifecycle.emitEvent('memoryWarning');
     await waitUntil(() => fixture.localModels.runtimeStore.getState().loadedModel === null);
 
     expect(fixture.llama.openContextCount).toBe(0);
@@ -195,9 +195,9 @@ describe('unloading', () => {
   test('a memory warning fails a running reply after its partial text', async () => {
     const fixture = await createFakeLlamaFixture();
     const reply = startLocalReply(fixture);
-    (await fixture.waitForCompletion()).emit({ content: 'Partial' });
+    (await fixture.waitForCompletion()).emitToken({ content: 'Partial' });
 
-    fixture.adapters.lifecycle.emit('memoryWarning');
+    fixture.adapters.lifecycle.emitEvent('memoryWarning');
 
     expect((await reply.completion).failure).toMatchObject({ code: 'model_memory_warning' });
     expect(getText(reply)).toBe('Partial');

@@ -57,7 +57,7 @@ test('does not restart a deadline with a text event', async () => {
 test('discards events that are written after a stop', async () => {
   const { reply, writer } = openStream();
 
-  reply.stop();
+  reply.stopReply();
   writer.writeEvent({ type: 'text', text: 'late' });
 
   expect(getText(await reply.completion)).toBe('');
@@ -67,7 +67,7 @@ test('leaves no timer after a stop', async () => {
   const { reply, writer } = openStream();
   writer.startTimeout(IDLE_TIMEOUT);
 
-  reply.stop();
+  reply.stopReply();
   await reply.completion;
 
   expect(jest.getTimerCount()).toBe(0);

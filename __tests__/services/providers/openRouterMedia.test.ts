@@ -278,7 +278,7 @@ describe('video', () => {
     const { reply, requests } = startVideoReply([]);
     await jest.advanceTimersByTimeAsync(0);
 
-    reply.stop();
+    reply.stopReply();
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(requests.map(({ method }) => method)).toEqual(['POST', 'GET']);

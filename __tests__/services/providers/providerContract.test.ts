@@ -111,7 +111,7 @@ describe.each([
   test('ends without a failure or a finish event when stopped', async () => {
     const { reply } = await startStalledReply();
 
-    reply.stop();
+    reply.stopReply();
     await reply.completion;
 
     expect(reply.failure).toBeNull();
@@ -121,7 +121,7 @@ describe.each([
   test('cancels the generation when stopped', async () => {
     const { reply, backend } = await startStalledReply();
 
-    reply.stop();
+    reply.stopReply();
 
     expect(await waitUntil(backend.isCancelled)).toBe(true);
   });

@@ -105,7 +105,7 @@ describe('balance', () => {
     });
     await waitUntil(() => server.frames.length === 2);
 
-    reply.stop();
+    reply.stopReply();
 
     expect(await waitUntil(() => account.applyBalance.mock.calls[0])).toEqual([BALANCE]);
   });

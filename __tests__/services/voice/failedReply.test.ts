@@ -9,7 +9,7 @@ const VIDEO_CALL = JSON.stringify({
 async function failVideoRequest() {
   const fixture = await createVoiceFixture();
   await fixture.openSession();
-  fixture.speech.say('Make a video');
+  fixture.speech.recognizeText('Make a video');
   await fixture.llama.finishCompletion(VIDEO_CALL);
   await fixture.waitForNotice();
   return fixture;

@@ -19,9 +19,9 @@ test.each<[string, RecognitionEvent]>([
   ['an empty final result', createResultEvent('', true)],
 ])('sends the interim text once when a tap is followed by %s', async (_name, event) => {
   const app = await startListening();
-  app.speech.emit(createResultEvent('Quelle heure est-il'));
+  app.speech.emitEvent(createResultEvent('Quelle heure est-il'));
   app.voice.handleTap();
-  app.speech.emit(event);
+  app.speech.emitEvent(event);
   await app.llama.finishCompletion('Midi.');
   await app.waitForPhase('listening');
   expect(await app.readMessages('user')).toMatchObject([{ text: 'Quelle heure est-il' }]);
@@ -32,16 +32,16 @@ test.each<[string, RecognitionEvent[]]>([
   ['a phone call', [createResultEvent('Envoie'), { type: 'error', code: 'interrupted' }]],
 ])('returns to idle and sends nothing after %s', async (_name, events) => {
   const app = await startListening();
-  events.forEach(app.speech.emit);
-  app.speech.emit({ type: 'end' });
+  events.forEach(app.speech.emitEvent);
+  app.speech.emitEvent({ type: 'end' });
   await app.waitForPhase('idle');
   expect(await app.readMessages('user')).toEqual([]);
 });
 
 test('discards the transcript on a tap in the transcribing phase', async () => {
   const app = await startListening();
-  app.speech.emit(createResultEvent('Non'));
-  app.speech.emit({ type: 'speechEnd' });
+  app.speech.emitEvent(createResultEvent('Non'));
+  app.speech.emitEvent({ type: 'speechEnd' });
   app.voice.handleTap();
   await waitUntil(() => app.speech.getListenerCount() === 0);
   // A later turn completes only after any send of the first transcript.
@@ -52,7 +52,7 @@ test('discards the transcript on a tap in the transcribing phase', async () => {
 
 test('stops the reply on a tap in the thinking phase', async () => {
   const app = await startListening();
-  app.speech.say('Salut');
+  app.speech.recognizeText('Salut');
   await app.llama.streamText('Euh');
   app.voice.handleTap();
   await waitUntil(() => !app.chat.store.getState().activeReplies[app.conversationId]);
@@ -63,11 +63,11 @@ describe('ten turns with the app in the background during the fourth', () => {
   async function runTenTurns() {
     const app = await startListening();
     for (let turnNumber = 1; turnNumber <= 10; turnNumber++) {
-      app.speech.say(`Question ${turnNumber}`);
+      app.speech.recognizeText(`Question ${turnNumber}`);
       await app.llama.streamText('Voici');
-      if (turnNumber === 4) app.adapters.lifecycle.emit('background');
+      if (turnNumber === 4) app.adapters.lifecycle.emitEvent('background');
       await app.llama.finishCompletion(` la réponse ${turnNumber}.`);
-      if (turnNumber === 4) app.adapters.lifecycle.emit('foreground');
+      if (turnNumber === 4) app.adapters.lifecycle.emitEvent('foreground');
       await app.waitForPhase('listening');
     }
     return app;
@@ -93,7 +93,7 @@ describe('ten turns with the app in the background during the fourth', () => {
 
 test('releases the microphone in the background', async () => {
   const app = await startListening();
-  app.adapters.lifecycle.emit('background');
+  app.adapters.lifecycle.emitEvent('background');
   await waitUntil(() => app.speech.getListenerCount() === 0);
   expect(app.voice.store.getState().phase).toBe('idle');
 });
@@ -111,7 +111,7 @@ test('listens when the user returns with the permission granted', async () => {
   app.voice.openSession(app.conversationId);
   await app.waitForNotice();
   app.speech.setPermission(true);
-  app.adapters.lifecycle.emit('foreground');
+  app.adapters.lifecycle.emitEvent('foreground');
   await app.waitForPhase('listening');
   expect(app.voice.store.getState().notice).toBeNull();
 });
@@ -134,7 +134,7 @@ test('discloses the system service for a language that is not installed when onl
 test('sends a blocked transcript once a model is chosen', async () => {
   const app = await createVoiceFixture({ hasModel: false });
   await app.openSession();
-  app.speech.say('Salut');
+  app.speech.recognizeText('Salut');
   await app.waitForNotice();
   await app.conversations.setModel(app.conversationId, await installScriptedModel(app));
   app.voice.resendTranscript();

@@ -11,12 +11,14 @@ import { createFakeSpeech } from '../../../dev/fakes/speech';
 const OPTIONS = { language: 'fr-FR', isOnDevice: true };
 const NO_OP_CALLBACKS = { onTranscript() {}, onLevel() {}, onInputEnd() {} };
 
-function createRecognizer(start: SpeechRecognizer['start']): SpeechRecognizer {
-  return { ...createFakeSpeech().recognizer, start };
+function createRecognizer(
+  startRecognition: SpeechRecognizer['startRecognition'],
+): SpeechRecognizer {
+  return { ...createFakeSpeech().recognizer, startRecognition };
 }
 
-function startRecognition() {
-  const session = { stop: jest.fn(), abort: jest.fn(), close: jest.fn() };
+function startUtterance() {
+  const session = { stopRecording: jest.fn(), abortRecognition: jest.fn(), close: jest.fn() };
   let emitEvent!: (event: RecognitionEvent) => void;
   const recognizer = createRecognizer((_options, listener) => {
     emitEvent = listener;
@@ -30,31 +32,31 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('stops the recogniser PAUSE_TIMEOUT_MS after the last result', () => {
-  const { emitEvent, session } = startRecognition();
+  const { emitEvent, session } = startUtterance();
   emitEvent({ type: 'result', transcript: 'Oui', isFinal: false });
   jest.advanceTimersByTime(PAUSE_TIMEOUT_MS);
-  expect(session.stop).toHaveBeenCalledTimes(1);
+  expect(session.stopRecording).toHaveBeenCalledTimes(1);
 });
 
 test('restarts the pause timeout with each new result', () => {
-  const { emitEvent, session } = startRecognition();
+  const { emitEvent, session } = startUtterance();
   for (const transcript of ['Quelle', 'Quelle heure', 'Quelle heure est-il']) {
     emitEvent({ type: 'result', transcript, isFinal: false });
     jest.advanceTimersByTime(PAUSE_TIMEOUT_MS - 1);
   }
-  expect(session.stop).not.toHaveBeenCalled();
+  expect(session.stopRecording).not.toHaveBeenCalled();
 });
 
 test('aborts the recogniser after SILENCE_TIMEOUT_MS without a result', () => {
-  const { session } = startRecognition();
+  const { session } = startUtterance();
   jest.advanceTimersByTime(SILENCE_TIMEOUT_MS);
-  expect(session.abort).toHaveBeenCalledTimes(1);
+  expect(session.abortRecognition).toHaveBeenCalledTimes(1);
 });
 
 test('resolves with the interim text when the recogniser never ends', async () => {
-  const { emitEvent, finish, result } = startRecognition();
+  const { emitEvent, finishUtterance, result } = startUtterance();
   emitEvent({ type: 'result', transcript: 'Oui', isFinal: false });
-  finish();
+  finishUtterance();
   jest.advanceTimersByTime(END_TIMEOUT_MS);
   expect(await result).toEqual({ transcript: 'Oui', errorCode: null });
 });

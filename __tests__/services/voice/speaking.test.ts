@@ -7,7 +7,7 @@ async function startSpeakingAnswer() {
   const app = await createVoiceFixture();
   app.speech.setUtteranceDuration(LONG_DURATION_MS);
   await app.openSession();
-  app.speech.say('Combien ?');
+  app.speech.recognizeText('Combien ?');
   await app.llama.streamText('M. Dupont paie 3,50 €. Il sort. Ensuite');
   await waitUntil(() => app.speech.utterances.length > 0);
   return app;
@@ -86,7 +86,7 @@ test('announces a file by name', async () => {
 test('speaks the failure of a reply', async () => {
   const app = await createVoiceFixture();
   await app.openSession();
-  app.speech.say('Salut');
+  app.speech.recognizeText('Salut');
   await app.llama.failCompletion();
   const notice = await app.waitForNotice();
   if (notice.type !== 'failure') throw new Error(`notice.type is ${notice.type}, expected failure`);
@@ -122,7 +122,9 @@ test('reads a message aloud at the chosen rate', async () => {
 
 test('rejects with speech_failed when the synthesiser fails', async () => {
   const app = await createVoiceFixture();
-  jest.spyOn(app.speech.synthesizer, 'speak').mockRejectedValue(new Error('engine failed'));
+  jest
+    .spyOn(app.speech.synthesizer, 'speakUtterance')
+    .mockRejectedValue(new Error('engine failed'));
   await expect(app.readAloud.readMessage('message-1', 'Bonjour')).rejects.toMatchObject({
     code: 'speech_failed',
   });

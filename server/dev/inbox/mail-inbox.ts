@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-import { listen } from '../../src/lib/listen.js';
+import { listenOnPort } from '../../src/lib/listen-on-port.js';
 
 const MAX_MESSAGE_COUNT = 500;
 
@@ -50,7 +50,7 @@ export async function startMailInbox(): Promise<MailInbox> {
         }, callback);
     },
   });
-  const port = await listen(smtpServer.server, '127.0.0.1', 0);
+  const port = await listenOnPort(smtpServer.server, '127.0.0.1', 0);
 
   return {
     smtpUrl: `smtp://127.0.0.1:${port}`,

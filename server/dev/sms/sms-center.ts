@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import smpp, { type Pdu, type PduFields, type Session } from 'smpp';
-import { listen } from '../../src/lib/listen.js';
+import { listenOnPort } from '../../src/lib/listen-on-port.js';
 import { decodePart } from '../../src/sms/decode-part.js';
 import { encodeMessage, type TextMessage } from '../../src/sms/encode-message.js';
 import { sendRequest } from '../../src/sms/send-request.js';
@@ -29,8 +29,8 @@ export class SmsCenter {
   private readonly partsByMessageKey = new Map<string, string[]>();
   private readonly server = smpp.createServer((session) => this.acceptSession(session));
 
-  async listen(): Promise<void> {
-    const port = await listen(this.server, '127.0.0.1', 0);
+  async startListening(): Promise<void> {
+    const port = await listenOnPort(this.server, '127.0.0.1', 0);
     this.smppUrl = `smpp://${SYSTEM_ID}:${PASSWORD}@127.0.0.1:${port}`;
   }
 
@@ -104,6 +104,6 @@ export class SmsCenter {
 
 export async function startSmsCenter(): Promise<SmsCenter> {
   const center = new SmsCenter();
-  await center.listen();
+  await center.startListening();
   return center;
 }

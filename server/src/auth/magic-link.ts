@@ -22,8 +22,8 @@ export async function sendMagicLink(
 ): Promise<Date> {
   const { mailer, rateLimiter } = context;
   if (!mailer) throw new ApiError('feature_unavailable', 'SMTP_URL is not configured');
-  await rateLimiter.consume('magicLinksPerIp', clientIp);
-  const addressPermit = await rateLimiter.consume('magicLinksPerAddress', email);
+  await rateLimiter.consumePermit('magicLinksPerIp', clientIp);
+  const addressPermit = await rateLimiter.consumePermit('magicLinksPerAddress', email);
 
   const token = generateToken();
   const code = generateCode(DIGITS, SIGN_IN_CODE_LENGTH);
@@ -45,7 +45,7 @@ export async function sendMagicLink(
   } catch (error) {
     // The request is deleted with its permit, so that failed sends give no extra code attempts.
     await context.db.delete(signInRequests).where(eq(signInRequests.tokenHash, request.tokenHash));
-    await addressPermit.release();
+    await addressPermit.releasePermit();
     throw new ApiError('service_unavailable', 'The SMTP server did not accept the mail', {
       cause: error,
     });
@@ -91,12 +91,12 @@ export async function verifySignIn(
   proof: SignInProof,
   clientIp: string,
 ): Promise<Session> {
-  await context.rateLimiter.consume('signInAttemptsPerIp', clientIp);
+  await context.rateLimiter.consumePermit('signInAttemptsPerIp', clientIp);
   const request = await findSignInRequest(context, proof);
   if (!request) throw createInvalidCodeError();
 
   const isNewAccount = !(await findAccountByEmail(context, request.email));
-  if (isNewAccount) await context.rateLimiter.consume('newAccountsPerIp', clientIp);
+  if (isNewAccount) await context.rateLimiter.consumePermit('newAccountsPerIp', clientIp);
 
   const { rowCount } = await context.db
     .delete(signInRequests)

@@ -26,15 +26,18 @@ export async function signInWithPassword(
   { email, password }: { email: string; password: string },
   clientIp: string,
 ): Promise<Session> {
-  await context.rateLimiter.consume('signInAttemptsPerIp', clientIp);
-  const failurePermit = await context.rateLimiter.consume('passwordFailuresPerAddress', email);
+  await context.rateLimiter.consumePermit('signInAttemptsPerIp', clientIp);
+  const failurePermit = await context.rateLimiter.consumePermit(
+    'passwordFailuresPerAddress',
+    email,
+  );
 
   const account = await findAccountByEmail(context, email);
   const isValid = await verifyPassword(account?.passwordHash ?? null, password);
   if (!account || !isValid) {
     throw new ApiError('invalid_credentials', 'The email or the password is wrong');
   }
-  await failurePermit.release();
+  await failurePermit.releasePermit();
   return createSession(context, account.id);
 }
 
@@ -44,7 +47,7 @@ export async function setPassword(
   { accountId, tokenId }: Principal,
   password: string,
 ): Promise<void> {
-  await context.rateLimiter.consume('passwordChangesPerAccount', accountId);
+  await context.rateLimiter.consumePermit('passwordChangesPerAccount', accountId);
   const passwordHash = await hashPassword(password);
 
   await withAccountLock(context, accountId, async (tx, account, now) => {

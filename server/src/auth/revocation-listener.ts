@@ -25,10 +25,11 @@ export async function startRevocationListener(
 
   function scheduleReconnect(): void {
     clearTimeout(reconnectTimer);
-    if (!isClosed) reconnectTimer = setTimeout(() => void connect(), timeouts.databaseRetryDelayMs);
+    if (!isClosed)
+      reconnectTimer = setTimeout(() => void connectClient(), timeouts.databaseRetryDelayMs);
   }
 
-  async function connect(): Promise<void> {
+  async function connectClient(): Promise<void> {
     client = new pg.Client(getClientConfig(config.DATABASE_URL));
     client.on('notification', ({ payload }) => onRevocation(payload));
     client.on('error', logError);
@@ -44,7 +45,7 @@ export async function startRevocationListener(
     }
   }
 
-  await connect();
+  await connectClient();
   return {
     async close() {
       isClosed = true;

@@ -40,7 +40,7 @@ export async function admitReply(
     const maxTokens = reservation.reservedTokens ?? requestedTokens;
     return { target, reservation, maxTokens, freeQuotaPermit };
   } catch (error) {
-    await freeQuotaPermit?.release();
+    await freeQuotaPermit?.releasePermit();
     throw error;
   }
 }

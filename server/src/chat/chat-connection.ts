@@ -50,7 +50,7 @@ export class ChatConnection {
   handleMessage(data: unknown): void {
     switch (this.state.name) {
       case 'awaitingAuth':
-        return void this.authenticate(data);
+        return void this.authenticateSocket(data);
       case 'authenticating':
         return void this.state.queuedMessages.push(data);
       case 'ready':
@@ -68,7 +68,7 @@ export class ChatConnection {
   }
 
   /** Closes at once, so that a running reply ends with 4401 and not with a `stop` frame. */
-  revoke(): void {
+  closeAsRevoked(): void {
     this.socket.close(CLOSE_CODES.unauthorized, 'Revoked token');
     void this.close();
   }
@@ -101,7 +101,7 @@ export class ChatConnection {
     return this.close(CLOSE_CODES.frameTooLarge, reason);
   }
 
-  private async authenticate(data: unknown): Promise<void> {
+  private async authenticateSocket(data: unknown): Promise<void> {
     clearTimeout(this.authTimer);
     if (typeof data === 'string' && Buffer.byteLength(data) > MAX_AUTH_FRAME_BYTES) {
       return this.rejectLargeAuthFrame();

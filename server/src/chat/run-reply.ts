@@ -132,7 +132,7 @@ async function executeReply(
 
   if (outcome.type === 'error' && meter.chunkCount === 0) {
     await admission.freeQuotaPermit
-      ?.release()
+      ?.releasePermit()
       .catch((error: unknown) => context.logger.warn({ err: error }, 'quota release failed'));
   }
   return { ...outcome, ...charge };

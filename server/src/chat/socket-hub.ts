@@ -33,7 +33,7 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
       const tokenIds = candidates.map(({ tokenId }) => tokenId);
       const activeTokenIds = await filterActiveTokenIds(context.db, tokenIds);
       for (const { connection, tokenId } of candidates) {
-        if (!activeTokenIds.has(tokenId)) connection.revoke();
+        if (!activeTokenIds.has(tokenId)) connection.closeAsRevoked();
       }
     } catch (error) {
       context.logger.warn({ err: error }, 'revocation check failed');

@@ -19,8 +19,8 @@ export async function createPairingCode(
   accountId: string,
   clientIp: string,
 ): Promise<{ code: string; expiresAt: Date }> {
-  await context.rateLimiter.consume('pairingCodesPerIp', clientIp);
-  await context.rateLimiter.consume('pairingCodesPerAccount', accountId);
+  await context.rateLimiter.consumePermit('pairingCodesPerIp', clientIp);
+  await context.rateLimiter.consumePermit('pairingCodesPerAccount', accountId);
   const generateGroup = () => generateCode(CODE_ALPHABET, CODE_GROUP_LENGTH);
   const code = `${generateGroup()}-${generateGroup()}`;
 
@@ -41,7 +41,7 @@ export async function claimDevice(
   { code, label }: { code: string; label: string },
   clientIp: string,
 ): Promise<{ deviceToken: string; device: Device }> {
-  await context.rateLimiter.consume('pairingClaimsPerIp', clientIp);
+  await context.rateLimiter.consumePermit('pairingClaimsPerIp', clientIp);
   const [claimed] = await context.db
     .delete(pairingCodes)
     .where(

@@ -13,20 +13,20 @@ export async function consumeFreeQuota(
   isImage: boolean,
 ): Promise<RateLimitPermit> {
   const permits: RateLimitPermit[] = [];
-  async function release(): Promise<void> {
-    for (const permit of permits) await permit.release();
+  async function releasePermit(): Promise<void> {
+    for (const permit of permits) await permit.releasePermit();
   }
 
   try {
     if (isImage) {
-      permits.push(await rateLimiter.consume('freeImagesPerAccount', accountId));
-      permits.push(await rateLimiter.consume('freeImagesInTotal', GLOBAL_SUBJECT));
+      permits.push(await rateLimiter.consumePermit('freeImagesPerAccount', accountId));
+      permits.push(await rateLimiter.consumePermit('freeImagesInTotal', GLOBAL_SUBJECT));
     } else {
-      permits.push(await rateLimiter.consume('freeRequestsPerAccount', accountId));
+      permits.push(await rateLimiter.consumePermit('freeRequestsPerAccount', accountId));
     }
-    return { release };
+    return { releasePermit };
   } catch (error) {
-    await release();
+    await releasePermit();
     if (!(error instanceof RateLimitError)) throw error;
     throw new ReplyError('daily_limit_reached', error.message, { resetAt: error.resetAt });
   }

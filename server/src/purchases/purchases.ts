@@ -43,13 +43,13 @@ export async function submitReceipt(
 ): Promise<AppliedPurchase> {
   const verifier = context.storeVerifiers[store];
   if (!verifier) throw new ApiError('feature_unavailable', `Store ${store} is not configured`);
-  await context.rateLimiter.consume('receiptsPerAccount', accountId);
+  await context.rateLimiter.consumePermit('receiptsPerAccount', accountId);
 
   const verified = await verifier.verifyReceipt(receipt);
   if (verified.accountId?.toLowerCase() !== accountId) throw new AccountMismatchError();
 
   const applied = await applyPurchase(context, accountId, verified);
-  if (applied.purchase.status === 'paid') await verified.acknowledge?.();
+  if (applied.purchase.status === 'paid') await verified.acknowledgePurchase?.();
   return applied;
 }
 

@@ -24,7 +24,7 @@ export interface VerifiedPurchase {
     graceExpiresAt?: Date | null;
   };
   /** Confirms delivery to the store. It is called after the purchase is credited. */
-  acknowledge?: () => Promise<void>;
+  acknowledgePurchase?: () => Promise<void>;
 }
 
 export interface StoreVerifier {

@@ -15,7 +15,7 @@ export class RateLimitError extends ApiError {
 
 export interface RateLimitPermit {
   /** Returns the consumed point, for an attempt that should not count. */
-  release(): Promise<void>;
+  releasePermit(): Promise<void>;
 }
 
 export interface RateLimiter {
@@ -23,8 +23,8 @@ export interface RateLimiter {
    * Consumes one point or throws a RateLimitError. It takes a connection from the pool, so a
    * call inside a transaction can deadlock.
    */
-  consume(name: RateLimitName, subject: string): Promise<RateLimitPermit>;
-  /** Like `consume`, but returns false in place of throwing a RateLimitError. */
+  consumePermit(name: RateLimitName, subject: string): Promise<RateLimitPermit>;
+  /** Like `consumePermit`, but returns false in place of throwing a RateLimitError. */
   tryConsume(name: RateLimitName, subject: string): Promise<boolean>;
 }
 
@@ -43,24 +43,24 @@ export function createRateLimiter(
     duration: 1,
   });
 
-  async function consume(name: RateLimitName, subject: string): Promise<RateLimitPermit> {
+  async function consumePermit(name: RateLimitName, subject: string): Promise<RateLimitPermit> {
     const rule = rules[name];
     const windowMs = rule.windowSeconds * 1000;
     const windowIndex = Math.floor(getNow().getTime() / windowMs);
     const key = `${name}:${windowIndex}:${hashSecret(subject)}`;
     const options = { customDuration: rule.windowSeconds };
-    const release = async () => void (await counters.reward(key, 1, options));
+    const releasePermit = async () => void (await counters.reward(key, 1, options));
 
     const { consumedPoints } = await counters.penalty(key, 1, options);
-    if (consumedPoints <= rule.limit) return { release };
+    if (consumedPoints <= rule.limit) return { releasePermit };
 
-    await release();
+    await releasePermit();
     throw new RateLimitError(name, rule, new Date((windowIndex + 1) * windowMs));
   }
 
   async function tryConsume(name: RateLimitName, subject: string): Promise<boolean> {
     try {
-      await consume(name, subject);
+      await consumePermit(name, subject);
       return true;
     } catch (error) {
       if (error instanceof RateLimitError) return false;
@@ -68,5 +68,5 @@ export function createRateLimiter(
     }
   }
 
-  return { consume, tryConsume };
+  return { consumePermit, tryConsume };
 }

@@ -57,7 +57,7 @@ export function startSmsBridge(context: ServerContext): () => Promise<void> {
   }
 
   // The part is acknowledged before the model runs, or the SMS center would deliver it again.
-  smppClient?.connect(async (part) => {
+  smppClient?.connectSession(async (part) => {
     stopController.signal.throwIfAborted();
     const response = sendResponse(part.from, await acceptPart(context, part));
     runningResponses.add(response);

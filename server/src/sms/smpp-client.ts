@@ -33,7 +33,7 @@ export class SmppClient {
     readonly phoneNumber: string,
   ) {}
 
-  connect(handlePart: PartHandler): void {
+  connectSession(handlePart: PartHandler): void {
     const { logger, timeouts } = this.context;
     const { hostname: host, port, protocol } = this.url;
     const servername = isIP(host) ? undefined : host;
@@ -113,7 +113,7 @@ export class SmppClient {
     const delayMs = this.context.timeouts.smppRetryDelayMs * 2 ** this.failureCount;
     this.failureCount += 1;
     this.reconnectTimer = setTimeout(
-      () => this.connect(handlePart),
+      () => this.connectSession(handlePart),
       Math.min(delayMs, MAX_RECONNECT_DELAY_MS),
     );
   }

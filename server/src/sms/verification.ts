@@ -45,9 +45,9 @@ export async function sendVerificationCode(
   requirePaidPlan(await loadAccount(context, accountId));
   const smppClient = requireSmppClient(context);
   const phoneNumber = await parseRecipient(context, input);
-  await context.rateLimiter.consume('smsCodesPerIp', clientIp);
-  await context.rateLimiter.consume('smsCodesPerAccount', accountId);
-  await context.rateLimiter.consume('smsCodesPerNumber', phoneNumber);
+  await context.rateLimiter.consumePermit('smsCodesPerIp', clientIp);
+  await context.rateLimiter.consumePermit('smsCodesPerAccount', accountId);
+  await context.rateLimiter.consumePermit('smsCodesPerNumber', phoneNumber);
 
   const code = generateCode(DIGITS, CODE_LENGTH);
   const expiresAt = addMinutes(context.getNow(), LIFETIME_MINUTES);
@@ -75,7 +75,7 @@ export async function confirmVerificationCode(
   context: ServerContext,
   { accountId, code, clientIp }: { accountId: string; code: string; clientIp: string },
 ): Promise<{ device: Device; smsNumber: string }> {
-  await context.rateLimiter.consume('smsConfirmationsPerIp', clientIp);
+  await context.rateLimiter.consumePermit('smsConfirmationsPerIp', clientIp);
   const smsNumber = requireSmppClient(context).phoneNumber;
   const isOwnVerification = eq(smsVerifications.accountId, accountId);
   const [verification] = await context.db

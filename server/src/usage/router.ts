@@ -9,7 +9,7 @@ export const usageRouter = createRouter()
   .openapi(uploadUsageRoute, async (c) => {
     const { context } = c.var;
     const { accountId } = await requireSession(c);
-    await context.rateLimiter.consume('usageUploadsPerAccount', accountId);
+    await context.rateLimiter.consumePermit('usageUploadsPerAccount', accountId);
     const result = await recordUsage(context, accountId, c.req.valid('json').events);
     return c.json({ ...result, account: toAccount(result.account) }, 200);
   })

@@ -11,9 +11,9 @@ import { spendTokens } from '../support/usage.js';
 test('signing out revokes the token', async () => {
   const user = await (await startTestServer()).createUser();
 
-  await user.api.request('POST /auth/sign-out');
+  await user.api.sendRequest('POST /auth/sign-out');
 
-  expect((await user.api.request('GET /account')).status).toBe(401);
+  expect((await user.api.sendRequest('GET /account')).status).toBe(401);
 });
 
 test('deleting an account removes its rows', async () => {
@@ -25,7 +25,7 @@ test('deleting an account removes its rows', async () => {
   const countRows = () => Promise.all(tables.map((table) => server.context.db.$count(table)));
   expect(await countRows()).toEqual([1, 1, 1, 1]);
 
-  await user.api.request('DELETE /account');
+  await user.api.sendRequest('DELETE /account');
 
   expect(await countRows()).toEqual([0, 0, 0, 0]);
 });
@@ -34,7 +34,7 @@ test('deleting an account leaves other accounts unchanged', async () => {
   const server = await startTestServer();
   const [user, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
 
-  await user.api.request('DELETE /account');
+  await user.api.sendRequest('DELETE /account');
 
   expect((await otherUser.api.getAccount()).id).toBe(otherUser.id);
 });
@@ -43,7 +43,7 @@ test('deleting an account closes a socket that is streaming', async () => {
   const { user, socket } = await startChat({ plan: 'pro' });
   await socket.startStreamingReply();
 
-  await user.api.request('DELETE /account');
+  await user.api.sendRequest('DELETE /account');
 
   expect(await socket.closeCode).toBe(4401);
 });

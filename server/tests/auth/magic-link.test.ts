@@ -10,7 +10,7 @@ const EMAIL = 'user@satchel.test';
 const INVALID_CODE_RESPONSE = { status: 400, body: { error: { code: 'invalid_code' } } };
 
 function submitVerification(server: MailTestServer, body: object) {
-  return server.api.request<Session>('POST /auth/verify', body);
+  return server.api.sendRequest<Session>('POST /auth/verify', body);
 }
 
 describe('the mail', () => {
@@ -48,7 +48,7 @@ describe('the mail', () => {
   test('is reported as unavailable without SMTP_URL', async () => {
     const { api } = await startTestServer();
 
-    const { body } = await api.request('POST /auth/magic-link', { email: EMAIL });
+    const { body } = await api.sendRequest('POST /auth/magic-link', { email: EMAIL });
 
     expect(body.error?.code).toBe('feature_unavailable');
   });
@@ -57,7 +57,7 @@ describe('the mail', () => {
     const SMTP_URL = `smtp://127.0.0.1:${await findFreePort()}`;
     const { api } = await startMailTestServer({ environment: { SMTP_URL } });
 
-    const { body } = await api.request('POST /auth/magic-link', { email: EMAIL });
+    const { body } = await api.sendRequest('POST /auth/magic-link', { email: EMAIL });
 
     expect(body.error?.code).toBe('service_unavailable');
   });
@@ -156,7 +156,9 @@ describe('rate limits', () => {
     const server = await startMailTestServer();
     await Promise.all(Array.from({ length: 5 }, () => server.requestMail(EMAIL)));
 
-    const { headers, body } = await server.api.request('POST /auth/magic-link', { email: EMAIL });
+    const { headers, body } = await server.api.sendRequest('POST /auth/magic-link', {
+      email: EMAIL,
+    });
 
     expect(body.error).toMatchObject({ code: 'rate_limited', resetAt: '2027-01-15T12:15:00.000Z' });
     expect(headers.get('retry-after')).toBe('900');

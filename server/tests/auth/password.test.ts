@@ -8,13 +8,13 @@ import { startTestServer, type TestServer } from '../support/server.js';
 const NEW_PASSWORD = 'correct horse';
 
 function signIn(server: TestServer, email: string, password: string) {
-  return server.api.request<Session>('POST /auth/password', { email, password });
+  return server.api.sendRequest<Session>('POST /auth/password', { email, password });
 }
 
 test('signs in with a password that was set', async () => {
   const server = await startTestServer();
   const user = await server.createUser();
-  await user.api.request('PUT /account/password', { password: NEW_PASSWORD });
+  await user.api.sendRequest('PUT /account/password', { password: NEW_PASSWORD });
 
   const { body } = await signIn(server, user.email, NEW_PASSWORD);
 
@@ -25,7 +25,7 @@ test('stores the password as an Argon2id hash', async () => {
   const server = await startTestServer();
   const user = await server.createUser();
 
-  await user.api.request('PUT /account/password', { password: NEW_PASSWORD });
+  await user.api.sendRequest('PUT /account/password', { password: NEW_PASSWORD });
 
   expect((await loadAccount(server.context, user.id)).passwordHash).toMatch(/^\$argon2id\$/);
 });
@@ -33,7 +33,7 @@ test('stores the password as an Argon2id hash', async () => {
 test('rejects a password of fewer than 8 characters', async () => {
   const user = await (await startTestServer()).createUser();
 
-  const { body } = await user.api.request('PUT /account/password', { password: 'short' });
+  const { body } = await user.api.sendRequest('PUT /account/password', { password: 'short' });
 
   expect(body.error?.code).toBe('invalid_request');
 });
@@ -71,8 +71,8 @@ test('setting a password revokes only the other sessions', async () => {
   const { body } = await signIn(server, user.email, TEST_PASSWORD);
   const otherSession = new ApiClient(server.url, body.sessionToken);
 
-  await user.api.request('PUT /account/password', { password: NEW_PASSWORD });
+  await user.api.sendRequest('PUT /account/password', { password: NEW_PASSWORD });
 
-  expect((await otherSession.request('GET /account')).status).toBe(401);
-  expect((await user.api.request('GET /account')).status).toBe(200);
+  expect((await otherSession.sendRequest('GET /account')).status).toBe(401);
+  expect((await user.api.sendRequest('GET /account')).status).toBe(200);
 });

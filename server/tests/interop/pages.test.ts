@@ -112,9 +112,9 @@ describe.each([
     await submitForm(page, 'Generate a pairing code');
 
     const [, , code] = (await page.getByRole('code').innerText()).split(' ');
-    expect((await server.api.request('POST /devices/claim', { code, label: 'Desk' })).status).toBe(
-      200,
-    );
+    expect(
+      (await server.api.sendRequest('POST /devices/claim', { code, label: 'Desk' })).status,
+    ).toBe(200);
   });
 
   test('revokes a device after a confirmation', async () => {
@@ -139,7 +139,7 @@ describe.each([
     await page.goto('/my/account/delete');
     await submitForm(page, 'Delete my account', { 'Email address': user.email });
 
-    expect((await user.api.request('GET /account')).status).toBe(401);
+    expect((await user.api.sendRequest('GET /account')).status).toBe(401);
   });
 
   test.each([

@@ -16,9 +16,9 @@ const NOBODY_ID = 65_534;
 
 export interface PostgresCluster {
   databaseUrl: string;
-  start(): Promise<void>;
+  startCluster(): Promise<void>;
   /** Exits without a checkpoint, so the next start runs crash recovery. */
-  crash(): Promise<void>;
+  crashCluster(): Promise<void>;
 }
 
 /** Debian keeps the server programs off PATH. */
@@ -50,12 +50,12 @@ export async function startPostgresCluster(): Promise<PostgresCluster> {
   execFileSync(findProgram('initdb'), initArguments, options);
 
   let child: ChildProcess;
-  async function start(): Promise<void> {
+  async function startCluster(): Promise<void> {
     const serverArguments = ['-D', directory, '-p', port, '-k', directory];
     child = await startProcess(findProgram('postgres'), serverArguments, options, 'SIGQUIT');
     await vi.waitFor(() => prepareDatabase(databaseUrl), { timeout: 45_000 });
   }
 
-  await start();
-  return { databaseUrl, start, crash: () => stopProcess(child, 'SIGQUIT') };
+  await startCluster();
+  return { databaseUrl, startCluster, crashCluster: () => stopProcess(child, 'SIGQUIT') };
 }

@@ -17,10 +17,10 @@ test('during an outage, requests fail with errors that do not sign the user out'
   const { cluster, server, user, socket } = await startChatOnOwnCluster();
   await socket.requestReply();
 
-  await cluster.crash();
+  await cluster.crashCluster();
 
-  expect((await server.api.request('GET /health')).status).toBe(503);
-  expect((await user.api.request('GET /account')).status).toBe(500);
+  expect((await server.api.sendRequest('GET /health')).status).toBe(503);
+  expect((await user.api.sendRequest('GET /account')).status).toBe(500);
   expect((await socket.requestReply()).finalFrame).toMatchObject({ code: 'service_unavailable' });
   expect(await (await user.openSocket()).closeCode).toBe(1013);
 });
@@ -29,8 +29,11 @@ test('a reply that ends during an outage is charged once after the restart', asy
   const { cluster, user, socket } = await startChatOnOwnCluster();
   const conversationId = await socket.startStreamingReply();
 
-  await cluster.crash();
-  const [{ finalFrame }] = await Promise.all([socket.stopReply(conversationId), cluster.start()]);
+  await cluster.crashCluster();
+  const [{ finalFrame }] = await Promise.all([
+    socket.stopReply(conversationId),
+    cluster.startCluster(),
+  ]);
 
   expect(finalFrame.outputTokens).toBeGreaterThan(0);
   expect((await user.api.getAccount()).allowanceUsedTokens).toBe(finalFrame.outputTokens);
@@ -45,9 +48,9 @@ test('uploads that a crash interrupts are charged once when they are sent again'
 
   const interruptedUploads = uploadBatches();
   await Promise.race(interruptedUploads);
-  await cluster.crash();
+  await cluster.crashCluster();
   await Promise.all(interruptedUploads);
-  await cluster.start();
+  await cluster.startCluster();
   await Promise.all(uploadBatches());
 
   const account = await user.api.getAccount();
@@ -60,10 +63,10 @@ test('a revocation closes a socket that was opened before the restart', async ()
   const device = await pairDevice(user);
   const deviceSocket = await openSocket(server.url, device.token);
   await deviceSocket.requestReply();
-  await cluster.crash();
-  await cluster.start();
+  await cluster.crashCluster();
+  await cluster.startCluster();
 
-  await user.api.request(`DELETE /devices/${device.id}`);
+  await user.api.sendRequest(`DELETE /devices/${device.id}`);
 
   expect(await deviceSocket.closeCode).toBe(4401);
 });

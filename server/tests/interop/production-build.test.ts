@@ -34,7 +34,9 @@ test(
     const { url } = await startServerProcess(['dist/main.js'], environment, directory);
 
     const routes = ['GET /models', 'GET /sign-in', 'GET /assets/inter.woff2', 'GET /dev/inbox'];
-    const responses = await Promise.all(routes.map((route) => new ApiClient(url).request(route)));
+    const responses = await Promise.all(
+      routes.map((route) => new ApiClient(url).sendRequest(route)),
+    );
     expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 404]);
   },
   BUILD_TIMEOUT_MS,

@@ -11,7 +11,7 @@ async function createStarterUser(): Promise<TestUser> {
 }
 
 async function getDailyUsage(user: TestUser, query: string): Promise<DailyUsage[]> {
-  return (await user.api.request<{ days: DailyUsage[] }>(`GET /usage?${query}`)).body.days;
+  return (await user.api.sendRequest<{ days: DailyUsage[] }>(`GET /usage?${query}`)).body.days;
 }
 
 test('counts 20 concurrent uploads of one batch once', async () => {

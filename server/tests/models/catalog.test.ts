@@ -7,7 +7,7 @@ import { FREE_IMAGE_MODEL_ID, FREE_MODEL_ID, HOSTED_MODEL_ID } from '../support/
 const LISTING_PATH = '/v1/models';
 
 async function listModels(server: TestServer): Promise<Model[]> {
-  return (await server.api.request<{ models: Model[] }>('GET /models')).body.models;
+  return (await server.api.sendRequest<{ models: Model[] }>('GET /models')).body.models;
 }
 
 async function findModel(server: TestServer, modelId: string): Promise<Model | undefined> {
@@ -74,9 +74,11 @@ test('skips a malformed OpenRouter entry', async () => {
 
 test('returns 304 for a current ETag', async () => {
   const { api } = await startTestServer();
-  const etag = (await api.request('GET /models')).headers.get('etag') ?? '';
+  const etag = (await api.sendRequest('GET /models')).headers.get('etag') ?? '';
 
-  expect((await api.request('GET /models', undefined, { 'if-none-match': etag })).status).toBe(304);
+  expect((await api.sendRequest('GET /models', undefined, { 'if-none-match': etag })).status).toBe(
+    304,
+  );
 });
 
 test('lists the hosted models when OpenRouter has never responded', async () => {

@@ -61,7 +61,7 @@ async function startAppStore(extraEnvironment: Environment = {}) {
     const signedTransactionInfo = await signTransaction(fields);
     const data = { ...APP_FIELDS, appAppleId: APP_ID, signedTransactionInfo, ...dataFields };
     const signedPayload = await signWithCurrentDate({ notificationType, data });
-    return server.api.request('POST /purchases/app-store/notifications', { signedPayload });
+    return server.api.sendRequest('POST /purchases/app-store/notifications', { signedPayload });
   }
 
   return {

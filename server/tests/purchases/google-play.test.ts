@@ -172,7 +172,7 @@ describe('a subscription', () => {
     setSubscription('ACTIVE');
     await submitToken();
 
-    expect((await user.api.request('GET /purchases')).body).toMatchObject({
+    expect((await user.api.sendRequest('GET /purchases')).body).toMatchObject({
       purchases: [{ status: 'paid' }],
     });
   });

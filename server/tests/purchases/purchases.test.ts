@@ -149,7 +149,7 @@ test("the history lists only the account's purchases, newest first", async () =>
   await submitFakeReceipt(otherUser);
   await submitFakeReceipt(user, { status: 'pending' });
 
-  expect((await user.api.request('GET /purchases')).body).toMatchObject({
+  expect((await user.api.sendRequest('GET /purchases')).body).toMatchObject({
     purchases: [
       { tokens: 1_000_000, amountMinor: 999, currency: 'USD', status: 'pending' },
       { plan: 'pro', billingPeriod: 'annual', amountMinor: 14_990, status: 'paid' },

@@ -8,11 +8,11 @@ const PRO_ACCOUNT = { plan: 'pro' } as const;
 const INVALID_DESTINATION_STATUS = 0x0b;
 
 function requestVerification(user: TestUser, phoneNumber = PHONE_NUMBER) {
-  return user.api.request('POST /sms/verification', { phoneNumber });
+  return user.api.sendRequest('POST /sms/verification', { phoneNumber });
 }
 
 function confirmCode(user: TestUser, code: string) {
-  return user.api.request('POST /sms/confirmation', { code });
+  return user.api.sendRequest('POST /sms/confirmation', { code });
 }
 
 test('links a formatted number with the code sent to it', async () => {

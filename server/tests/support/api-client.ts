@@ -16,7 +16,7 @@ export class ApiClient {
   ) {}
 
   /** `route` is a method and a path, such as `GET /account`. */
-  async request<Body = object>(
+  async sendRequest<Body = object>(
     route: string,
     body?: unknown,
     headers: Record<string, string> = {},
@@ -36,6 +36,6 @@ export class ApiClient {
   }
 
   async getAccount(): Promise<Account> {
-    return (await this.request<Account>('GET /account')).body;
+    return (await this.sendRequest<Account>('GET /account')).body;
   }
 }

@@ -3,11 +3,11 @@ import { ApiClient } from './api-client.js';
 import type { TestUser } from './server.js';
 
 export async function createPairingCode(user: TestUser): Promise<string> {
-  return (await user.api.request<{ code: string }>('POST /devices/pair')).body.code;
+  return (await user.api.sendRequest<{ code: string }>('POST /devices/pair')).body.code;
 }
 
 export async function pairDevice(user: TestUser) {
-  const { body } = await new ApiClient(user.api.url).request<{
+  const { body } = await new ApiClient(user.api.url).sendRequest<{
     deviceToken: string;
     device: Device;
   }>('POST /devices/claim', { code: await createPairingCode(user), label: 'Laptop' });
@@ -16,5 +16,5 @@ export async function pairDevice(user: TestUser) {
 }
 
 export async function listDevices(user: TestUser): Promise<Device[]> {
-  return (await user.api.request<{ devices: Device[] }>('GET /devices')).body.devices;
+  return (await user.api.sendRequest<{ devices: Device[] }>('GET /devices')).body.devices;
 }

@@ -18,7 +18,7 @@ export async function startMailTestServer(
   const server = await startTestServer({ ...options, environment });
 
   async function requestMail(email: string): Promise<InboxMessage> {
-    const { status } = await server.api.request('POST /auth/magic-link', { email });
+    const { status } = await server.api.sendRequest('POST /auth/magic-link', { email });
     const [message] = inbox.listMessages(email);
     if (!message) throw new Error(`No mail for ${email}; the status was ${status}`);
     return message;

@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished, vi } from 'vitest';
-import { listen } from '../../src/lib/listen.js';
+import { listenOnPort } from '../../src/lib/listen-on-port.js';
 
 export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -18,7 +18,7 @@ export function createTemporaryDirectory(): string {
 
 export async function findFreePort(): Promise<number> {
   const server = createServer();
-  const port = await listen(server, '127.0.0.1', 0);
+  const port = await listenOnPort(server, '127.0.0.1', 0);
   await new Promise((resolve) => server.close(resolve));
   return port;
 }

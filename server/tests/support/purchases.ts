@@ -13,7 +13,7 @@ export function submitReceipt(
   store: Store,
   receipt: string,
 ): Promise<PurchaseResponse> {
-  return user.api.request('POST /purchases', { store, receipt });
+  return user.api.sendRequest('POST /purchases', { store, receipt });
 }
 
 /** The default is a new, paid token pack of `user`. */

@@ -18,12 +18,12 @@ export async function startSmsServer(options: TestServerOptions = {}) {
   await expect.poll(() => smsCenter.boundSessions.size).toBe(1);
 
   async function requestCode(user: TestUser, phoneNumber = PHONE_NUMBER): Promise<string> {
-    await user.api.request('POST /sms/verification', { phoneNumber });
+    await user.api.sendRequest('POST /sms/verification', { phoneNumber });
     return smsCenter.listMessages(phoneNumber)[0]?.code ?? '';
   }
 
   async function linkNumber(user: TestUser, phoneNumber = PHONE_NUMBER): Promise<void> {
-    await user.api.request('POST /sms/confirmation', {
+    await user.api.sendRequest('POST /sms/confirmation', {
       code: await requestCode(user, phoneNumber),
     });
   }

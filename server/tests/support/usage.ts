@@ -22,7 +22,7 @@ export function uploadUsage(
   user: TestUser,
   events: UsageEvent[],
 ): Promise<ApiResponse<{ acceptedIds: string[]; rejectedIds: string[]; account: Account }>> {
-  return user.api.request('POST /usage', { events });
+  return user.api.sendRequest('POST /usage', { events });
 }
 
 /** Spends hosted tokens without a reply. */

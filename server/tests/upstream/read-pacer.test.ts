@@ -6,7 +6,7 @@ import http, { type IncomingMessage, type ServerResponse } from 'node:http';
 import https from 'node:https';
 import { text } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { listen } from '../../src/lib/listen.js';
+import { listenOnPort } from '../../src/lib/listen-on-port.js';
 import { ReadPacer } from '../../src/upstream/read-pacer.js';
 import { createUpstreamAgents } from '../../src/upstream/upstream-agents.js';
 
@@ -28,7 +28,7 @@ async function createTlsIdentity() {
 async function startUpstream(protocol: 'http' | 'https') {
   const identity = await createTlsIdentity();
   const server = protocol === 'https' ? https.createServer(identity) : http.createServer();
-  const port = await listen(server, '127.0.0.1', 0);
+  const port = await listenOnPort(server, '127.0.0.1', 0);
   const agent = createUpstreamAgents()[protocol];
   onTestFinished(() => {
     agent.destroy();

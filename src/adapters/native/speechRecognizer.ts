@@ -27,7 +27,7 @@ async function getLocales(): Promise<RecognitionLocales> {
   return { supported: locales, installed, canDownload: false };
 }
 
-function start(
+function startRecognition(
   { language, isOnDevice }: RecognitionOptions,
   listener: (event: RecognitionEvent) => void,
 ): RecognitionSession {
@@ -51,8 +51,8 @@ function start(
     volumeChangeEventOptions: { enabled: true, intervalMillis: VOLUME_INTERVAL_MS },
   });
   return {
-    stop: () => Recognition.stop(),
-    abort: () => Recognition.abort(),
+    stopRecording: () => Recognition.stop(),
+    abortRecognition: () => Recognition.abort(),
     close: () => subscriptions.forEach((subscription) => subscription.remove()),
   };
 }
@@ -76,6 +76,6 @@ export function createNativeRecognizer(): SpeechRecognizer {
       await Recognition.androidTriggerOfflineModelDownload({ locale: language });
     },
     getLocales,
-    start,
+    startRecognition,
   };
 }

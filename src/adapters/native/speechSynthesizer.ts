@@ -12,7 +12,7 @@ async function listVoices(): Promise<DeviceVoice[]> {
   }));
 }
 
-function speak({ text, language, voiceId, rate }: Utterance): Promise<void> {
+function speakUtterance({ text, language, voiceId, rate }: Utterance): Promise<void> {
   return new Promise((resolve, reject) => {
     ExpoSpeech.speak(text, {
       language,
@@ -29,7 +29,7 @@ export function createNativeSynthesizer(): SpeechSynthesizer {
   return {
     maxInputLength: ExpoSpeech.maxSpeechInputLength,
     listVoices,
-    speak,
-    stop: ExpoSpeech.stop,
+    speakUtterance,
+    stopSpeaking: ExpoSpeech.stop,
   };
 }

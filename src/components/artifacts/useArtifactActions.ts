@@ -25,7 +25,7 @@ export function useArtifactActions(): ArtifactActions {
   const restoration = useAsyncAction((id: string) => artifacts.restoreFile(id).catch(reportError));
 
   function openExternally(artifact: Artifact): void {
-    void systemSheet.run(() => artifacts.openExternally(artifact));
+    void systemSheet.runAction(() => artifacts.openExternally(artifact));
   }
 
   function showArtifactScreen(artifact: Artifact): void {
@@ -37,8 +37,9 @@ export function useArtifactActions(): ArtifactActions {
     showArtifactScreen,
     openArtifact: (artifact) =>
       artifact.kind === 'pdf' ? openExternally(artifact) : showArtifactScreen(artifact),
-    shareArtifact: (artifact) => void systemSheet.run(() => artifacts.shareArtifact(artifact)),
-    restoreFile: (artifact) => void restoration.run(artifact.id),
+    shareArtifact: (artifact) =>
+      void systemSheet.runAction(() => artifacts.shareArtifact(artifact)),
+    restoreFile: (artifact) => void restoration.runAction(artifact.id),
     isRestoring: restoration.isPending,
   };
 }

@@ -73,7 +73,7 @@ export function useArtifactMenu(onDeleted?: () => void): ArtifactMenu {
           label: t('common:delete'),
           variant: 'destructive',
           isLoading: deletion.isPending,
-          onPress: () => target && deletion.run(target),
+          onPress: () => target && deletion.runAction(target),
         }}
         onClose={() => setOverlay(null)}
       >

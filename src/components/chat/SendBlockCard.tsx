@@ -44,7 +44,7 @@ function useConfirmations({ resubmitRequest }: BlockedRequest): Record<Confirmat
     },
     checkAgain: {
       label: t('remedy.checkAgain'),
-      onPress: () => resubmitRequest({ prepare: () => models.refreshModels() }),
+      onPress: () => resubmitRequest({ prepareSend: () => models.refreshModels() }),
     },
   };
 }
@@ -110,7 +110,7 @@ export function SendBlockCard(props: SendBlockCardProps): ReactElement {
   const needsVision = reason?.type === 'failure' && reason.failure.code === 'vision_required';
 
   function resubmitWithModel(model: Model): void {
-    guard.resubmitRequest({ prepare: () => conversations.setModel(conversationId, model) });
+    guard.resubmitRequest({ prepareSend: () => conversations.setModel(conversationId, model) });
   }
 
   return (

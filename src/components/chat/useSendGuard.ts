@@ -14,12 +14,15 @@ export interface SendGuard {
   blockReason: BlockReason | null;
   isSubmitting: boolean;
   /**
-   * Runs `prepare` once, then `request`, which is kept if it is blocked. It never rejects: an error
+   * Runs `prepareSend` once, then `request`, which is kept if it is blocked. It never rejects: an error
    * becomes a block.
    */
-  submitRequest: (request: SendRequest, prepare?: () => Promise<void>) => Promise<SendResult>;
-  /** Runs the blocked request again, after `prepare` has removed the cause. */
-  resubmitRequest: (resolution: { prepare?: () => Promise<void>; options?: ReplyOptions }) => void;
+  submitRequest: (request: SendRequest, prepareSend?: () => Promise<void>) => Promise<SendResult>;
+  /** Runs the blocked request again, after `prepareSend` has removed the cause. */
+  resubmitRequest: (resolution: {
+    prepareSend?: () => Promise<void>;
+    options?: ReplyOptions;
+  }) => void;
   dismissBlock: () => void;
 }
 
@@ -49,10 +52,10 @@ export function useSendGuard(modelId: string | null): SendGuard {
   if (block && isBlockResolved(block.reason, availability)) setBlock(null);
 
   const runRequest = useCallback(
-    async (submission: Submission, prepare?: () => Promise<void>): Promise<SendResult> => {
+    async (submission: Submission, prepareSend?: () => Promise<void>): Promise<SendResult> => {
       setBlock(null);
       setIsSubmitting(true);
-      const result = await Promise.resolve(prepare?.())
+      const result = await Promise.resolve(prepareSend?.())
         .then(() => submission.request(submission.options))
         .catch(toBlockedResult);
       setIsSubmitting(false);
@@ -63,8 +66,8 @@ export function useSendGuard(modelId: string | null): SendGuard {
     [device],
   );
   const submitRequest = useCallback(
-    (request: SendRequest, prepare?: () => Promise<void>) =>
-      runRequest({ request, options: {} }, prepare),
+    (request: SendRequest, prepareSend?: () => Promise<void>) =>
+      runRequest({ request, options: {} }, prepareSend),
     [runRequest],
   );
 
@@ -72,11 +75,11 @@ export function useSendGuard(modelId: string | null): SendGuard {
     blockReason: block?.reason ?? null,
     isSubmitting,
     submitRequest,
-    resubmitRequest: ({ prepare, options }) => {
+    resubmitRequest: ({ prepareSend, options }) => {
       if (!block) return;
       void runRequest(
         { request: block.request, options: { ...block.options, ...options } },
-        prepare,
+        prepareSend,
       );
     },
     dismissBlock: () => setBlock(null),

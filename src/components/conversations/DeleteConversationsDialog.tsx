@@ -41,7 +41,7 @@ export function DeleteConversationsDialog({
       action={{
         label: t('common:delete'),
         variant: 'destructive',
-        onPress: deletion.run,
+        onPress: deletion.runAction,
         isLoading: deletion.isPending,
       }}
       onClose={cancelDeletion}

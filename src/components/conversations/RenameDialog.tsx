@@ -41,14 +41,14 @@ export function RenameDialog({ conversation, onClose }: RenameDialogProps): Reac
     <Dialog
       isOpen={conversation !== null}
       title={t('rename.title')}
-      action={{ label: t('common:save'), onPress: save.run, isDisabled: isEmpty }}
+      action={{ label: t('common:save'), onPress: save.runAction, isDisabled: isEmpty }}
       onClose={cancelRename}
     >
       <TextField
         label={t('rename.label')}
         value={title}
         onChangeText={setTypedTitle}
-        onSubmitEditing={() => save.run()}
+        onSubmitEditing={() => save.runAction()}
         maxLength={MAX_TITLE_LENGTH}
         returnKeyType="done"
         autoFocus

@@ -45,7 +45,11 @@ function DeviceLoader({ children }: DeviceLoaderProps): ReactElement {
       tone="danger"
       title={t('loadFailed')}
       description={translateFailure(failure)}
-      action={{ label: t('common:retry'), isLoading: retry.isPending, onPress: () => retry.run() }}
+      action={{
+        label: t('common:retry'),
+        isLoading: retry.isPending,
+        onPress: () => retry.runAction(),
+      }}
     />
   );
 }

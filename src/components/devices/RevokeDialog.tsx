@@ -36,7 +36,7 @@ export function RevokeDialog(props: RevokeDialogProps): ReactElement {
         label: actionLabel,
         variant: 'destructive',
         isLoading: revocation.isPending,
-        onPress: () => revocation.run(),
+        onPress: () => revocation.runAction(),
       }}
       onClose={cancelRevocation}
     >

@@ -55,7 +55,7 @@ export function CodeForm({
   });
   const submitCode = handleSubmit(({ code }) => {
     resend.clearFailure();
-    return verification.run(code);
+    return verification.runAction(code);
   });
 
   return (
@@ -74,7 +74,11 @@ export function CodeForm({
       />
       <FailureBanner failure={verification.failure ?? resend.failure} />
       <Button label={submitLabel} isLoading={verification.isPending} onPress={() => submitCode()} />
-      <ResendButton key={resendCount} isLoading={resend.isPending} onPress={() => resend.run()} />
+      <ResendButton
+        key={resendCount}
+        isLoading={resend.isPending}
+        onPress={() => resend.runAction()}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Tag } from '@/components/ui/Tag';
-import type { MemoryFit } from '@/services/models/memoryFit';
+import type { MemoryFit } from '@/services/models/getMemoryFit';
 import type { Tone } from '@/theme/colors';
 
 const FIT_TONES: Record<MemoryFit['level'], Tone> = {

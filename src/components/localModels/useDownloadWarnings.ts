@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
-import type { MemoryFit } from '@/services/models/memoryFit';
-import { isLargeDownload } from '@/services/models/modelFiles';
+import type { MemoryFit } from '@/services/models/getMemoryFit';
+import { isLargeDownload } from '@/services/models/modelRecords';
 
 export interface PlannedDownload {
   name: string;

@@ -29,7 +29,7 @@ export function VoiceOptions(): ReactElement {
   const { isLoading, voices, currentVoice, getVoiceName } = useVoices();
   const speechRate = useStore(preferences, (state) => state.speechRate);
   const [failure, setFailure] = useState<Failure | null>(null);
-  useEffect(() => () => void speaker.stop(), [speaker]);
+  useEffect(() => () => void speaker.stopSpeaking(), [speaker]);
 
   function saveAndPreview(changes: { voiceId: string } | { speechRate: number }): void {
     preferences.setState(changes);

@@ -34,7 +34,7 @@ function PasswordForm({ onSaved }: { onSaved: () => void }): ReactElement {
     onSaved();
     showToast({ text: t('profile.passwordSaved') });
   });
-  const submitPassword = handleSubmit(({ password }) => save.run(password));
+  const submitPassword = handleSubmit(({ password }) => save.runAction(password));
   const rule = t('profile.newPasswordRule', {
     minLength: MIN_PASSWORD_LENGTH,
     maxLength: MAX_PASSWORD_LENGTH,

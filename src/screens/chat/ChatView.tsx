@@ -28,7 +28,7 @@ function TranscriptStatus({
       <FailureState
         title={t('status.failedTitle')}
         failure={transcript.failure}
-        onRetry={transcript.reload}
+        onRetry={transcript.reloadTranscript}
       />
     );
   }

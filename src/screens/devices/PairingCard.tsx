@@ -52,7 +52,7 @@ export function PairingCard({ cliDevices }: { cliDevices: DeviceToken[] }): Reac
         variant={pairing ? 'outline' : 'primary'}
         label={t(pairing ? 'devices.generateNewCode' : 'devices.generateCode')}
         isLoading={codeRequest.isPending}
-        onPress={() => codeRequest.run()}
+        onPress={() => codeRequest.runAction()}
       />
     </IntroCard>
   );

@@ -68,7 +68,7 @@ function NoFiles(): ReactElement {
 export function FilesScreen(): ReactElement {
   const { t } = useTranslation('files');
   const [filter, setFilter] = useState<FileFilter>('all');
-  const { result, loadMore, reload } = useFileList(filter);
+  const { result, loadMore, reloadFiles } = useFileList(filter);
   const menu = useArtifactMenu();
   const hasNoFiles = filter === 'all' && result.status === 'ready' && result.value.length === 0;
 
@@ -76,7 +76,11 @@ export function FilesScreen(): ReactElement {
     if (result.status === 'loading') return <LoadingState />;
     if (result.status === 'failed') {
       return (
-        <FailureState title={t('list.failedTitle')} failure={result.failure} onRetry={reload} />
+        <FailureState
+          title={t('list.failedTitle')}
+          failure={result.failure}
+          onRetry={reloadFiles}
+        />
       );
     }
     if (hasNoFiles) return <NoFiles />;

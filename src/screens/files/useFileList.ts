@@ -12,7 +12,7 @@ const PAGE_SIZE = 50;
 export interface PagedFiles {
   result: AsyncValue<ListedArtifact[]>;
   loadMore(): void;
-  reload(): void;
+  reloadFiles(): void;
 }
 
 /** Lists the newest files of a filter, a page at a time, and follows changes. */
@@ -27,15 +27,15 @@ export function useFileList(filter: FileFilter): PagedFiles {
   );
   const result = useAsyncValue(listArtifacts, useArtifactRevision() + reloadCount);
 
-  function reload(): void {
+  function reloadFiles(): void {
     setReloadCount((count) => count + 1);
   }
 
   function loadMore(): void {
     if (result.status !== 'ready' || result.value.length < limit.current) return;
     limit.current += PAGE_SIZE;
-    reload();
+    reloadFiles();
   }
 
-  return { result, loadMore, reload };
+  return { result, loadMore, reloadFiles };
 }

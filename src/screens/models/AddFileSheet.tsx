@@ -86,12 +86,12 @@ export function AddFileSheet(props: AddFileSheetProps): ReactElement {
             returnKeyType="go"
             value={url}
             onChangeText={changeUrl}
-            onSubmitEditing={() => void inspection.run()}
+            onSubmitEditing={() => void inspection.runAction()}
           />
           <Button
             label={t('add.continue')}
             isLoading={inspection.isPending}
-            onPress={() => void inspection.run()}
+            onPress={() => void inspection.runAction()}
           />
           <Card className="mt-2">
             <ListRow

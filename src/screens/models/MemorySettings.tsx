@@ -36,7 +36,7 @@ export function MemorySettings({ model }: { model: Model }): ReactElement {
               size="small"
               label={t('details.unload')}
               isLoading={unloading.isPending}
-              onPress={() => void unloading.run()}
+              onPress={() => void unloading.runAction()}
             />
           }
         />

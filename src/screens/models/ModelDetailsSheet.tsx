@@ -67,7 +67,7 @@ export function ModelDetailsSheet({ modelId, onClose }: ModelDetailsSheetProps):
                 icon="add"
                 label={t('details.newChat')}
                 isLoading={newChat.isPending}
-                onPress={() => void newChat.run(model)}
+                onPress={() => void newChat.runAction(model)}
                 className="max-w-full grow"
               />
             </View>

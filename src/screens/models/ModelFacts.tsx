@@ -7,12 +7,12 @@ import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { ModelMetadata } from '@/types/localModel';
+import type { GgufSummary } from '@/types/localModel';
 import type { Model } from '@/types/model';
 
 interface ModelFactsProps {
   model: Model;
-  metadata: ModelMetadata;
+  metadata: GgufSummary;
 }
 
 /** What the model's file says about it. */

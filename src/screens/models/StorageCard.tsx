@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
-import { listModelFiles } from '@/services/models/modelFiles';
+import { listModelFiles } from '@/services/models/modelRecords';
 
 interface DiskSpace {
   freeBytes: number;

@@ -43,7 +43,7 @@ export function PlanListLoader({ children }: PlanListLoaderProps): ReactElement 
         size="small"
         label={t('common:retry')}
         isLoading={retry.isPending}
-        onPress={() => retry.run()}
+        onPress={() => retry.runAction()}
       />
     </View>
   );

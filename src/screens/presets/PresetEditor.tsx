@@ -13,8 +13,8 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import {
-  MAX_PRESET_NAME_LENGTH,
-  MAX_SYSTEM_PROMPT_LENGTH,
+  MAX_NAME_CHARACTER_COUNT,
+  MAX_PROMPT_CHARACTER_COUNT,
   presetInputSchema,
   type PresetInput,
 } from '@/services/chat/PresetService';
@@ -49,7 +49,7 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
     onClose();
   });
   const submitForm = handleSubmit((input) =>
-    change.run(() =>
+    change.runAction(() =>
       presetId ? presets.updatePreset(presetId, input) : presets.createPreset(input),
     ),
   );
@@ -74,7 +74,7 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
             name="name"
             label={t('presets.name')}
             placeholder={t('presets.namePlaceholder')}
-            invalidText={t('presets.nameError', { maxLength: MAX_PRESET_NAME_LENGTH })}
+            invalidText={t('presets.nameError', { maxLength: MAX_NAME_CHARACTER_COUNT })}
             autoCapitalize="sentences"
           />
           <FormField
@@ -83,7 +83,7 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
             label={t('presets.instructions')}
             placeholder={t('presets.instructionsPlaceholder')}
             invalidText={t('presets.instructionsError', {
-              maxLength: formatNumber(MAX_SYSTEM_PROMPT_LENGTH),
+              maxLength: formatNumber(MAX_PROMPT_CHARACTER_COUNT),
             })}
             autoCapitalize="sentences"
             autoCorrect
@@ -119,7 +119,7 @@ export function PresetEditor({ preset, onClose }: PresetEditorProps): ReactEleme
         action={{
           label: t('common:delete'),
           variant: 'destructive',
-          onPress: () => presetId && change.run(() => presets.deletePreset(presetId)),
+          onPress: () => presetId && change.runAction(() => presets.deletePreset(presetId)),
         }}
         onClose={() => setOpenDialog(null)}
       />

@@ -17,19 +17,19 @@ function ExportRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { backup } = useServices();
   const [summary, setSummary] = useState<ExportSummary | null>(null);
-  const { run, failure } = useAsyncAction(async () => {
+  const { runAction, failure } = useAsyncAction(async () => {
     setSummary(null);
     setSummary(await backup.exportConversations());
   });
   const resultText = summary && t('export.done', { count: summary.conversationCount });
-  return <BackupRow type="export" resultText={resultText} failure={failure} onPress={run} />;
+  return <BackupRow type="export" resultText={resultText} failure={failure} onPress={runAction} />;
 }
 
 function ImportRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { backup } = useServices();
   const [summary, setSummary] = useState<ImportSummary | null>(null);
-  const { run, failure } = useAsyncAction(async () => {
+  const { runAction, failure } = useAsyncAction(async () => {
     setSummary(null);
     setSummary(await backup.importConversations());
   });
@@ -42,7 +42,7 @@ function ImportRow(): ReactElement {
   }
 
   const resultText = summary && describeImport(summary);
-  return <BackupRow type="import" resultText={resultText} failure={failure} onPress={run} />;
+  return <BackupRow type="import" resultText={resultText} failure={failure} onPress={runAction} />;
 }
 
 export function DataSection(): ReactElement {

@@ -56,7 +56,7 @@ export function DeleteAccountDialog({
         label: t('deletion.action'),
         variant: 'destructive',
         isLoading: deletion.isPending,
-        onPress: () => deletion.run(),
+        onPress: () => deletion.runAction(),
       }}
       onClose={cancelDeletion}
     >

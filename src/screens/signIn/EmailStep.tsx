@@ -38,7 +38,7 @@ export function EmailStep(props: EmailStepProps): ReactElement {
     await account.requestSignInLink(email);
     onLinkSent(email);
   });
-  const submitEmail = handleSubmit(({ email }) => linkRequest.run(email));
+  const submitEmail = handleSubmit(({ email }) => linkRequest.runAction(email));
 
   return (
     <View className="gap-2.5">

@@ -30,7 +30,7 @@ export function PasswordStep({ initialEmail, onUseLink }: PasswordStepProps): Re
     defaultValues: { email: initialEmail, password: '' },
   });
   const signIn = useAsyncAction(account.signInWithPassword);
-  const submitForm = handleSubmit(({ email, password }) => signIn.run(email, password));
+  const submitForm = handleSubmit(({ email, password }) => signIn.runAction(email, password));
 
   return (
     <View>

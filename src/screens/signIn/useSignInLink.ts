@@ -15,7 +15,7 @@ export function useSignInLink(): AsyncAction<[token: string]> {
   const consumeToken = useEffectEvent((linkToken: string) => {
     // Clearing the parameter lets the same link be opened again after a connection failure.
     navigation.setParams({ token: undefined });
-    void signIn.run(linkToken);
+    void signIn.runAction(linkToken);
   });
   useEffect(() => {
     if (token) consumeToken(token);

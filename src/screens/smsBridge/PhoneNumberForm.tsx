@@ -32,7 +32,7 @@ export function PhoneNumberForm({ initialText, onSubmit }: PhoneNumberFormProps)
   });
   const parsedNumber = parsePhoneNumber(useWatch({ control, name: 'phoneNumber' }), region);
   const codeRequest = useAsyncAction(onSubmit);
-  const submitNumber = handleSubmit(({ phoneNumber }) => codeRequest.run(phoneNumber));
+  const submitNumber = handleSubmit(({ phoneNumber }) => codeRequest.runAction(phoneNumber));
 
   return (
     <View className="gap-3">

@@ -21,8 +21,8 @@ export function VoiceBlockCard({ conversationId, modelId }: VoiceBlockCardProps)
       modelId={modelId}
       guard={{
         blockReason: notice?.type === 'blocked' ? notice.reason : null,
-        resubmitRequest: ({ prepare, options }) =>
-          Promise.resolve(prepare?.()).then(() => voice.resendTranscript(options), reportError),
+        resubmitRequest: ({ prepareSend, options }) =>
+          Promise.resolve(prepareSend?.()).then(() => voice.resendTranscript(options), reportError),
         dismissBlock: voice.dismissNotice,
       }}
     />

@@ -74,7 +74,7 @@ export async function createAccountService(context: AccountContext): Promise<Acc
   // A backup restored on another phone has the account but not its token.
   if (sessionToken === null) handleUnauthorized();
   scheduleRollover(context, store);
-  void refreshTask.run();
+  void refreshTask.runTask();
 
   return {
     store,
@@ -84,7 +84,7 @@ export async function createAccountService(context: AccountContext): Promise<Acc
     handleUnauthorized,
     applyBalance: updateAccount,
     applyAccount,
-    refreshAccount: refreshTask.run,
+    refreshAccount: refreshTask.runTask,
     continueOffline: () => store.setState({ ...SIGNED_OUT_STATE, status: 'local' }),
     async requestSignInLink(email) {
       await readResponse(api.POST('/auth/magic-link', { body: { email } }));

@@ -7,7 +7,7 @@ import { AppError, toFailure } from '@/types/AppError';
 import type { ServiceContext } from '../ServiceContext';
 import type { AccountService } from './AccountService';
 import type { DeviceService, DeviceState } from './DeviceService';
-import { onAccountChange } from './onAccountChange';
+import { subscribeToAccountChange } from './subscribeToAccountChange';
 
 // The countdown uses this instead of the server's expiresAt, which a wrong device clock would shift.
 const PAIRING_CODE_LIFETIME_MS = 10 * 60_000;
@@ -22,7 +22,7 @@ export function createDeviceService(
 ): DeviceService {
   const { api } = account;
   const store = createStore<DeviceState>(() => INITIAL_STATE);
-  onAccountChange(context, account, () => store.setState(INITIAL_STATE));
+  subscribeToAccountChange(context, account, () => store.setState(INITIAL_STATE));
 
   function getDevicesExcept(isExcluded: (device: DeviceToken) => boolean): DeviceToken[] {
     return (store.getState().devices ?? []).filter((device) => !isExcluded(device));

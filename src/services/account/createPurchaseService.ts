@@ -8,7 +8,7 @@ import { toFailure, type Failure } from '@/types/AppError';
 import type { AccountService } from './AccountService';
 import { createReceiptQueue } from './createReceiptQueue';
 import type { SyncTaskContext } from './createSyncTask';
-import { onAccountChange } from './onAccountChange';
+import { subscribeToAccountChange } from './subscribeToAccountChange';
 import type { PurchaseService } from './PurchaseService';
 
 const PAYMENT_FAILED: Checkout = { status: 'failed', failure: { code: 'payment_failed' } };
@@ -122,7 +122,7 @@ export function createPurchaseService(
   }
 
   context.onDispose(billing.subscribe((receipt) => void submitReceipts([receipt])));
-  onAccountChange(context, account, () => {
+  subscribeToAccountChange(context, account, () => {
     store.setState({ history: [], checkout: null });
     void submitReceipts();
   });

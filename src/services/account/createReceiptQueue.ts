@@ -66,7 +66,7 @@ export function createReceiptQueue(
   return {
     submitReceipts(receipts = []) {
       receipts.forEach(addReceipt);
-      return submitTask.run();
+      return submitTask.runTask();
     },
   };
 }

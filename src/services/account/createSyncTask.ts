@@ -11,7 +11,7 @@ export type SyncTaskContext = Pick<ServiceContext, 'networkState' | 'onDispose'>
 
 export interface SyncTask {
   /** Resolves once an attempt that started after this call has ended. Never rejects. */
-  run(): Promise<void>;
+  runTask(): Promise<void>;
 }
 
 /**
@@ -40,12 +40,12 @@ export function createSyncTask(
       if (disposal.signal.aborted) return;
       // Logs anything but an AppError, which is the expected result of a bad connection.
       toFailure(error);
-      retryTimer = setTimeout(run, retryDelayMs);
+      retryTimer = setTimeout(runTask, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
   }
 
-  function run(): Promise<void> {
+  function runTask(): Promise<void> {
     if (!isAttemptQueued) {
       isAttemptQueued = true;
       lastAttempt = lastAttempt.then(runAttempt);
@@ -54,10 +54,10 @@ export function createSyncTask(
   }
 
   const unsubscribeNetwork = networkState.subscribe((state, previousState) => {
-    if (state.isOnline && !previousState.isOnline) void run();
+    if (state.isOnline && !previousState.isOnline) void runTask();
   });
   const unsubscribeLifecycle = adapters.lifecycle.subscribe((event) => {
-    if (event === 'foreground') void run();
+    if (event === 'foreground') void runTask();
   });
   context.onDispose(() => {
     disposal.abort();
@@ -68,5 +68,5 @@ export function createSyncTask(
     return lastAttempt;
   });
 
-  return { run };
+  return { runTask };
 }

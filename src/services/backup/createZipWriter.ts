@@ -10,7 +10,7 @@ export interface ZipWriter {
   addText(name: string, text: string): Promise<void>;
   /** Returns false if `sourcePath` does not exist. */
   addFile(name: string, sourcePath: string): Promise<boolean>;
-  finish(): Promise<void>;
+  finishArchive(): Promise<void>;
 }
 
 const CHUNK_BYTES = 1_000_000;
@@ -67,7 +67,7 @@ export function createZipWriter(files: FileSystem, path: string): ZipWriter {
       entry.push(new Uint8Array(), true);
       return true;
     },
-    async finish() {
+    async finishArchive() {
       zip.end();
       await flushChunks(0);
     },

@@ -103,6 +103,6 @@ export async function exportArchive(
     onProgress((index + 1) / ids.length);
   }
   await zip.addText(MANIFEST_PATH, JSON.stringify(manifest, null, 2));
-  await zip.finish();
+  await zip.finishArchive();
   return { conversationCount: manifest.conversationIds.length };
 }

@@ -3,13 +3,13 @@ import { z } from 'zod';
 
 import type { Preset } from '@/types/conversation';
 
-export const MAX_PRESET_NAME_LENGTH = 60;
-export const MAX_SYSTEM_PROMPT_LENGTH = 8000;
+export const MAX_NAME_CHARACTER_COUNT = 60;
+export const MAX_PROMPT_CHARACTER_COUNT = 8000;
 
 /** The rules for the preset form and for the service. */
 export const presetInputSchema = z.object({
-  name: z.string().trim().min(1).max(MAX_PRESET_NAME_LENGTH),
-  systemPrompt: z.string().trim().min(1).max(MAX_SYSTEM_PROMPT_LENGTH),
+  name: z.string().trim().min(1).max(MAX_NAME_CHARACTER_COUNT),
+  systemPrompt: z.string().trim().min(1).max(MAX_PROMPT_CHARACTER_COUNT),
 });
 
 export type PresetInput = z.infer<typeof presetInputSchema>;

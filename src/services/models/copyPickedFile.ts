@@ -1,7 +1,7 @@
 import type { FileSystem } from '@/adapters/FileSystem';
 import type { PickedFile } from '@/adapters/Pickers';
 
-import { MODELS_DIRECTORY } from './modelFiles';
+import { MODELS_DIRECTORY } from './modelRecords';
 import { writeWithSpaceCheck } from './writeWithSpaceCheck';
 
 /** Copies a file into the model directory. A failed copy is deleted, because it cannot be resumed. */

@@ -17,7 +17,7 @@ import {
   MODELS_DIRECTORY,
   updateFile,
   updateModel,
-} from './modelFiles';
+} from './modelRecords';
 import { reconcileModels } from './reconcileModels';
 
 export type LocalModelContext = Pick<

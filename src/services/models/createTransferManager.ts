@@ -7,7 +7,7 @@ import type { ModelFile } from '@/types/localModel';
 import { copyPickedFile } from './copyPickedFile';
 import { downloadWithRetries } from './download/downloadWithRetries';
 import { installModelFile } from './installModelFile';
-import { findFile, getPartialPath, updateFile } from './modelFiles';
+import { findFile, getPartialPath, updateFile } from './modelRecords';
 
 /** Runs at most one transfer per file. Outcomes go to the stores. */
 export interface TransferManager {

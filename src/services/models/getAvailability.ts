@@ -3,7 +3,7 @@ import { isFreeOnOpenRouter } from '@/services/providers/openrouter/isFreeOnOpen
 import type { Account } from '@/types/account';
 import type { Availability, Model, UnavailableReason } from '@/types/model';
 
-import { getMemoryFit } from './memoryFit';
+import { getMemoryFit } from './getMemoryFit';
 
 /** Everything besides the model that decides whether it can be used. */
 export interface AccessState {

@@ -5,7 +5,7 @@ import type { ModelFile } from '@/types/localModel';
 
 import { assertVisionProjector, describeModel } from './gguf/describeModel';
 import { readGgufMetadata } from './gguf/readGgufMetadata';
-import { getPartialPath, updateFile, updateModel } from './modelFiles';
+import { getPartialPath, updateFile, updateModel } from './modelRecords';
 
 /** Verifies the partial file, and saves its size and what its header says. */
 async function verifyFile(files: FileSystem, store: LocalModelStore, file: ModelFile) {

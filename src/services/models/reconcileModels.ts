@@ -8,7 +8,7 @@ import {
   MODELS_DIRECTORY,
   updateFile,
   updateModel,
-} from './modelFiles';
+} from './modelRecords';
 
 function getLaunchStatus(file: ModelFile, sizeOnDisk: number | null): ModelFileStatus {
   if (sizeOnDisk !== null && sizeOnDisk === file.bytes) return { state: 'ready' };

@@ -50,12 +50,12 @@ export function startListingSync(
 
   context.onDispose(
     account.store.subscribe((state, previous) => {
-      if (state.status !== previous.status) void task.run();
+      if (state.status !== previous.status) void task.runTask();
     }),
   );
-  void task.run();
+  void task.runTask();
   return () => {
     isRequested = true;
-    return task.run();
+    return task.runTask();
   };
 }

@@ -1,7 +1,7 @@
 import type { LocalModel } from '@/types/localModel';
 import { CAPABILITIES, type Capability, type Model } from '@/types/model';
 
-import { getMemoryFit } from './memoryFit';
+import { getMemoryFit } from './getMemoryFit';
 
 const DEFAULT_CONTEXT_TOKENS = 8192;
 const LOW_MEMORY_CONTEXT_TOKENS = 4096;

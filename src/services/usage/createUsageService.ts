@@ -14,7 +14,7 @@ import type { UsageEvent } from '@/types/usage';
 
 import type { AccountService } from '../account/AccountService';
 import { createSyncTask, type SyncTaskContext } from '../account/createSyncTask';
-import { onAccountChange } from '../account/onAccountChange';
+import { subscribeToAccountChange } from '../account/subscribeToAccountChange';
 import type { ServiceContext } from '../ServiceContext';
 import { getUtcOffsetMinutes, readDailyUsage, USAGE_DAY_COUNT } from './dailyUsage';
 import type { UsageService, UsageState } from './UsageService';
@@ -77,10 +77,10 @@ export function createUsageService(
 
   async function syncEvents(): Promise<void> {
     await updatePendingEventCount().catch(toFailure);
-    await uploadTask.run();
+    await uploadTask.runTask();
   }
 
-  onAccountChange(context, account, () => void syncEvents());
+  subscribeToAccountChange(context, account, () => void syncEvents());
   void syncEvents();
 
   return {

@@ -11,9 +11,9 @@ const SILENT_ERROR_CODES = ['no-speech', 'speech-timeout', 'aborted', 'client', 
 export type ListenResult = { transcript: string } | { notice: Notice | null };
 
 export interface Listener {
-  listen(signal: AbortSignal): Promise<ListenResult>;
+  captureUtterance(signal: AbortSignal): Promise<ListenResult>;
   /** Ends the current utterance and keeps what was heard. */
-  finish(): void;
+  finishUtterance(): void;
   hasPermission(): Promise<boolean>;
   downloadLanguage(): Promise<void>;
 }
@@ -62,16 +62,16 @@ export function createListener(
         onInputEnd: () => publishState({ phase: 'transcribing', level: 0 }),
       },
     );
-    const { abort, result } = recognition;
-    signal.addEventListener('abort', abort);
+    const { abortRecognition, result } = recognition;
+    signal.addEventListener('abort', abortRecognition);
     const { transcript, errorCode } = await result;
-    signal.removeEventListener('abort', abort);
+    signal.removeEventListener('abort', abortRecognition);
     recognition = null;
     const isComplete = transcript !== '' && errorCode !== 'interrupted';
     return isComplete ? { transcript } : { notice: getNotice(errorCode, plan) };
   }
 
-  async function listen(signal: AbortSignal): Promise<ListenResult> {
+  async function captureUtterance(signal: AbortSignal): Promise<ListenResult> {
     const plan = await createPlan();
     // On Android even a request for a granted permission can pause the activity, so check first.
     const isGranted =
@@ -85,8 +85,8 @@ export function createListener(
   }
 
   return {
-    listen,
-    finish: () => recognition?.finish(),
+    captureUtterance,
+    finishUtterance: () => recognition?.finishUtterance(),
     hasPermission: async () => recognizer.hasPermission((await createPlan()).isOnDevice),
     downloadLanguage: async () => recognizer.downloadLanguage((await createPlan()).language),
   };

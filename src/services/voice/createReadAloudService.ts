@@ -12,7 +12,7 @@ export function createReadAloudService(speaker: Speaker): ReadAloudService {
     const queue = speaker.openQueue();
     store.setState({ messageId });
     const { sentences } = splitSentences(`${toSpeechText(markdown)}\n`);
-    sentences.forEach((sentence) => queue.add(sentence));
+    sentences.forEach((sentence) => queue.enqueueText(sentence));
     try {
       await queue.waitUntilSpoken();
     } finally {
@@ -20,5 +20,5 @@ export function createReadAloudService(speaker: Speaker): ReadAloudService {
     }
   }
 
-  return { store, readMessage, stopReading: speaker.stop };
+  return { store, readMessage, stopReading: speaker.stopSpeaking };
 }

@@ -10,7 +10,7 @@ import { getBaseLanguage, getLanguageName, needsNetwork, resolveVoice } from './
 
 export interface SpeechQueue {
   /** Speaks `text` after the texts before it, in the chosen language unless `language` differs from it. */
-  add(text: string, language?: string): void;
+  enqueueText(text: string, language?: string): void;
   /** Resolves when every added text is spoken or the queue is stopped. */
   waitUntilSpoken(): Promise<void>;
 }
@@ -24,7 +24,7 @@ export interface Speaker {
   openQueue(): SpeechQueue;
   /** Speaks a sample sentence in the chosen voice. */
   speakSample(): Promise<void>;
-  stop(): Promise<void>;
+  stopSpeaking(): Promise<void>;
 }
 
 export function createSpeaker({
@@ -36,7 +36,7 @@ export function createSpeaker({
 }: ServiceContext): Speaker {
   const { synthesizer, configurePlayback } = adapters.speech;
   const store = createStore<{ voices: DeviceVoice[] | null }>(() => ({ voices: null }));
-  let currentQueue: { cancel(): void } | null = null;
+  let currentQueue: { cancelSpeech(): void } | null = null;
 
   // Android can reject, or answer with no voices, while its engine starts.
   async function loadVoices(): Promise<DeviceVoice[]> {
@@ -60,7 +60,12 @@ export function createSpeaker({
     const voice = resolveVoice(usableVoices, language, voiceId);
     try {
       configurePlayback();
-      await synthesizer.speak({ text, language, voiceId: voice?.identifier, rate: speechRate });
+      await synthesizer.speakUtterance({
+        text,
+        language,
+        voiceId: voice?.identifier,
+        rate: speechRate,
+      });
     } catch (cause) {
       throw new AppError('speech_failed', `Speech synthesis failed for language ${language}`, {
         cause,
@@ -68,22 +73,22 @@ export function createSpeaker({
     }
   }
 
-  async function stop(): Promise<void> {
+  async function stopSpeaking(): Promise<void> {
     if (!currentQueue) return;
-    currentQueue.cancel();
+    currentQueue.cancelSpeech();
     currentQueue = null;
-    await synthesizer.stop();
+    await synthesizer.stopSpeaking();
   }
 
   function openQueue(): SpeechQueue {
     // iOS fires no callback for a voice that was uninstalled, so each queue reads the list again.
-    const voicesLoaded = stop().then(loadVoices);
+    const voicesLoaded = stopSpeaking().then(loadVoices);
     let tail: Promise<unknown> = voicesLoaded;
     let failure: unknown = null;
     let isCancelled = false;
     const cancelled = new Promise<void>((resolve) => {
       currentQueue = {
-        cancel() {
+        cancelSpeech() {
           isCancelled = true;
           resolve();
         },
@@ -91,7 +96,7 @@ export function createSpeaker({
     });
 
     return {
-      add(text, language) {
+      enqueueText(text, language) {
         for (const part of splitAtLength(text, synthesizer.maxInputLength)) {
           tail = tail
             .then(async () => {
@@ -115,7 +120,7 @@ export function createSpeaker({
     const queue = openQueue();
     // A voice pronounces its own language's name, and numbers, correctly in any language.
     const untranslatedSample = `${getLanguageName(language)}. 1, 2, 3, 4, 5.`;
-    queue.add(
+    queue.enqueueText(
       isTranslated(language)
         ? i18n.t('voice:settings.sample', { lng: language })
         : untranslatedSample,
@@ -123,6 +128,6 @@ export function createSpeaker({
     return queue.waitUntilSpoken();
   }
 
-  onDispose(stop);
-  return { store, loadVoices, openQueue, speakSample, stop };
+  onDispose(stopSpeaking);
+  return { store, loadVoices, openQueue, speakSample, stopSpeaking };
 }

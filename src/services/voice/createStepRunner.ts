@@ -38,7 +38,7 @@ export function createStepRunner(
 
   async function runListenStep(signal: AbortSignal): Promise<Step> {
     store.setState({ failedReplyId: null });
-    const result = await listener.listen(signal);
+    const result = await listener.captureUtterance(signal);
     if ('transcript' in result) return { type: 'send', text: result.transcript };
     return result.notice ? { type: 'report', notice: result.notice } : { type: 'idle' };
   }
@@ -76,7 +76,7 @@ export function createStepRunner(
     const { reply, queue } = spokenReply;
     const locale = getAnnouncementLocale();
     for (const { fileName } of reply.artifacts) {
-      queue.add(i18n.t('voice:fileReady', { fileName, lng: locale }), locale);
+      queue.enqueueText(i18n.t('voice:fileReady', { fileName, lng: locale }), locale);
     }
     const failedReplyId = reply.failure ? reply.id : null;
     store.setState({ phase: 'speaking', artifacts: reply.artifacts, failedReplyId });
@@ -89,7 +89,10 @@ export function createStepRunner(
     store.setState({ phase: 'idle', level: 0, notice });
     const locale = getAnnouncementLocale();
     const queue = speaker.openQueue();
-    queue.add(describeNotice(i18n, locale, notice, preferences.getState().language), locale);
+    queue.enqueueText(
+      describeNotice(i18n, locale, notice, preferences.getState().language),
+      locale,
+    );
     // The notice is on screen, and a failure to speak it must not replace it.
     await queue.waitUntilSpoken().catch(console.warn);
     return { type: 'idle' };

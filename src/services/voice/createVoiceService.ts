@@ -50,7 +50,7 @@ export function createVoiceService(
   function pauseSession(): void {
     controller.abort();
     isSuspended = false;
-    currentRun = Promise.all([currentRun, speaker.stop()]).then(() => undefined);
+    currentRun = Promise.all([currentRun, speaker.stopSpeaking()]).then(() => undefined);
     store.setState({ phase: 'idle', level: 0 });
   }
 
@@ -81,7 +81,7 @@ export function createVoiceService(
       case 'speaking':
         return stopReplyThen({ type: 'listen' });
       case 'listening':
-        return listener.finish();
+        return listener.finishUtterance();
       case 'transcribing':
       case 'thinking':
         return stopReplyThen({ type: 'idle' });

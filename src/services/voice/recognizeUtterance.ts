@@ -20,8 +20,8 @@ export interface RecognitionCallbacks {
 export interface Recognition {
   /** Resolves once the microphone is closed. */
   result: Promise<RecognitionResult>;
-  finish(): void;
-  abort(): void;
+  finishUtterance(): void;
+  abortRecognition(): void;
 }
 
 /** Listens to one utterance. A pause after speech finishes it, and so does silence from the start. */
@@ -53,27 +53,27 @@ export function recognizeUtterance(
     isEnding = true;
     restartTimer(() => {
       close();
-      session.abort();
+      session.abortRecognition();
     }, END_TIMEOUT_MS);
   }
 
-  function finish(): void {
+  function finishUtterance(): void {
     if (isEnding) return;
     awaitEnd();
     callbacks.onInputEnd();
-    session.stop();
+    session.stopRecording();
   }
 
-  function abort(): void {
+  function abortRecognition(): void {
     awaitEnd();
-    session.abort();
+    session.abortRecognition();
   }
 
   function handleTranscript(transcript: string): void {
     if (!transcript || transcript === outcome.transcript) return;
     outcome.transcript = transcript;
     callbacks.onTranscript(transcript);
-    if (!isEnding) restartTimer(finish, PAUSE_TIMEOUT_MS);
+    if (!isEnding) restartTimer(finishUtterance, PAUSE_TIMEOUT_MS);
   }
 
   function handleEvent(event: RecognitionEvent): void {
@@ -92,7 +92,7 @@ export function recognizeUtterance(
     }
   }
 
-  const session = recognizer.start(options, handleEvent);
-  restartTimer(abort, SILENCE_TIMEOUT_MS);
-  return { result, finish, abort };
+  const session = recognizer.startRecognition(options, handleEvent);
+  restartTimer(abortRecognition, SILENCE_TIMEOUT_MS);
+  return { result, finishUtterance, abortRecognition };
 }

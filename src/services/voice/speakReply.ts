@@ -45,7 +45,7 @@ export async function speakReply({
     const speechText = toSpeechText(markdown) + (isComplete ? '\n' : '');
     const newSentences = splitSentences(speechText).sentences.slice(queuedCount);
     queuedCount += newSentences.length;
-    newSentences.forEach((sentence) => queue.add(sentence));
+    newSentences.forEach((sentence) => queue.enqueueText(sentence));
     store.setState({ answer: speechText.trim(), phase: queuedCount > 0 ? 'speaking' : 'thinking' });
   }
 

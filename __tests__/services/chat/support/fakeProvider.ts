@@ -7,8 +7,8 @@ export type ScriptStep = ReplyEvent | Error;
 
 /** A stream that stays open until the test ends it. It ignores the abort signal. */
 export interface OpenStream {
-  write(...steps: ScriptStep[]): void;
-  end(): void;
+  writeEvents(...steps: ScriptStep[]): void;
+  endReply(): void;
 }
 
 export interface FakeProvider extends Provider {
@@ -46,11 +46,11 @@ function createStream(): OpenStream & { events: AsyncIterable<ReplyEvent> } {
 
   return {
     events: readEvents(),
-    write(...newSteps) {
+    writeEvents(...newSteps) {
       steps.push(...newSteps);
       resumeReader();
     },
-    end() {
+    endReply() {
       hasEnded = true;
       resumeReader();
     },
@@ -69,8 +69,8 @@ export function createFakeProvider(): FakeProvider {
     },
     queueReply(...steps) {
       const stream = provider.queueOpenStream();
-      stream.write(...steps);
-      stream.end();
+      stream.writeEvents(...steps);
+      stream.endReply();
     },
     async *streamReply(request, signal) {
       provider.requests.push(request);

@@ -1,7 +1,7 @@
 import type {
   Llama,
   LlamaCompletionParams,
-  LlamaCompletionResult,
+  CompletionOutput,
   LlamaContext,
   LlamaContextParams,
   LlamaOutput,
@@ -13,10 +13,10 @@ export interface FakeCompletion {
   stopCount: number;
   isSettled: boolean;
   /** Delivers a token callback. Values are cumulative, as in llama.rn. */
-  emit(output: LlamaOutput): void;
+  emitToken(output: LlamaOutput): void;
   /** Resolves with the last output and an end-of-sequence stop, or as interrupted after a stop. */
-  finish(result?: Partial<LlamaCompletionResult>): void;
-  fail(error: Error): void;
+  resolveCompletion(result?: Partial<CompletionOutput>): void;
+  rejectCompletion(error: Error): void;
 }
 
 export interface FakeLlama extends Llama {
@@ -36,21 +36,21 @@ export interface FakeLlama extends Llama {
 function startCompletion(
   params: LlamaCompletionParams,
   onToken: (output: LlamaOutput) => void,
-): { completion: FakeCompletion; result: Promise<LlamaCompletionResult> } {
+): { completion: FakeCompletion; result: Promise<CompletionOutput> } {
   let completion!: FakeCompletion;
   let lastOutput: LlamaOutput = {};
   let tokenCount = 0;
-  const result = new Promise<LlamaCompletionResult>((resolve, reject) => {
+  const result = new Promise<CompletionOutput>((resolve, reject) => {
     completion = {
       params,
       stopCount: 0,
       isSettled: false,
-      emit(output) {
+      emitToken(output) {
         lastOutput = output;
         tokenCount++;
         onToken(output);
       },
-      finish(overrides) {
+      resolveCompletion(overrides) {
         const interrupted = completion.stopCount > 0;
         completion.isSettled = true;
         resolve({
@@ -64,7 +64,7 @@ function startCompletion(
           ...overrides,
         });
       },
-      fail(error) {
+      rejectCompletion(error) {
         completion.isSettled = true;
         reject(error);
       },
@@ -89,7 +89,7 @@ function createFakeContext(llama: FakeLlama, params: LlamaContextParams): LlamaC
     async stopCompletion() {
       if (!currentCompletion) return;
       currentCompletion.stopCount++;
-      if (llama.finishesOnStop) currentCompletion.finish();
+      if (llama.finishesOnStop) currentCompletion.resolveCompletion();
     },
     countChatTokens: async (chat) => Math.ceil(JSON.stringify(chat).length / 4),
     initMultimodal: async () => llama.isProjectorAccepted,

@@ -5,7 +5,7 @@ import { createLocalModelService } from '@/services/models/createLocalModelServi
 import { createModelCatalog } from '@/services/models/createModelCatalog';
 import type { LocalModelService } from '@/services/models/LocalModelService';
 import type { ModelCatalog } from '@/services/models/ModelCatalog';
-import { findModel } from '@/services/models/modelFiles';
+import { findModel } from '@/services/models/modelRecords';
 import { DISCONNECTED_OLLAMA_STATE } from '@/store/ollamaStore';
 import type { DownloadSource, LocalModel, ModelFileStatus } from '@/types/localModel';
 

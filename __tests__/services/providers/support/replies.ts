@@ -42,15 +42,20 @@ export interface RecordedReply {
   hasEnded: boolean;
   /** Rejects if the stream throws anything but an AppError. */
   completion: Promise<RecordedReply>;
-  stop(): void;
+  stopReply(): void;
 }
 
 export function recordEvents(
   openStream: (signal: AbortSignal) => AsyncIterable<ReplyEvent>,
 ): RecordedReply {
   const controller = new AbortController();
-  const stop = (): void => controller.abort();
-  const reply = { events: [], failure: null, hasEnded: false, stop } as unknown as RecordedReply;
+  const stopReply = (): void => controller.abort();
+  const reply = {
+    events: [],
+    failure: null,
+    hasEnded: false,
+    stopReply,
+  } as unknown as RecordedReply;
 
   async function readStream(): Promise<RecordedReply> {
     try {
@@ -63,7 +68,7 @@ export function recordEvents(
     return reply;
   }
 
-  registerCleanup(stop);
+  registerCleanup(stopReply);
   reply.completion = readStream();
   return reply;
 }

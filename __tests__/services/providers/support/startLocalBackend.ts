@@ -17,18 +17,21 @@ function emitScript(script: ReplyScript, completion: FakeCompletion): void {
   const { chunkLengths, ending } = script;
   const reasoning_content = script.reasoning.join('');
   for (const value of getCumulativeValues(script.reasoning, chunkLengths)) {
-    completion.emit({ reasoning_content: value });
+    completion.emitToken({ reasoning_content: value });
   }
   for (const content of getCumulativeValues(script.text, chunkLengths)) {
-    completion.emit({ reasoning_content, content });
+    completion.emitToken({ reasoning_content, content });
   }
   for (const value of getCumulativeValues(script.callArguments, chunkLengths)) {
     const call = { name: 'create_file', arguments: value };
-    completion.emit({ tool_calls: [{ type: 'function', function: call }] });
+    completion.emitToken({ tool_calls: [{ type: 'function', function: call }] });
   }
-  if (ending === 'error') completion.fail(new Error('crash'));
+  if (ending === 'error') completion.rejectCompletion(new Error('crash'));
   else if (ending !== 'stall') {
-    completion.finish({ tokens_predicted: script.outputTokens, stopped_eos: ending === 'stop' });
+    completion.resolveCompletion({
+      tokens_predicted: script.outputTokens,
+      stopped_eos: ending === 'stop',
+    });
   }
 }
 

@@ -20,7 +20,7 @@ export function createLlamaDriver(llama: FakeLlama): LlamaDriver {
   function appendText(completion: FakeCompletion, text: string): void {
     const content = (contentByCompletion.get(completion) ?? '') + text;
     contentByCompletion.set(completion, content);
-    completion.emit({ content });
+    completion.emitToken({ content });
   }
 
   return {
@@ -30,10 +30,10 @@ export function createLlamaDriver(llama: FakeLlama): LlamaDriver {
     async finishCompletion(text) {
       const completion = await waitForCompletion();
       appendText(completion, text);
-      completion.finish();
+      completion.resolveCompletion();
     },
     async failCompletion() {
-      (await waitForCompletion()).fail(new Error('decode failed'));
+      (await waitForCompletion()).rejectCompletion(new Error('decode failed'));
     },
   };
 }

@@ -36,7 +36,7 @@ export async function createVoiceFixture({ hasModel = true } = {}) {
       await waitForPhase('listening');
     },
     async completeTurn(question: string, answer: string): Promise<void> {
-      speech.say(question);
+      speech.recognizeText(question);
       await llama.finishCompletion(answer);
       await waitForPhase('listening');
     },

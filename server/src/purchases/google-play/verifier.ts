@@ -89,7 +89,7 @@ async function findPack(
     statusAt,
     quantity: pack.quantity,
     // Consuming acknowledges the pack too, and lets it be bought again.
-    acknowledge: pack.consumptionState
+    acknowledgePurchase: pack.consumptionState
       ? undefined
       : () => options.client.postAction(`${path}:consume`),
   };
@@ -133,7 +133,7 @@ async function findSubscription(
       expiresAt: isRenewing || state === 'CANCELED' ? expiryTime : min([expiryTime, now]),
       graceExpiresAt: isRenewing ? addHours(expiryTime, RENEWAL_GRACE_HOURS) : null,
     },
-    acknowledge: isAcknowledged ? undefined : () => client.postAction(acknowledgePath),
+    acknowledgePurchase: isAcknowledged ? undefined : () => client.postAction(acknowledgePath),
   };
 }
 

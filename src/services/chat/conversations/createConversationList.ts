@@ -8,7 +8,7 @@ import { reuseUnchanged } from './reuseUnchanged';
 
 export interface ConversationList {
   store: StoreApi<ConversationListState>;
-  refresh(): Promise<void>;
+  refreshList(): Promise<void>;
   loadMore(): Promise<void>;
 }
 
@@ -18,7 +18,7 @@ export function createConversationList(database: Database): ConversationList {
   const store = createStore<ConversationListState>(() => ({ conversations: [], hasMore: false }));
   let limit = LIST_PAGE_SIZE;
 
-  function refresh(): Promise<void> {
+  function refreshList(): Promise<void> {
     return database.read(async (session) => {
       const rowCount = limit;
       const rows = await selectNewestSummaries(session, rowCount + 1);
@@ -33,8 +33,8 @@ export function createConversationList(database: Database): ConversationList {
     const { conversations, hasMore } = store.getState();
     if (!hasMore) return;
     limit = conversations.length + LIST_PAGE_SIZE;
-    await refresh();
+    await refreshList();
   }
 
-  return { store, refresh, loadMore };
+  return { store, refreshList, loadMore };
 }

@@ -25,21 +25,21 @@ export async function createConversationViews(database: Database): Promise<Conve
   ): Promise<void> {
     const refreshes = [...transcripts].map((transcript) => {
       const minSeq = getMinSeq(transcript);
-      return minSeq === undefined ? undefined : transcript.refresh(minSeq);
+      return minSeq === undefined ? undefined : transcript.refreshMessages(minSeq);
     });
     // The caller's write has committed, so a failed read must not be reported as its failure.
-    await Promise.all([...refreshes, list.refresh().catch(console.error)]);
+    await Promise.all([...refreshes, list.refreshList().catch(console.error)]);
   }
 
   function openTranscript(conversationId: string): Transcript {
     const transcript = createTranscript(database, conversationId, unsavedMessages);
     const { store, loadEarlier, revealMessage } = transcript;
     transcripts.add(transcript);
-    void transcript.refresh(0);
+    void transcript.refreshMessages(0);
     return { store, loadEarlier, revealMessage, close: () => void transcripts.delete(transcript) };
   }
 
-  await list.refresh();
+  await list.refreshList();
   return {
     store: list.store,
     loadMore: list.loadMore,

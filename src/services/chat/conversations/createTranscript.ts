@@ -18,7 +18,7 @@ import { reuseIfEqual, reuseUnchanged } from './reuseUnchanged';
 export interface LiveTranscript extends Omit<Transcript, 'close'> {
   conversationId: string;
   /** Reloads the conversation and its messages from `minSeq` on. Never rejects. */
-  refresh(minSeq: number): Promise<void>;
+  refreshMessages(minSeq: number): Promise<void>;
 }
 
 const TRANSCRIPT_PAGE_SIZE = 50;
@@ -72,7 +72,7 @@ export function createTranscript(
     }
   }
 
-  function refresh(minSeq: number): Promise<void> {
+  function refreshMessages(minSeq: number): Promise<void> {
     return updateMessages(async (session, loaded) => {
       const unchanged = loaded.filter((message) => message.seq < minSeq);
       const lastUnchanged = unchanged[unchanged.length - 1];
@@ -104,5 +104,5 @@ export function createTranscript(
     });
   }
 
-  return { conversationId, store, refresh, loadEarlier, revealMessage };
+  return { conversationId, store, refreshMessages, loadEarlier, revealMessage };
 }

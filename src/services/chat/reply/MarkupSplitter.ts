@@ -36,15 +36,15 @@ export class MarkupSplitter {
   private isInCallFence = false;
   private hasEnded = false;
 
-  push(chunk: string): void {
+  pushChunk(chunk: string): void {
     this.pending += chunk;
     while (this.pending !== '' && this.consumeNext());
   }
 
   /** Releases the withheld text. */
-  end(): void {
+  endInput(): void {
     this.hasEnded = true;
-    this.push('');
+    this.pushChunk('');
   }
 
   /** Returns false when the pending text needs more input. */
@@ -54,7 +54,7 @@ export class MarkupSplitter {
 
     const boundaryIndex = this.pending.search(BOUNDARY_PATTERNS[mode.type]);
     if (boundaryIndex !== 0) {
-      this.emit(boundaryIndex === -1 ? this.pending.length : boundaryIndex);
+      this.emitText(boundaryIndex === -1 ? this.pending.length : boundaryIndex);
       return true;
     }
     if (mode.type === 'prose') return this.consumeProseBoundary();
@@ -63,7 +63,7 @@ export class MarkupSplitter {
   }
 
   private consumeCall(scanner: TextCallScanner): boolean {
-    this.pending = this.pending.slice(scanner.consume(this.pending));
+    this.pending = this.pending.slice(scanner.consumeText(this.pending));
     if (!scanner.isComplete) return false;
     this.isInCallFence ||= scanner.source.trimStart().startsWith(CODE_FENCE);
     this.mode = { type: 'prose' };
@@ -89,7 +89,7 @@ export class MarkupSplitter {
     } else if (delimiter.startsWith('`')) {
       this.mode = { type: 'inlineCode', delimiter };
     }
-    this.emit(delimiter.length);
+    this.emitText(delimiter.length);
     return true;
   }
 
@@ -97,7 +97,7 @@ export class MarkupSplitter {
     const match = matchMarker(this.pending);
     if (match?.type === 'partial' && !this.hasEnded) return false;
     if (match?.type === 'reasoningStart' || match?.type === 'reasoningEnd') this.applyMarker(match);
-    else this.emit(1);
+    else this.emitText(1);
     return true;
   }
 
@@ -109,7 +109,7 @@ export class MarkupSplitter {
         ? delimiter === mode.delimiter || delimiter === '\n'
         : this.isAtLineStart && delimiter.startsWith(mode.delimiter);
     if (isClosing) this.mode = { type: 'prose' };
-    this.emit(delimiter.length);
+    this.emitText(delimiter.length);
     return true;
   }
 
@@ -140,7 +140,7 @@ export class MarkupSplitter {
   }
 
   /** Moves `length` pending characters to the answer or to the reasoning. */
-  private emit(length: number): void {
+  private emitText(length: number): void {
     const chunk = this.pending.slice(0, length);
     this.pending = this.pending.slice(length);
 

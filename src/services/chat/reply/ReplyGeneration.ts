@@ -91,7 +91,7 @@ export class ReplyGeneration {
   }
 
   /** Resolves when the reply is complete or `host.signal` has aborted, and rejects on a failure. */
-  async run(): Promise<void> {
+  async generateReply(): Promise<void> {
     const round = await this.streamFirstRound();
     const outcome = await this.executeCalls(round, []);
     if (this.host.signal.aborted) return;
@@ -161,14 +161,14 @@ export class ReplyGeneration {
         await host.saveMedia({ kind, mimeType, bytes, prompt, fileName });
         this.mediaCount += 1;
       } else {
-        round.push(event);
+        round.pushEvent(event);
       }
       host.onChange();
     }
     // After a stop, withheld text may be half of a tag, so it is not released.
     const reply = host.signal.aborted
       ? { text: '', reasoning: '', calls: [] }
-      : round.parser.finish();
+      : round.parser.finishReply();
     return { reply, finishReason: round.finishReason };
   }
 

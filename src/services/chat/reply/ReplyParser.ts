@@ -28,9 +28,9 @@ export class ReplyParser {
   private latestCall: ParsedCall | undefined;
   private reasoning = '';
 
-  push(event: OutputEvent): void {
+  pushEvent(event: OutputEvent): void {
     if (event.type === 'text') {
-      this.splitter.push(event.text);
+      this.splitter.pushChunk(event.text);
       this.outputKind = this.splitter.outputKind ?? this.outputKind;
     } else if (event.type === 'reasoning') {
       this.reasoning += event.text;
@@ -57,8 +57,8 @@ export class ReplyParser {
     };
   }
 
-  finish(): ParsedReply {
-    this.splitter.end();
+  finishReply(): ParsedReply {
+    this.splitter.endInput();
     const { text, reasoning } = this.getSnapshot();
     const textCalls = this.splitter.calls.flatMap((call) => decodeTextCall(call.source));
     return { text, reasoning, calls: [...this.callsByIndex.values(), ...textCalls] };

@@ -44,7 +44,7 @@ export class ReplyRound {
     this.phase = getInitialPhase(mediaKind);
   }
 
-  push(event: Exclude<ReplyEvent, { type: 'media' | 'mediaJob' }>): void {
+  pushEvent(event: Exclude<ReplyEvent, { type: 'media' | 'mediaJob' }>): void {
     if (event.type === 'phase') {
       this.phase = event.phase;
       this.progress = event.progress ?? null;
@@ -85,7 +85,7 @@ export class ReplyRound {
     this.outputDurationMs = now - this.firstOutputAt;
     if (this.parser.outputKind === 'reasoning') this.reasoningDurationMs = this.outputDurationMs;
 
-    this.parser.push(event);
+    this.parser.pushEvent(event);
     if (this.parser.outputKind) this.phase = OUTPUT_PHASES[this.parser.outputKind];
     this.progress = null;
   }

@@ -11,7 +11,7 @@ export class TextCallScanner {
   private isEscaped = false;
 
   /** Takes the characters of `text` that belong to the call, and returns their count. */
-  consume(text: string): number {
+  consumeText(text: string): number {
     let index = 0;
     while (index < text.length && !this.isComplete) {
       if (!this.isInString && text[index] === '<') {

@@ -66,8 +66,8 @@ export class ReplyRun {
       signal: input.signal,
       createUuid: () => adapters.device.createUuid(),
       onChange: () => {
-        this.updates.schedule();
-        this.checkpoints.schedule();
+        this.updates.scheduleCall();
+        this.checkpoints.scheduleCall();
       },
       onMediaJob: (jobId) => {
         this.jobId = jobId;
@@ -96,10 +96,10 @@ export class ReplyRun {
   }
 
   /** Never rejects. An abort ends it at once, without waiting for the provider or for a file. */
-  async complete(): Promise<FinishedReply> {
+  async completeReply(): Promise<FinishedReply> {
     const { signal } = this.input;
     const failure = await Promise.race([
-      this.generation.run().then(
+      this.generation.generateReply().then(
         () => null,
         (error: unknown) => (signal.aborted ? null : toFailure(error)),
       ),

@@ -67,7 +67,7 @@ export function createReplyCommitter(context: ChatContext): CommitReply {
         () => true,
         () => false,
       );
-      if (!isSaved) return retry.schedule();
+      if (!isSaved) return retry.scheduleCall();
       unsavedReplies.delete(reply);
       conversations.unsavedMessages.delete(reply.message.id);
     }

@@ -16,10 +16,10 @@ export interface PreparedReply extends SavedTurn {
 
 export interface ReplyScheduler {
   store: StoreApi<ChatState>;
-  /** Runs `prepare`, which must not reject, and then the reply that it saved. */
+  /** Runs `prepareReply`, which must not reject, and then the reply that it saved. */
   startReply(
     conversationId: string,
-    prepare: () => Promise<PreparedReply | BlockReason>,
+    prepareReply: () => Promise<PreparedReply | BlockReason>,
   ): Promise<SendResult>;
   /** Resolves when the stopped reply is saved. */
   stopReply(conversationId: string): Promise<void>;
@@ -47,7 +47,7 @@ export function createReplyScheduler(context: ChatContext): ReplyScheduler {
 
   async function completeRun(run: ReplyRun): Promise<TranscriptMessage | null> {
     const releaseWakeLock = adapters.lifecycle.acquireWakeLock();
-    const finished = await run.complete();
+    const finished = await run.completeReply();
     releaseWakeLock();
     // The row stays unfinished, so that the next launch resumes its video job.
     if (isDisposing && finished.message.jobId !== null) return null;
@@ -58,7 +58,7 @@ export function createReplyScheduler(context: ChatContext): ReplyScheduler {
     return message;
   }
 
-  const startReply: ReplyScheduler['startReply'] = async (conversationId, prepare) => {
+  const startReply: ReplyScheduler['startReply'] = async (conversationId, prepareReply) => {
     const previousSlot = slots.get(conversationId);
     if (previousSlot && !previousSlot.controller.signal.aborted) {
       const failure = { code: 'reply_in_progress' } as const;
@@ -79,7 +79,7 @@ export function createReplyScheduler(context: ChatContext): ReplyScheduler {
     }
 
     await previousSlot?.released;
-    const prepared = await prepare();
+    const prepared = await prepareReply();
     if (prepared.type !== 'prepared') {
       releaseSlot();
       return { status: 'blocked', reason: prepared };

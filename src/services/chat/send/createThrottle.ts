@@ -1,6 +1,6 @@
 export interface Throttle {
   /** Runs the callback after the interval, unless a run is already scheduled. */
-  schedule(): void;
+  scheduleCall(): void;
   /** Drops the scheduled run and ignores later calls of `schedule`. */
   close(): void;
 }
@@ -9,7 +9,7 @@ export function createThrottle(callback: () => void, intervalMs: number): Thrott
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
   return {
-    schedule() {
+    scheduleCall() {
       if (isClosed) return;
       timer ??= setTimeout(() => {
         timer = undefined;

@@ -52,7 +52,7 @@ export async function readTurn(
   const conversation = await requireConversation(session, conversationId);
   const input = await readInput(session, action);
   if (input?.text.trim() === '' && input.attachments.length === 0) {
-    throw new AppError('message_empty', 'Message has no text and no attachment');
+    throw new AppError('text_required', 'Message has no text and no attachment');
   }
   const lastMessageId = await findLastMessageId(session, conversationId, action);
   const path = lastMessageId === null ? [] : await selectMessagePath(session, lastMessageId);

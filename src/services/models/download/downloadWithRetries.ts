@@ -3,7 +3,7 @@ import { waitForDelay } from '@/services/providers/waitForDelay';
 import type { LocalModelStore, TransferStore } from '@/store/localModelStore';
 import { AppError } from '@/types/AppError';
 
-import { findFile, updateFile } from '../modelFiles';
+import { findFile, updateFile } from '../modelRecords';
 import { receiveFile } from './receiveFile';
 
 /** The delays after consecutive attempts that received nothing. */

@@ -4,7 +4,7 @@ import { AppError } from '@/types/AppError';
 import type { DownloadSource } from '@/types/localModel';
 
 import { assertGgufMagic, MAGIC_BYTE_COUNT } from '../gguf/parseGgufHeader';
-import { getNameFromFileName } from '../modelFiles';
+import { getNameFromFileName } from '../modelRecords';
 import { type Download, openDownload, START_OF_FILE } from './openDownload';
 
 const downloadUrlSchema = z.url({ protocol: /^https?$/ });

@@ -3,7 +3,7 @@ import type { FileSystem } from '@/adapters/FileSystem';
 import { AppError } from '@/types/AppError';
 import type { ModelFile, TransferProgress } from '@/types/localModel';
 
-import { getPartialPath, MODELS_DIRECTORY } from '../modelFiles';
+import { getPartialPath, MODELS_DIRECTORY } from '../modelRecords';
 import { writeWithSpaceCheck } from '../writeWithSpaceCheck';
 import { createProgressReporter } from './createProgressReporter';
 import { type Download, openDownload } from './openDownload';

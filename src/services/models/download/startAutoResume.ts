@@ -3,7 +3,7 @@ import type { LocalModelStore } from '@/store/localModelStore';
 import type { ModelFile } from '@/types/localModel';
 
 import type { TransferManager } from '../createTransferManager';
-import { isLargeDownload, listModelFiles, updateFile } from '../modelFiles';
+import { isLargeDownload, listModelFiles, updateFile } from '../modelRecords';
 
 function isActiveOrInterrupted({ url, status }: ModelFile): boolean {
   const isInterrupted = status.state === 'paused' && status.isInterrupted;

@@ -1,5 +1,5 @@
 import { AppError } from '@/types/AppError';
-import type { ModelMetadata } from '@/types/localModel';
+import type { GgufSummary } from '@/types/localModel';
 import type { Capability } from '@/types/model';
 
 import { getKvBytesPerToken } from '../getKvBytesPerToken';
@@ -40,7 +40,7 @@ function canGenerateText(metadata: GgufMetadata, architecture: string): boolean 
 }
 
 /** Throws an AppError unless the metadata describes a whole chat model. */
-export function describeModel(metadata: GgufMetadata): ModelMetadata {
+export function describeModel(metadata: GgufMetadata): GgufSummary {
   const architecture = getText(metadata, 'general.architecture');
   const splitCount = Number(metadata['split.count'] ?? 1);
   const maxContextTokens = Number(metadata[`${architecture}.context_length`]);

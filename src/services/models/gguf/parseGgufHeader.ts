@@ -26,21 +26,21 @@ export interface GgufHeader {
 
 interface ScalarType {
   byteCount: number;
-  read(view: DataView, offset: number): number | boolean;
+  readValue(view: DataView, offset: number): number | boolean;
 }
 
 const SCALAR_TYPES: Record<number, ScalarType | undefined> = {
-  0: { byteCount: 1, read: (view, offset) => view.getUint8(offset) },
-  1: { byteCount: 1, read: (view, offset) => view.getInt8(offset) },
-  2: { byteCount: 2, read: (view, offset) => view.getUint16(offset, true) },
-  3: { byteCount: 2, read: (view, offset) => view.getInt16(offset, true) },
-  4: { byteCount: 4, read: (view, offset) => view.getUint32(offset, true) },
-  5: { byteCount: 4, read: (view, offset) => view.getInt32(offset, true) },
-  6: { byteCount: 4, read: (view, offset) => view.getFloat32(offset, true) },
-  7: { byteCount: 1, read: (view, offset) => view.getUint8(offset) !== 0 },
-  10: { byteCount: 8, read: (view, offset) => Number(view.getBigUint64(offset, true)) },
-  11: { byteCount: 8, read: (view, offset) => Number(view.getBigInt64(offset, true)) },
-  12: { byteCount: 8, read: (view, offset) => view.getFloat64(offset, true) },
+  0: { byteCount: 1, readValue: (view, offset) => view.getUint8(offset) },
+  1: { byteCount: 1, readValue: (view, offset) => view.getInt8(offset) },
+  2: { byteCount: 2, readValue: (view, offset) => view.getUint16(offset, true) },
+  3: { byteCount: 2, readValue: (view, offset) => view.getInt16(offset, true) },
+  4: { byteCount: 4, readValue: (view, offset) => view.getUint32(offset, true) },
+  5: { byteCount: 4, readValue: (view, offset) => view.getInt32(offset, true) },
+  6: { byteCount: 4, readValue: (view, offset) => view.getFloat32(offset, true) },
+  7: { byteCount: 1, readValue: (view, offset) => view.getUint8(offset) !== 0 },
+  10: { byteCount: 8, readValue: (view, offset) => Number(view.getBigUint64(offset, true)) },
+  11: { byteCount: 8, readValue: (view, offset) => Number(view.getBigInt64(offset, true)) },
+  12: { byteCount: 8, readValue: (view, offset) => view.getFloat64(offset, true) },
 };
 
 function getScalarType(valueType: number): ScalarType {
@@ -52,8 +52,8 @@ function getScalarType(valueType: number): ScalarType {
 
 function readScalar(reader: ByteReader, valueType: number): GgufScalar {
   if (valueType === STRING_TYPE) return reader.readString();
-  const { byteCount, read } = getScalarType(valueType);
-  return read(reader.view, reader.consumeBytes(byteCount));
+  const { byteCount, readValue } = getScalarType(valueType);
+  return readValue(reader.view, reader.consumeBytes(byteCount));
 }
 
 /** Returns an empty array in place of one that exceeds MAX_KEPT_ARRAY_LENGTH. */

@@ -3,8 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { LlamaContext } from '@/adapters/Llama';
 import { getLocalReason } from '@/services/models/getAvailability';
 import type { Prompt } from '@/services/models/LocalModelService';
-import { getMemoryFit } from '@/services/models/memoryFit';
-import { findModel } from '@/services/models/modelFiles';
+import { getMemoryFit } from '@/services/models/getMemoryFit';
+import { findModel } from '@/services/models/modelRecords';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { LocalModelStore } from '@/store/localModelStore';
 import { AppError, type ErrorCode } from '@/types/AppError';
@@ -18,7 +18,7 @@ interface ModelTask {
   signal: AbortSignal;
   onLoadProgress(progress: number): void;
   /** Must settle soon after `signal` aborts, which it also does when the model is unloaded. */
-  run(context: LlamaContext, signal: AbortSignal): Promise<void>;
+  runCompletion(context: LlamaContext, signal: AbortSignal): Promise<void>;
 }
 
 export interface LlamaRuntime {
@@ -88,7 +88,7 @@ export function createLlamaRuntime(
         if (signal.aborted) return;
         const config = getContextConfig(model);
         const context = await acquireContext(config, () => loadWithCrashMarker(config, task));
-        if (!signal.aborted) await task.run(context, signal);
+        if (!signal.aborted) await task.runCompletion(context, signal);
       });
     } finally {
       pendingTasks.delete(pendingTask);

@@ -1,4 +1,4 @@
-import type { LlamaCompletionParams, LlamaCompletionResult, LlamaContext } from '@/adapters/Llama';
+import type { LlamaCompletionParams, CompletionOutput, LlamaContext } from '@/adapters/Llama';
 import { AppError } from '@/types/AppError';
 import type { FinishReason, ReplyRequest } from '@/types/reply';
 
@@ -20,7 +20,7 @@ function toCompletionParams(request: ReplyRequest): LlamaCompletionParams {
   };
 }
 
-function getFinishReason(result: LlamaCompletionResult): FinishReason {
+function getFinishReason(result: CompletionOutput): FinishReason {
   if (!result.stopped_eos && !result.stopping_word) return 'length';
   return result.tool_calls?.length ? 'tool_calls' : 'stop';
 }

@@ -2,7 +2,7 @@ import type { ServiceContext } from '../ServiceContext';
 import type { AccountService } from './AccountService';
 
 /** Calls `listener` after each sign-in and sign-out, until the context is disposed. */
-export function onAccountChange(
+export function subscribeToAccountChange(
   context: Pick<ServiceContext, 'onDispose'>,
   account: Pick<AccountService, 'store'>,
   listener: () => void,

@@ -1,4 +1,4 @@
-import { getMemoryFit } from '@/services/models/memoryFit';
+import { getMemoryFit } from '@/services/models/getMemoryFit';
 
 test.each([
   ['fits', 2.7e9],
