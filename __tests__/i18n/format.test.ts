@@ -4,12 +4,12 @@ import { formatByteSize, getDateSection } from '@/i18n/format';
 import { formatFailureParams } from '@/i18n/formatFailureParams';
 
 test.each([
-  [0, 'en', '0 B'],
-  [7200, 'en', '7 KB'],
-  [999_700, 'en', '1.0 MB'],
-  [310_000_000, 'en', '310 MB'],
-  [42_500_000_000, 'en', '42.5 GB'],
-  [4_400_000_000, 'fr', '4,4 Go'],
+  [0, 'en', '0\u00A0B'],
+  [7200, 'en', '7\u00A0KB'],
+  [999_700, 'en', '1.0\u00A0MB'],
+  [310_000_000, 'en', '310\u00A0MB'],
+  [42_500_000_000, 'en', '42.5\u00A0GB'],
+  [4_400_000_000, 'fr', '4,4\u00A0Go'],
 ])('formats %d bytes in %s as %s', (byteCount, locale, expected) => {
   expect(formatByteSize(byteCount, locale)).toBe(expected);
 });
@@ -27,7 +27,7 @@ test.each([
 test('formats failure parameters by their names', () => {
   const params = { neededBytes: 4_400_000_000, cellCount: 200_000, fileName: 'a.csv' };
   expect(formatFailureParams(params, 'en')).toEqual({
-    neededBytes: '4.4 GB',
+    neededBytes: '4.4\u00A0GB',
     cellCount: '200,000',
     fileName: 'a.csv',
   });

@@ -3,6 +3,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 const FRENCH_BYTE_UNITS = ['o', 'ko', 'Mo', 'Go', 'To'];
+const NO_BREAK_SPACE = '\u00A0';
 const BYTES_PER_KILOBYTE = 1000;
 const GIGABYTE_EXPONENT = 3;
 const DAYS_PER_WEEK = 7;
@@ -24,7 +25,7 @@ export function formatByteSize(byteCount: number, locale: string): string {
     exponent += 1;
   }
   const hasFraction = exponent >= GIGABYTE_EXPONENT || (exponent === 2 && value < 10);
-  return `${formatNumber(value, locale, hasFraction ? 1 : 0)} ${units[exponent]}`;
+  return `${formatNumber(value, locale, hasFraction ? 1 : 0)}${NO_BREAK_SPACE}${units[exponent]}`;
 }
 
 export function formatMoney(amount: number, currency: string, locale: string): string {

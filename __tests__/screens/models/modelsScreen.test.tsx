@@ -95,6 +95,21 @@ test('a paused download completes after Resume', async () => {
   expect(await screen.findByText('Compact 3B')).toBeOnTheScreen();
 });
 
+test('a download offers no Pause during verification', async () => {
+  const adapters = await openModelsTab();
+  const content = createGgufFixture();
+  const headerRead = Promise.withResolvers<Uint8Array>();
+  adapters.files.readBytes = () => headerRead.promise;
+  await submitFileUrl(content);
+
+  await pressButton('Download');
+
+  await screen.findByText('Checking the file…');
+  expect(screen.queryByRole('button', { name: 'Pause model' })).not.toBeOnTheScreen();
+  headerRead.resolve(content);
+  await screen.findByText('Compact 3B');
+});
+
 test('Import from files adds the picked model', async () => {
   const adapters = await openModelsTab();
   adapters.pickers.queueFile('model.gguf', createGgufFixture());

@@ -69,7 +69,7 @@ export function ArtifactCard({ artifact }: { artifact: Artifact }): ReactElement
         {isMissing ? (
           <MissingFileNotice artifact={artifact} />
         ) : (
-          <View className="flex-row flex-wrap gap-x-2">
+          <View className="flex-row flex-wrap gap-x-2 gap-y-1">
             <Button
               size="small"
               label={t('common:open')}

@@ -1,19 +1,19 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/hooks/useFontScale';
 import { createTextTable, measureColumn } from '@/services/artifacts/content/TableData';
+import { GUTTER } from '@/theme/metrics';
 import type { ArtifactPreview } from '@/types/artifact';
 
 const FONT_SIZE = 14;
 const COLUMN_GAP = 12;
 /** In ems. A longer text is truncated, so that the next column stays visible. */
 const MAX_COLUMN_WIDTH = 9;
-/** The gutters of the transcript and the padding of the card. */
-const HORIZONTAL_INSET = 62;
+const ROW_PADDING = 14;
 
 /** Returns the widths of the leading columns that fit `availableWidth`; the first always does. */
 function fitColumns(rows: string[][], availableWidth: number, fontSize: number): number[] {
@@ -35,13 +35,15 @@ interface TablePreviewProps {
 
 export function TablePreview({ preview }: TablePreviewProps): ReactElement {
   const { t } = useTranslation('files');
-  const { width } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  // The initial value suits a phone. In the split view the card is narrower.
+  const [width, setWidth] = useState(windowWidth - 2 * GUTTER);
   const fontScale = useFontScale();
   const { rows, numericColumns, rowCount } = preview;
-  const widths = fitColumns(rows, width - HORIZONTAL_INSET, FONT_SIZE * fontScale);
+  const widths = fitColumns(rows, width - 2 * ROW_PADDING, FONT_SIZE * fontScale);
 
   return (
-    <View>
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {rows.map((row, rowIndex) => (
         <View
           key={rowIndex}

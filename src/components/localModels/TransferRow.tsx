@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile, type IconTileProps } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocalModel } from '@/hooks/useLocalModel';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
@@ -33,8 +34,14 @@ interface FileProps extends TransferRowProps {
   file: ModelFile;
 }
 
-function TransferControls(props: FileProps & { receivedBytes: number }): ReactElement {
-  const { modelId, fileRole, name, file, receivedBytes } = props;
+interface TransferControlsProps extends FileProps {
+  receivedBytes: number;
+  /** False for an import and during verification. */
+  isPausable: boolean;
+}
+
+function TransferControls(props: TransferControlsProps): ReactElement {
+  const { modelId, fileRole, name, file, receivedBytes, isPausable } = props;
   const { t } = useTranslation('models');
   const { localModels } = useServices();
   const reportError = useReportError();
@@ -49,7 +56,7 @@ function TransferControls(props: FileProps & { receivedBytes: number }): ReactEl
 
   return (
     <View className="-mr-1 flex-row">
-      {file.url !== null && state === 'downloading' && (
+      {isPausable && state === 'downloading' && (
         <IconButton
           variant="inset"
           icon="pause"
@@ -92,9 +99,21 @@ function FileTransfer(props: FileProps): ReactElement {
   const { summary, note } = useTransferText(file, progress);
   const { state } = file.status;
   const receivedBytes = progress?.receivedBytes ?? 0;
-  const isMeasurable = file.url !== null && progress?.phase !== 'verifying';
-  const fraction = isMeasurable && file.bytes ? receivedBytes / file.bytes : null;
+  const isDownloadPhase = file.url !== null && progress?.phase !== 'verifying';
+  const fraction = isDownloadPhase && file.bytes ? receivedBytes / file.bytes : null;
   const hasBar = state === 'downloading' || (state === 'paused' && fraction !== null);
+  const hasFailed = state === 'failed';
+  const isSummaryBelow = useIsNarrow() && hasFailed;
+  const summaryText = (
+    <Text
+      role={hasFailed ? 'alert' : undefined}
+      variant="caption"
+      tone={hasFailed ? 'danger' : 'secondary'}
+      isTabular={state === 'downloading'}
+    >
+      {summary}
+    </Text>
+  );
 
   return (
     <View className="gap-2 px-3.5 py-3">
@@ -104,17 +123,11 @@ function FileTransfer(props: FileProps): ReactElement {
           <Text weight="semibold" numberOfLines={2}>
             {name}
           </Text>
-          <Text
-            role={state === 'failed' ? 'alert' : undefined}
-            variant="caption"
-            tone={state === 'failed' ? 'danger' : 'secondary'}
-            isTabular={state === 'downloading'}
-          >
-            {summary}
-          </Text>
+          {!isSummaryBelow && summaryText}
         </View>
-        <TransferControls {...props} receivedBytes={receivedBytes} />
+        <TransferControls {...props} receivedBytes={receivedBytes} isPausable={isDownloadPhase} />
       </View>
+      {isSummaryBelow && summaryText}
       {hasBar && (
         <ProgressBar
           label={t('transfer.progress', { name })}

@@ -55,7 +55,7 @@ export function ModelLoadWarning({
           </Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
         {onChooseModel && (
           <Button
             size="small"

@@ -8,6 +8,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { isSelectable } from '@/services/models/getAvailability';
 import type { PickerItem } from '@/services/models/listPickerItems';
 import type { ColorRole } from '@/theme/colors';
@@ -67,6 +68,7 @@ export function PickerRow({ item, isSelected, onPress }: PickerRowProps): ReactE
   const { t } = useTranslation('models');
   const { model, availability } = item;
   const priceText = usePriceText(model);
+  const isNarrow = useIsNarrow();
   const canSelect = isSelectable(availability);
   const reason =
     !availability.isAvailable && isNotedReason(availability.reason) ? availability.reason : null;
@@ -104,10 +106,16 @@ export function PickerRow({ item, isSelected, onPress }: PickerRowProps): ReactE
           >
             {model.name}
           </Text>
-          {reason && tag}
+          {reason && !isNarrow && tag}
         </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+        <View
+          className={clsx(
+            'flex-row flex-wrap items-center gap-x-2 gap-y-0.5',
+            !isNarrow && 'justify-between',
+          )}
+        >
           <ModelCaption text={sourceText} capabilities={model.capabilities} />
+          {isNarrow && <View className="-my-px">{tag}</View>}
           {reason && <ReasonNote reason={reason} />}
         </View>
         {priceText && (
@@ -116,7 +124,7 @@ export function PickerRow({ item, isSelected, onPress }: PickerRowProps): ReactE
           </Text>
         )}
       </View>
-      {!reason && tag}
+      {!reason && !isNarrow && tag}
       {isSelected && canSelect && <Icon name="check-circle" tone="accent" />}
     </Touchable>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { OllamaStatus } from './OllamaStatus';
 import type { OllamaForm } from './useOllamaForm';
@@ -17,6 +18,7 @@ interface OllamaFieldsProps {
 export function OllamaFields({ form, hasSavedToken }: OllamaFieldsProps): ReactElement {
   const { t } = useTranslation('connections');
   const { translateFailure } = useFormatters();
+  const isNarrow = useIsNarrow();
   const { failure, isTesting } = form;
   const urlError = failure?.code === 'ollama_url_invalid' ? translateFailure(failure) : undefined;
   const tokenError =
@@ -34,8 +36,7 @@ export function OllamaFields({ form, hasSavedToken }: OllamaFieldsProps): ReactE
 
   return (
     <>
-      {/* The field takes the spare width, until the button wraps and fills its own line. */}
-      <View className="flex-row flex-wrap items-start gap-2">
+      <View className={isNarrow ? 'gap-2' : 'flex-row items-start gap-2'}>
         <TextField
           {...inputProps}
           isLabelHidden
@@ -45,7 +46,7 @@ export function OllamaFields({ form, hasSavedToken }: OllamaFieldsProps): ReactE
           value={form.url}
           error={urlError}
           onChangeText={form.changeUrl}
-          className="grow-[99] basis-[200px]"
+          className={isNarrow ? undefined : 'flex-1'}
         />
         <Button
           variant="tinted"
@@ -53,7 +54,6 @@ export function OllamaFields({ form, hasSavedToken }: OllamaFieldsProps): ReactE
           accessibilityLabel={t('ollama.testLabel')}
           isLoading={isTesting}
           onPress={form.testServer}
-          className="grow"
         />
       </View>
       {form.token !== null && (

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { KindTile } from '@/components/artifacts/KindTile';
 import { useArtifactActions } from '@/components/artifacts/useArtifactActions';
@@ -11,12 +11,11 @@ import { getAccessibilityActionProps } from '@/components/ui/getAccessibilityAct
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useServices } from '@/hooks/useServices';
 import type { ListedArtifact } from '@/types/artifact';
-
-/** On a narrower screen the name needs the width, and Share is only in the menu. */
-const MIN_WIDTH_WITH_SHARE = 360;
 
 interface FileRowProps {
   artifact: ListedArtifact;
@@ -28,7 +27,8 @@ interface FileRowProps {
 export function FileRow({ artifact, actions, onOpenMenu }: FileRowProps): ReactElement {
   const { t } = useTranslation(['files', 'common']);
   const { formatByteSize } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useFontScale() > 1;
+  const isNarrow = useIsNarrow();
   const { artifacts } = useServices();
   const { openArtifact, shareArtifact, showArtifactScreen } = useArtifactActions();
   const isMissing = useIsFileMissing(artifact);
@@ -59,7 +59,12 @@ export function FileRow({ artifact, actions, onOpenMenu }: FileRowProps): ReactE
           )}
         </View>
         <View className="flex-1 gap-0.5">
-          <Text weight="semibold" numberOfLines={fontScale > 1 ? 2 : 1} ellipsizeMode="middle">
+          <Text
+            weight="semibold"
+            numberOfLines={hasLargeText ? 2 : 1}
+            // Android supports only `tail` for more than one line.
+            ellipsizeMode={hasLargeText ? 'tail' : 'middle'}
+          >
             {fileName}
           </Text>
           <Text variant="caption" tone={isMissing ? 'warning' : 'secondary'} numberOfLines={1}>
@@ -67,7 +72,7 @@ export function FileRow({ artifact, actions, onOpenMenu }: FileRowProps): ReactE
           </Text>
         </View>
       </Touchable>
-      {!isMissing && width / fontScale >= MIN_WIDTH_WITH_SHARE && (
+      {!isMissing && !isNarrow && (
         <IconButton
           icon="ios-share"
           tone="secondary"

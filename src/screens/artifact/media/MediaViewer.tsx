@@ -7,6 +7,7 @@ import { KindTile } from '@/components/artifacts/KindTile';
 import { Card } from '@/components/ui/Card';
 import { ContentColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useServices } from '@/hooks/useServices';
 import type { ArtifactWithContent } from '@/types/artifact';
 
@@ -14,6 +15,9 @@ import { BottomBar } from '../BottomBar';
 import { UnreadableFile } from '../UnreadableFile';
 import { ImageViewer } from './ImageViewer';
 import { VideoViewer } from './VideoViewer';
+
+/** At a font scale of 1. It cuts the fifth line, which shows that the prompt scrolls. */
+const MAX_PROMPT_HEIGHT = 112;
 
 function AudioViewer({ uri }: { uri: string }): ReactElement {
   return (
@@ -32,6 +36,7 @@ function AudioViewer({ uri }: { uri: string }): ReactElement {
 export function MediaViewer({ artifact }: { artifact: ArtifactWithContent }): ReactElement {
   const { t } = useTranslation('files');
   const uri = useServices().artifacts.getFileUri(artifact);
+  const maxHeight = MAX_PROMPT_HEIGHT * useFontScale();
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) return <UnreadableFile artifact={artifact} />;
 
@@ -42,7 +47,7 @@ export function MediaViewer({ artifact }: { artifact: ArtifactWithContent }): Re
       {artifact.kind === 'video' && <VideoViewer {...viewerProps} />}
       {artifact.kind === 'audio' && <AudioViewer uri={uri} />}
       <BottomBar>
-        <ScrollView tabIndex={0} className="max-h-28" contentContainerClassName="gap-1 py-1">
+        <ScrollView tabIndex={0} style={{ maxHeight }} contentContainerClassName="gap-1 py-1">
           <Text variant="label" tone="secondary" className="uppercase">
             {t('viewer.prompt')}
           </Text>

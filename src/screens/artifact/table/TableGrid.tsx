@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { TableData } from '@/services/artifacts/content/TableData';
@@ -19,6 +19,7 @@ interface TableGridProps {
 
 /** A table with a fixed header. It mounts only the rows and the columns near the viewport. */
 export function TableGrid({ table, label, selection, onSelect }: TableGridProps): ReactElement {
+  const listRef = useRef<FlashListRef<number>>(null);
   const viewportWidth = useContentWidth();
   const { columns, rowNumberWidth, totalWidth } = useTableColumns(table, viewportWidth);
   // The scroll position in viewport widths, so that rows render again once per width scrolled.
@@ -36,6 +37,15 @@ export function TableGrid({ table, label, selection, onSelect }: TableGridProps)
     () => Array.from({ length: table.rowCount - 1 }, (_, index) => index + 1),
     [table],
   );
+
+  // A selection opens the cell's details, which shorten the list and can cover the selected row.
+  function revealSelectedRow(listHeight: number): void {
+    const list = listRef.current;
+    if (!list || !selection || selection.rowIndex === 0) return;
+    const row = list.getLayout(selection.rowIndex - 1);
+    const offset = row ? row.y + row.height - listHeight : 0;
+    if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset });
+  }
 
   const renderRow = (rowIndex: number) => (
     <TableRow
@@ -62,13 +72,19 @@ export function TableGrid({ table, label, selection, onSelect }: TableGridProps)
     >
       <View role="table" aria-label={label} style={{ width: totalWidth }}>
         {renderRow(0)}
-        <FlashList
-          data={bodyRowIndexes}
-          keyExtractor={String}
-          maintainVisibleContentPosition={{ disabled: true }}
-          nestedScrollEnabled
-          renderItem={({ item }) => renderRow(item)}
-        />
+        <View
+          className="flex-1"
+          onLayout={(event) => revealSelectedRow(event.nativeEvent.layout.height)}
+        >
+          <FlashList
+            ref={listRef}
+            data={bodyRowIndexes}
+            keyExtractor={String}
+            maintainVisibleContentPosition={{ disabled: true }}
+            nestedScrollEnabled
+            renderItem={({ item }) => renderRow(item)}
+          />
+        </View>
       </View>
     </ScrollView>
   );
