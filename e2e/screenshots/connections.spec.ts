@@ -3,6 +3,7 @@ import { runCleanups } from '../../__tests__/support/cleanup';
 import { startHttpServer } from '../../__tests__/support/startHttpServer';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
+import { openPicker } from '../support/models';
 import { openKeyScreen, REJECTED_KEY, submitKey, VALID_KEY } from '../support/openRouterKey';
 
 async function testAddress(app: AppDriver, address: string): Promise<void> {
@@ -54,6 +55,29 @@ test('Ollama card connected', async ({ app, page }) => {
   await app.getButton('Remove server').click();
   await expect(page.getByText('Remove this server?')).toBeVisible();
   await app.captureScreen('ollama-remove');
+});
+
+test('Ollama models in the picker', async ({ app, page }) => {
+  const mock = await startMockOllama();
+  mock.models = {
+    'studio:14b': { capabilities: ['completion', 'tools', 'vision'] },
+    'coder:7b-instruct-q4_K_M': { capabilities: ['completion', 'thinking'] },
+  };
+  await app.openTab('Models');
+  await testAddress(app, mock.url);
+  await expect(page.getByText('Connected · 2 models')).toBeVisible();
+  await app.openTab('Chats');
+  const picker = await openPicker(app);
+  await expect(picker.getByText('studio:14b')).toBeVisible();
+  await app.captureScreen('picker-ollama');
+
+  mock.failureStatus = 502;
+  await app.getButton('Close').click();
+  await expect(picker).toBeHidden();
+  await app.getButton(/^(Choose a model|Model: .*)$/).click();
+  await picker.getByRole('tab', { name: 'Ollama' }).click();
+  await expect(picker.getByText('Check server')).toHaveCount(2);
+  await app.captureScreen('picker-ollama-unreachable');
 });
 
 test('OpenRouter key form', async ({ app, page }) => {

@@ -16,9 +16,11 @@ import {
   startScriptedChat,
 } from '../support/files';
 import { expect, test } from '../support/fixtures';
-import { PHONE, SMALL_PHONE } from '../support/screenProfiles';
+import { PHONE, SMALL_PHONE, TABLET } from '../support/screenProfiles';
 
 const PHONES = { profiles: [PHONE, SMALL_PHONE] };
+/** The narrowest window with the split view. */
+const PORTRAIT_TABLET = { ...TABLET, viewport: { width: 768, height: 1024 } };
 /** A development server bundles each document library on first use, and a video job is polled. */
 const FILE_TIMEOUT_MS = 180_000;
 const LONG_NAME = 'third-quarter-business-review-for-the-board-meeting';
@@ -48,10 +50,35 @@ async function switchModel(app: AppDriver, modelName: string): Promise<void> {
   await new ChatDriver(app).pickModel(modelName);
 }
 
+/** Runs in the page. The Files tab's query stays pending until a `rejectFileQuery` event. */
+function installPendingFileQuery(): void {
+  const waitForRejection = () =>
+    new Promise<never>((_, reject) => {
+      addEventListener('rejectFileQuery', () => reject(new Error('disk I/O error')));
+    });
+  function wrapSqlite(simulator: Window['simulator']): void {
+    Object.defineProperty(window, 'simulator', { value: simulator });
+    const { sqlite } = simulator.adapters;
+    const { open } = sqlite;
+    sqlite.open = async () => {
+      const connection = await open();
+      return {
+        ...connection,
+        query: (sql, params) =>
+          /from "artifacts".* limit /.test(sql)
+            ? waitForRejection()
+            : connection.query(sql, params),
+      };
+    };
+  }
+  Object.defineProperty(window, 'simulator', { configurable: true, set: wrapSqlite });
+}
+
 test('spreadsheets', async ({ app, page }) => {
   await startFileChat(app);
   await requestFile(app, 'xlsx', 'budget-2027', BUDGET);
   await app.captureScreen('file-card-tables');
+  await app.captureScreen('file-card-tables-portrait', { profiles: [PORTRAIT_TABLET] });
 
   await app.getButton('Open budget-2027.xlsx').click();
   await page.getByRole('cell', { name: '$113,900' }).click();
@@ -128,6 +155,19 @@ test('the Files tab without files', async ({ app, page }) => {
   await app.captureScreen('files-empty');
 });
 
+test('the Files tab with a failing query', async ({ app, page }) => {
+  await page.addInitScript(installPendingFileQuery);
+  await app.launchApp();
+  await app.continueOffline();
+  await app.openTab('Files');
+  await expect(page.getByRole('radio', { name: 'All' })).toBeVisible();
+  await app.captureScreen('files-loading', PHONES);
+
+  await page.evaluate(() => dispatchEvent(new Event('rejectFileQuery')));
+  await expect(page.getByText('Your files couldn’t be loaded')).toBeVisible();
+  await app.captureScreen('files-failed', PHONES);
+});
+
 test('the Files tab', async ({ app, page }) => {
   const chat = await startFileChat(app);
   await requestFile(app, 'pdf', 'invoice', INVOICE);
@@ -151,6 +191,21 @@ test('the Files tab', async ({ app, page }) => {
 
   await page.getByRole('radio', { name: 'Video' }).click();
   await app.captureScreen('files-no-results', PHONES);
+});
+
+test('an unreadable file', async ({ app, page }) => {
+  await startKeyChat(app, 'Scripted Image Chat');
+  await page.evaluate(() => {
+    const { files } = window.simulator.adapters;
+    const { writeBytes } = files;
+    files.writeBytes = (path, bytes) => writeBytes(path, bytes.slice(0, 8));
+  });
+  await sendFirstMessage(app, 'Draw a lighthouse');
+  await expect(app.getButton('Open lighthouse.png')).toBeVisible();
+  await app.captureScreen('file-card-unreadable', PHONES);
+  await app.getButton('Open lighthouse.png').click();
+  await expect(page.getByText('This file can’t be shown')).toBeVisible();
+  await app.captureScreen('file-viewer-unreadable', PHONES);
 });
 
 test('a missing file', async ({ app, page }) => {

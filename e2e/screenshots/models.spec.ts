@@ -10,6 +10,8 @@ import { startFileServer } from '../../__tests__/services/models/support/startFi
 import { runCleanups } from '../../__tests__/support/cleanup';
 import { startHttpServer } from '../../__tests__/support/startHttpServer';
 import type { AppDriver } from '../support/AppDriver';
+import { ChatDriver } from '../support/ChatDriver';
+import { updateAccount } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
 import { openPicker, replaceListing, submitModelUrl } from '../support/models';
 
@@ -38,6 +40,10 @@ async function startSlowServer(): Promise<string> {
     response.on('close', () => clearInterval(timer));
   });
   return `${url}/coder-7b-q4_k_m.gguf`;
+}
+
+function scrollToCenter(element: Element): void {
+  element.scrollIntoView({ block: 'center' });
 }
 
 async function importModel(app: AppDriver, content: Buffer): Promise<void> {
@@ -73,6 +79,30 @@ test('model picker', async ({ app, page }) => {
   await picker.getByRole('tab', { name: 'All' }).click();
   await expect(picker.getByText('Satchel Pro')).toBeAttached();
   await app.captureScreen('picker-offline');
+});
+
+test('model picker while the listing loads', async ({ app, page }) => {
+  await page.evaluate(() => {
+    window.simulator.adapters.network.fetch = () => new Promise(() => {});
+  });
+  await app.continueOffline();
+  await openPicker(app);
+  await expect(page.getByText('Loading models')).toBeVisible();
+  await app.captureScreen('picker-loading');
+});
+
+test('model picker after "Use a free model"', async ({ app, page }) => {
+  const { account } = await app.signIn({ plan: 'starter' });
+  const chat = new ChatDriver(app);
+  await chat.startChat('Satchel Pro');
+  await chat.completeTurn('What is 2+2?');
+  await updateAccount(account.id, { usedTokens: 299_900 });
+  await app.launchApp();
+  await app.getButton(/^What is 2/).click();
+  await chat.sendMessage('And 3+3?');
+  await app.getButton('Use a free model').click();
+  await expect(page.getByRole('checkbox', { name: 'Free' })).toBeChecked();
+  await app.captureScreen('picker-free');
 });
 
 test('model picker without a listing', async ({ app, page }) => {
@@ -120,6 +150,49 @@ test('Models screen', async ({ app, page }) => {
   await app.captureScreen('models-paused');
   await app.getButton('Cancel Coder 7B').click();
   await app.captureScreen('models-discard');
+});
+
+test('models that are being installed', async ({ app, page }) => {
+  await serveSampleListing(app, (await startFileServer(createGgufFixture())).url);
+  await app.continueOffline();
+  await page.evaluate(() => {
+    const { files } = window.simulator.adapters;
+    files.importFile = () => new Promise(() => {});
+    files.readBytes = () => new Promise(() => {});
+  });
+  await app.openTab('Models');
+  await importModel(app, createGgufFixture());
+  await expect(page.getByText('Importing…')).toBeVisible();
+  await app.captureScreen('models-importing');
+
+  await app.getButton('Download Coder 7B').click();
+  await expect(page.getByText('Checking the file…')).toBeVisible();
+  await app.captureScreen('models-verifying');
+});
+
+test('Models screen offline', async ({ app, page }) => {
+  await serveSampleListing(app, await startSlowServer());
+  await app.continueOffline();
+  await app.openTab('Models');
+  await expect(page.getByText('Coder 7B')).toBeVisible();
+  await app.setAirplaneMode(true);
+  await app.captureScreen('models-offline', {
+    prepareScreen: () => page.getByText('Giant 70B').evaluate(scrollToCenter),
+  });
+});
+
+test('details of a loaded model', async ({ app, page }) => {
+  await app.continueOffline();
+  await app.installScriptedModel();
+  const chat = new ChatDriver(app);
+  await chat.startChat();
+  await chat.completeTurn('What is 2+2?');
+  await app.getButton('Back').click();
+  await app.openTab('Models');
+  await app.getButton(/^Details of/).click();
+  await app.captureScreen('model-loaded', {
+    prepareScreen: () => page.getByText(/^Loaded on the/).evaluate(scrollToCenter),
+  });
 });
 
 test('model details', async ({ app, page }) => {
