@@ -26,6 +26,11 @@ test('leaves a corrupt database unchanged', async () => {
   expect(readFileSync(sqlite.filePath, 'utf8')).toBe(CORRUPT_CONTENT);
 });
 
+test('says how to start again with a corrupt database', async () => {
+  await renderWithCorruptDatabase();
+  expect(screen.getByText(/save a copy, then reinstall Satchel/)).toBeOnTheScreen();
+});
+
 test('shares a copy of a database that cannot be opened', async () => {
   const { sharing } = await renderWithCorruptDatabase();
   await pressButton('Save a copy of your data');

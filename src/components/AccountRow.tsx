@@ -9,11 +9,13 @@ import type { Account } from '@/types/account';
 
 interface AccountRowProps {
   account: Account;
+  /** Limits the address to one line. */
+  isEmailTruncated?: boolean;
   onPress: () => void;
 }
 
-/** The account's initial, address and plan. An address cannot wrap well, so it is truncated. */
-export function AccountRow({ account, onPress }: AccountRowProps): ReactElement {
+/** The account's initial, address and plan. */
+export function AccountRow({ account, isEmailTruncated, onPress }: AccountRowProps): ReactElement {
   const { t } = useTranslation('plan');
   const plan = t(`names.${account.plan}`);
   const planText =
@@ -30,7 +32,11 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactElement 
         </Text>
       </View>
       <View className="flex-1 gap-0.5">
-        <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          weight="semibold"
+          numberOfLines={isEmailTruncated ? 1 : undefined}
+          ellipsizeMode="middle"
+        >
           {account.email}
         </Text>
         <Text variant="caption" tone="secondary">

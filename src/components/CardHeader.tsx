@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -17,7 +18,7 @@ interface CardHeaderProps extends Pick<IconTileProps, 'icon' | 'tone'> {
 export function CardHeader(props: CardHeaderProps): ReactElement {
   const { icon, tone, title, titleLabel, description, action } = props;
   return (
-    <View className="-mr-2 flex-row items-center gap-3">
+    <View className={clsx('flex-row items-center gap-3', action && '-mr-2')}>
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
         <Text role="heading" weight="semibold" aria-label={titleLabel}>

@@ -36,6 +36,19 @@ test('a paid plan has Devices & CLI and SMS bridge', async () => {
   expect(await screen.findAllByText(CONNECTION_TITLES)).toHaveLength(2);
 });
 
+test('shows the outcome of the latest export or import only', async () => {
+  const { adapters } = await renderSignedInApp({}, { prepareServices: createHostedConversation });
+  await openTab('Settings');
+  adapters.pickers.queueFile('notes.zip', 'not an archive');
+  await pressButton('Import conversations');
+  await screen.findByText(/^This isn’t a Satchel export/);
+
+  await pressButton('Export all conversations');
+
+  await screen.findByText(/^Exported/);
+  expect(screen.getAllByTestId('banner')).toHaveLength(1);
+});
+
 test('sets the default model from the picker', async () => {
   await renderSignedInApp();
   await openTab('Settings');

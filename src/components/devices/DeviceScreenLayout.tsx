@@ -47,6 +47,7 @@ function DeviceLoader({ children }: DeviceLoaderProps): ReactElement {
       description={translateFailure(failure)}
       action={{
         label: t('common:retry'),
+        icon: 'refresh',
         isLoading: retry.isPending,
         onPress: () => retry.runAction(),
       }}

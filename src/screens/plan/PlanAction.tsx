@@ -34,17 +34,21 @@ export function PlanAction({ planList, plan, billingPeriod }: PlanActionProps): 
   const productId = plan.productIds?.[billingPeriod];
 
   if (change === 'cancel') {
-    return <StatusCaption isCentered icon="info-outline" text={t('action.cancelInStore')} />;
+    return <StatusCaption className="p-1" icon="info-outline" text={t('action.cancelInStore')} />;
   }
   if (account === null) {
     return <Button label={t('action.signIn')} onPress={() => navigation.navigate('SignIn')} />;
   }
   if (change === 'none' || !productId) {
-    return <StatusCaption isCentered icon="check" text={t('action.none')} />;
+    return <StatusCaption className="p-1" icon="info-outline" text={t('action.none')} />;
   }
   if (isStoreAvailable === false) {
     return (
-      <StatusCaption isCentered icon="storefront" text={t('checkout.unavailable.description')} />
+      <StatusCaption
+        className="p-1"
+        icon="storefront"
+        text={t('checkout.unavailable.description')}
+      />
     );
   }
 
@@ -55,7 +59,7 @@ export function PlanAction({ planList, plan, billingPeriod }: PlanActionProps): 
   });
   return (
     <View className="gap-2.5">
-      {!isOnline && <StatusCaption isCentered icon="cloud-off" text={t('action.offline')} />}
+      {!isOnline && <StatusCaption className="p-1" icon="cloud-off" text={t('action.offline')} />}
       <Button
         label={label}
         isDisabled={!isOnline}

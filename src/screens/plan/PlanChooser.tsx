@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -22,6 +23,7 @@ export function PlanChooser({ planList }: { planList: PlanList }): ReactElement 
   const { purchases } = useServices();
   const account = useAccount();
   const isOnline = useIsOnline();
+  const isStoreAvailable = useStore(purchases.store, (state) => state.isStoreAvailable);
   const [chosenPlanId, setChosenPlanId] = useState<PlanId | null>(null);
   const [chosenPeriod, setChosenPeriod] = useState<BillingPeriod | null>(null);
 
@@ -33,6 +35,7 @@ export function PlanChooser({ planList }: { planList: PlanList }): ReactElement 
   return (
     <View className="gap-3">
       <SegmentedControl
+        overflow="wrap"
         label={t('plans.billingPeriod')}
         options={BILLING_PERIODS.map((value) => ({ value, label: t(`plans.periodTab.${value}`) }))}
         value={billingPeriod}
@@ -60,7 +63,7 @@ export function PlanChooser({ planList }: { planList: PlanList }): ReactElement 
       {selectedPlan && (
         <PlanAction planList={planList} plan={selectedPlan} billingPeriod={billingPeriod} />
       )}
-      {account && (
+      {account && isStoreAvailable !== false && (
         <Button
           variant="plain"
           size="small"

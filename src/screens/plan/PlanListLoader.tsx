@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -28,23 +28,25 @@ export function PlanListLoader({ children }: PlanListLoaderProps): ReactElement 
   const retry = useAsyncAction(purchases.refreshPurchases);
 
   if (planList) return children(planList);
-  if (!isOnline) return <StatusCaption isCentered icon="cloud-off" text={t('plans.offline')} />;
+  if (!isOnline) {
+    return (
+      <Card className="p-4">
+        <StatusCaption icon="cloud-off" text={t('plans.offline')} />
+      </Card>
+    );
+  }
   if (!failure) return <LoadingState label={t('plans.loading')} />;
   return (
-    <View className="items-center gap-1">
-      <StatusCaption
-        isCentered
-        tone="danger"
-        icon="error-outline"
-        text={translateFailure(failure)}
-      />
+    <Card className="gap-3 p-4">
+      <StatusCaption tone="danger" icon="error-outline" text={translateFailure(failure)} />
       <Button
         variant="tinted"
         size="small"
+        icon="refresh"
         label={t('common:retry')}
         isLoading={retry.isPending}
         onPress={() => retry.runAction()}
       />
-    </View>
+    </Card>
   );
 }

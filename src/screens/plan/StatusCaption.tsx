@@ -2,14 +2,16 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+
+import { CaptionIcon } from './CaptionIcon';
 
 interface StatusCaptionProps {
   text: string;
   icon: IconName;
   tone?: 'secondary' | 'warning' | 'danger';
-  isCentered?: boolean;
+  className?: string;
 }
 
 /** A state of one part of the Plan screen, whose only banner is `<SyncBanner>`. */
@@ -17,16 +19,16 @@ export function StatusCaption({
   text,
   icon,
   tone = 'secondary',
-  isCentered = false,
+  className,
 }: StatusCaptionProps): ReactElement {
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      className={clsx('flex-row gap-2', isCentered && 'justify-center p-1')}
+      className={clsx('flex-row gap-2', className)}
     >
-      <Icon name={icon} size={18} tone={tone} />
-      <Text variant="caption" weight="medium" tone={tone} className="shrink">
+      <CaptionIcon name={icon} tone={tone} />
+      <Text variant="caption" weight="medium" tone={tone} className="flex-1">
         {text}
       </Text>
     </View>

@@ -21,6 +21,9 @@ function RecoveryContent({ adapters, failure, onRetry }: RecoveryScreenProps): R
   const { t } = useTranslation();
   const { translateFailure } = useFormatters();
   const reportError = useReportError();
+  const reason = translateFailure(failure);
+  const description =
+    failure.code === 'database_corrupt' ? `${reason} ${t('recovery.reinstall')}` : reason;
 
   function shareDatabase(): void {
     const file = {
@@ -37,7 +40,7 @@ function RecoveryContent({ adapters, failure, onRetry }: RecoveryScreenProps): R
         icon="storage"
         tone="danger"
         title={t('recovery.title')}
-        description={translateFailure(failure)}
+        description={description}
         action={{ label: t('recovery.retry'), icon: 'refresh', onPress: onRetry }}
         secondaryAction={{ label: t('recovery.saveCopy'), onPress: shareDatabase }}
       />

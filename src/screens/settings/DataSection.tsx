@@ -13,23 +13,38 @@ import { BackupRow } from './BackupRow';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { SettingsRow } from './SettingsRow';
 
-function ExportRow(): ReactElement {
+interface OperationRowProps {
+  /** Only the latest operation shows its outcome, so that the screen has one banner. */
+  isLatest: boolean;
+  onStart: () => void;
+}
+
+function ExportRow({ isLatest, onStart }: OperationRowProps): ReactElement {
   const { t } = useTranslation('settings');
   const { backup } = useServices();
   const [summary, setSummary] = useState<ExportSummary | null>(null);
   const { runAction, failure } = useAsyncAction(async () => {
+    onStart();
     setSummary(null);
     setSummary(await backup.exportConversations());
   });
   const resultText = summary && t('export.done', { count: summary.conversationCount });
-  return <BackupRow type="export" resultText={resultText} failure={failure} onPress={runAction} />;
+  return (
+    <BackupRow
+      type="export"
+      resultText={isLatest ? resultText : null}
+      failure={isLatest ? failure : null}
+      onPress={runAction}
+    />
+  );
 }
 
-function ImportRow(): ReactElement {
+function ImportRow({ isLatest, onStart }: OperationRowProps): ReactElement {
   const { t } = useTranslation('settings');
   const { backup } = useServices();
   const [summary, setSummary] = useState<ImportSummary | null>(null);
   const { runAction, failure } = useAsyncAction(async () => {
+    onStart();
     setSummary(null);
     setSummary(await backup.importConversations());
   });
@@ -42,7 +57,14 @@ function ImportRow(): ReactElement {
   }
 
   const resultText = summary && describeImport(summary);
-  return <BackupRow type="import" resultText={resultText} failure={failure} onPress={runAction} />;
+  return (
+    <BackupRow
+      type="import"
+      resultText={isLatest ? resultText : null}
+      failure={isLatest ? failure : null}
+      onPress={runAction}
+    />
+  );
 }
 
 export function DataSection(): ReactElement {
@@ -50,13 +72,20 @@ export function DataSection(): ReactElement {
   const navigation = useNavigation();
   const account = useAccount();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  const [latestOperation, setLatestOperation] = useState<'export' | 'import' | null>(null);
 
   return (
     <>
       <SectionLabel>{t('sections.data')}</SectionLabel>
       <CardGroup>
-        <ExportRow />
-        <ImportRow />
+        <ExportRow
+          isLatest={latestOperation === 'export'}
+          onStart={() => setLatestOperation('export')}
+        />
+        <ImportRow
+          isLatest={latestOperation === 'import'}
+          onStart={() => setLatestOperation('import')}
+        />
         <SettingsRow
           icon="shield"
           tone="success"

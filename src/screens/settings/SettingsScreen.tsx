@@ -30,7 +30,11 @@ export function SettingsScreen(): ReactElement {
       <ScreenScroll>
         {account ? (
           <Card>
-            <AccountRow account={account} onPress={() => navigation.navigate('Account')} />
+            <AccountRow
+              account={account}
+              isEmailTruncated
+              onPress={() => navigation.navigate('Account')}
+            />
           </Card>
         ) : (
           <LocalProfileCard />

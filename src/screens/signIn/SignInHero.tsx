@@ -5,8 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/hooks/useFontScale';
 
-/** On a shorter screen the feature list would push the buttons out of view. */
+/** On a shorter screen, or with larger text, the feature list would push the buttons out of view. */
 const MIN_FULL_HEIGHT = 720;
 
 const FEATURES = [
@@ -23,7 +24,7 @@ const ACCOUNT_BENEFITS = [
 /** A local profile that upgrades already knows the app, so it sees what an account adds. */
 export function SignInHero({ isUpgrade }: { isUpgrade: boolean }): ReactElement {
   const { t } = useTranslation('account');
-  const isCompact = useWindowDimensions().height < MIN_FULL_HEIGHT;
+  const isCompact = useWindowDimensions().height / useFontScale() < MIN_FULL_HEIGHT;
   const features = isUpgrade ? ACCOUNT_BENEFITS : FEATURES;
   return (
     <View className="gap-5">

@@ -25,7 +25,7 @@ export function BridgeNumberCard({ smsNumber }: { smsNumber: string }): ReactEle
           {formatPhoneNumber(smsNumber)}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           size="small"
           icon="edit"

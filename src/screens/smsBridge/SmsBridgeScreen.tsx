@@ -14,7 +14,7 @@ import { ScreenScroll } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
-import { formatPhoneNumber } from '@/services/account/phoneNumber';
+import { formatInlinePhoneNumber, formatPhoneNumber } from '@/services/account/phoneNumber';
 import type { DeviceToken } from '@/types/account';
 
 import { BridgeNumberCard } from './BridgeNumberCard';
@@ -24,7 +24,7 @@ function SmsBridgeContent({ smsDevice }: { smsDevice: DeviceToken | undefined })
   const { t } = useTranslation(['account', 'common']);
   const smsNumber = useStore(useServices().devices.store, (state) => state.smsNumber);
   const [isRemoving, setIsRemoving] = useState(false);
-  const ownNumber = formatPhoneNumber(smsDevice?.label ?? '');
+  const ownNumber = smsDevice?.label ?? '';
 
   return (
     <ScreenScroll className="pt-4">
@@ -44,7 +44,7 @@ function SmsBridgeContent({ smsDevice }: { smsDevice: DeviceToken | undefined })
           <Card>
             <ListRow
               leading={<IconTile icon="verified" tone="success" />}
-              title={ownNumber}
+              title={formatPhoneNumber(ownNumber)}
               subtitle={t('sms.verified')}
               trailing={
                 <RevokeButton label={t('common:remove')} onPress={() => setIsRemoving(true)} />
@@ -61,7 +61,7 @@ function SmsBridgeContent({ smsDevice }: { smsDevice: DeviceToken | undefined })
       <RevokeDialog
         deviceId={isRemoving ? smsDevice?.id : undefined}
         title={t('sms.removeTitle')}
-        message={t('sms.removeMessage', { label: ownNumber })}
+        message={t('sms.removeMessage', { label: formatInlinePhoneNumber(ownNumber) })}
         actionLabel={t('common:remove')}
         onClose={() => setIsRemoving(false)}
       />

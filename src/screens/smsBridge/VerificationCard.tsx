@@ -7,7 +7,7 @@ import { IntroCard } from '@/components/IntroCard';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/hooks/useServices';
 import { SMS_CODE_LENGTH } from '@/services/account/credentialSchemas';
-import { formatPhoneNumber } from '@/services/account/phoneNumber';
+import { formatInlinePhoneNumber, formatPhoneNumber } from '@/services/account/phoneNumber';
 
 import { PhoneNumberForm } from './PhoneNumberForm';
 
@@ -34,7 +34,7 @@ export function VerificationCard(): ReactElement {
     <IntroCard
       icon="mark-chat-unread"
       title={t('sms.codeTitle')}
-      description={t('sms.codeDescription', { phoneNumber: formatPhoneNumber(phoneNumber) })}
+      description={t('sms.codeDescription', { phoneNumber: formatInlinePhoneNumber(phoneNumber) })}
     >
       <View className="gap-1">
         <CodeForm

@@ -11,3 +11,8 @@ export function parsePhoneNumber(text: string, region: string | undefined): stri
 export function formatPhoneNumber(phoneNumber: string): string {
   return parsePhoneNumberFromString(phoneNumber)?.formatInternational() ?? phoneNumber;
 }
+
+/** Groups the digits with no-break spaces, so that a number in a sentence stays on one line. */
+export function formatInlinePhoneNumber(phoneNumber: string): string {
+  return formatPhoneNumber(phoneNumber).replaceAll(' ', '\u00A0');
+}
