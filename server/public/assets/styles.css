@@ -86,6 +86,9 @@ code {
   background: var(--inset);
   user-select: all;
 }
+code > span {
+  display: inline-block;
+}
 a {
   color: var(--accent);
 }
@@ -95,9 +98,6 @@ a {
 }
 .secondary {
   color: var(--secondary);
-}
-.centered {
-  text-align: center;
 }
 
 /* Layout */
@@ -307,6 +307,10 @@ form > .button {
     display: none;
   }
 }
+.tile.neutral {
+  background: var(--inset);
+  color: var(--secondary);
+}
 .tile.success {
   background: var(--success-tint);
   color: var(--success);
@@ -395,7 +399,7 @@ progress::-moz-progress-bar {
   fill: var(--source);
 }
 .source-hosted {
-  --source: var(--accent);
+  --source: var(--primary);
 }
 .source-local {
   --source: var(--success);

@@ -64,10 +64,10 @@ export const accountPagesRouter = new Hono<AppEnv>()
   )
   .post('/account/delete', async (c) => {
     const account = await requireAccount(c);
-    const { email } = await c.req.parseBody();
-    if (emailSchema.safeParse(email).data !== account.email) {
+    const email = emailSchema.safeParse((await c.req.parseBody()).email).data;
+    if (email !== account.email) {
       const error = 'That isn’t this account’s address.';
-      return c.html(<DeleteAccountPage account={account} error={error} />, 400);
+      return c.html(<DeleteAccountPage account={account} email={email} error={error} />, 400);
     }
     await deleteAccount(c.var.context, account.id);
     deleteSessionCookie(c);

@@ -1,5 +1,6 @@
 // Material Icons by Google, under the Apache License 2.0.
 const PATHS = {
+  chart: 'M4 9h4v11H4zm12 4h4v7h-4zm-6-9h4v16h-4z',
   error:
     'M12 2C6.48 2 2 6.48 2 12s4.48 10 10 10 10-4.48 10-10S17.52 2 12 2zm1 15h-2v-2h2v2zm0-4h-2V7h2v6z',
   info: 'M12 2C6.48 2 2 6.48 2 12s4.48 10 10 10 10-4.48 10-10S17.52 2 12 2zm1 15h-2v-6h2v6zm0-8h-2V7h2v2z',

@@ -1,6 +1,7 @@
 import type { ModelSource } from '../../models/model-id.js';
 import type { DailyUsage } from '../../usage/schemas.js';
 import { formatCount, formatDate } from '../format.js';
+import { EmptyRow } from './empty-row.js';
 
 const CHART_HEIGHT = 100;
 const BAR_WIDTH = 0.7;
@@ -38,7 +39,13 @@ export function UsageChart({ days }: { days: DailyUsage[] }) {
   const maxTokens = Math.max(...days.map((day) => sumSources(day)));
   if (!days[0] || maxTokens === 0) {
     return (
-      <p class="card secondary centered">No usage yet. It appears here after your first chat.</p>
+      <ul class="card list">
+        <EmptyRow
+          icon="chart"
+          title="No usage yet"
+          description="It appears here after your first chat."
+        />
+      </ul>
     );
   }
 

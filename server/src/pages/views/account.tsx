@@ -34,7 +34,14 @@ export function AccountPage({ account }: { account: Account }) {
   );
 }
 
-export function DeleteAccountPage({ account, error }: { account: Account; error?: string }) {
+interface DeleteAccountPageProps {
+  account: Account;
+  /** The address that was typed and refused. */
+  email?: string;
+  error?: string;
+}
+
+export function DeleteAccountPage({ account, email, error }: DeleteAccountPageProps) {
   const description = (
     <>
       This can’t be undone, and prepaid tokens are lost. To confirm, type{' '}
@@ -50,7 +57,14 @@ export function DeleteAccountPage({ account, error }: { account: Account; error?
         </Banner>
       )}
       <form class="stack" method="post">
-        <Field label="Email address" name="email" type="email" autocomplete="off" error={error} />
+        <Field
+          label="Email address"
+          name="email"
+          type="email"
+          autocomplete="off"
+          value={email}
+          error={error}
+        />
         <button class="button danger">Delete my account</button>
       </form>
       <a class="button" href="/my/account">

@@ -1,5 +1,6 @@
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import type { Device } from '../../devices/schemas.js';
+import { EmptyRow } from '../components/empty-row.js';
 import { Icon } from '../components/icon.js';
 import { NarrowPage } from '../components/narrow-page.js';
 import { TabPage } from '../components/tab-page.js';
@@ -33,6 +34,13 @@ function DeviceRow({ device }: { device: Device }) {
   );
 }
 
+/** Wraps between arguments only, since a browser would also break `--server` after its hyphens. */
+function Command({ text }: { text: string }) {
+  return (
+    <code>{text.split(/( )/).map((part) => (part === ' ' ? part : <span>{part}</span>))}</code>
+  );
+}
+
 /** `pairingCommand` is set right after a code was generated. */
 export function DevicesPage(props: { devices: Device[]; pairingCommand?: string }) {
   const { devices, pairingCommand } = props;
@@ -47,14 +55,20 @@ export function DevicesPage(props: { devices: Device[]; pairingCommand?: string 
               : 'Use your plan from a terminal on any computer.'}
           </small>
         </div>
-        {pairingCommand && <code>{pairingCommand}</code>}
+        {pairingCommand && <Command text={pairingCommand} />}
         <button class={pairingCommand ? 'button' : 'button primary'}>
           {pairingCommand ? 'Generate a new code' : 'Generate a pairing code'}
         </button>
       </form>
       <h2 class="section-label">Linked devices</h2>
       <ul class="card list">
-        {devices.length === 0 && <li class="secondary">No devices are linked yet.</li>}
+        {devices.length === 0 && (
+          <EmptyRow
+            icon="terminal"
+            title="No devices linked yet"
+            description="Generate a code to link your first computer."
+          />
+        )}
         {devices.map((device) => (
           <DeviceRow device={device} />
         ))}
