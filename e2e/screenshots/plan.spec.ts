@@ -1,4 +1,4 @@
-import { injectRequestFault, uploadUsage } from '../support/accounts';
+import { createMonthOfUsage, injectRequestFault, uploadUsage } from '../support/accounts';
 import type { AppDriver } from '../support/AppDriver';
 import { createConversation } from '../support/conversations';
 import { updateAccount } from '../support/devServer';
@@ -6,16 +6,6 @@ import { expect, test } from '../support/fixtures';
 import { PHONE, SMALL_PHONE } from '../support/screenProfiles';
 
 const PHONES = { profiles: [PHONE, SMALL_PHONE] };
-
-function createMonthOfUsage(): Parameters<typeof uploadUsage>[1] {
-  const modelIds = ['local:a', 'ollama:b', 'hosted:satchel-swift', 'openrouter:c'];
-  return Array.from({ length: 26 }, (_, daysAgo) =>
-    modelIds.map((modelId, index) => {
-      const outputTokens = (((daysAgo + 3) * (index + 5) * 7) % 11) * (400 - 80 * index);
-      return { modelId, daysAgo, outputTokens };
-    }),
-  ).flat();
-}
 
 function captureAt(app: AppDriver, name: string, text: string): Promise<void> {
   const target = app.page.getByText(text, { exact: true }).last();
@@ -35,6 +25,18 @@ test('plan of a local profile', async ({ app, page }) => {
   await app.getButton('Retry').click();
   await expect(page.getByRole('radio', { name: /^Starter/ })).toBeVisible();
   await app.captureScreen('plan-local');
+});
+
+test('plan before the prices have loaded', async ({ app, page }) => {
+  await app.continueOffline();
+  await injectRequestFault(app, '/plans', 'stall');
+  await app.openTab('Plan');
+  await expect(page.getByText('Loading plans')).toBeVisible();
+  await app.captureScreen('plan-loading', { profiles: [PHONE] });
+
+  await app.setAirplaneMode(true);
+  await expect(page.getByText('to see plans and prices')).toBeVisible();
+  await app.captureScreen('plan-offline', PHONES);
 });
 
 test('plan of a free account', async ({ app, page }) => {
@@ -83,6 +85,9 @@ test('plan offline', async ({ app, page }) => {
   await app.openTab('Plan');
   await expect(page.getByText('1 usage record waiting to sync')).toBeVisible();
   await app.captureScreen('plan-pending-sync', PHONES);
+
+  await page.getByRole('radio', { name: /^Pro,/ }).click();
+  await captureAt(app, 'plan-purchase-offline', 'Ultra');
 });
 
 test('purchase states', async ({ app, page }) => {

@@ -24,6 +24,7 @@ test('settings of a local profile', async ({ app, page }) => {
 
   await app.getButton('Export all conversations').click();
   await expect(page.getByText('Exported 1 conversation.')).toBeVisible();
+  await captureEnd(app, 'settings-exported');
   await app.pickFile(app.getButton('Import conversations'), 'notes.zip', 'not an archive');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureEnd(app, 'settings-backup');
@@ -90,6 +91,14 @@ test('devices', async ({ app, page }) => {
   await app.getButton('Generate a pairing code').click();
   await expect(app.getButton('See plans')).toBeVisible();
   await app.captureScreen('devices-needs-plan', PHONES);
+});
+
+test('devices while the list loads', async ({ app }) => {
+  await app.signIn({ plan: 'starter' });
+  await injectRequestFault(app, '/devices', 'stall');
+  await app.openTab('Settings');
+  await app.getButton('Devices & CLI').click();
+  await app.captureScreen('devices-loading', { profiles: [PHONE] });
 });
 
 test('SMS bridge', async ({ app, page }) => {

@@ -29,6 +29,14 @@ test('sign-in by link and code', async ({ app, page }) => {
   await app.captureScreen('sign-in-link-refused', PHONES);
 });
 
+test('sign-in with no connection', async ({ app, page }) => {
+  await app.setAirplaneMode(true);
+  await page.getByLabel('E-mail address').fill(createEmailAddress());
+  await app.getButton('Send me a sign-in link').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.captureScreen('sign-in-offline', PHONES);
+});
+
 test('sign-in by password', async ({ app, page }) => {
   await app.getButton('Use a password instead').click();
   await app.captureScreen('sign-in-password');

@@ -101,3 +101,14 @@ export async function uploadUsage(
   }));
   await requestDevServer('POST', '/usage', { body: { events }, sessionToken });
 }
+
+/** Returns 26 days of usage from each of the four model sources. */
+export function createMonthOfUsage(): Parameters<typeof uploadUsage>[1] {
+  const modelIds = ['local:a', 'ollama:b', 'hosted:satchel-swift', 'openrouter:c'];
+  return Array.from({ length: 26 }, (_, daysAgo) =>
+    modelIds.map((modelId, index) => {
+      const outputTokens = (((daysAgo + 3) * (index + 5) * 7) % 11) * (400 - 80 * index);
+      return { modelId, daysAgo, outputTokens };
+    }),
+  ).flat();
+}

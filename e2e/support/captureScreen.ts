@@ -24,6 +24,8 @@ export interface CaptureOptions {
   profiles?: ScreenProfile[];
   /** Runs after each change of size, to restore state or a scroll position that the change resets. */
   prepareScreen?: (profile: ScreenProfile) => Promise<unknown>;
+  /** Includes the part of a web page below the viewport. */
+  isFullPage?: boolean;
 }
 
 function waitForLayout(page: Page): Promise<void> {
@@ -53,7 +55,7 @@ export async function captureScreen(
   page: Page,
   emulateScreen: ScreenEmulator,
   name: string,
-  { profiles = [PHONE, SMALL_PHONE, TABLET], prepareScreen }: CaptureOptions = {},
+  { profiles = [PHONE, SMALL_PHONE, TABLET], prepareScreen, isFullPage }: CaptureOptions = {},
 ): Promise<void> {
   await page.mouse.move(0, 0);
   for (const [index, profile] of profiles.entries()) {
@@ -64,7 +66,7 @@ export async function captureScreen(
       await page.emulateMedia({ colorScheme });
       await waitForLayout(page);
       const label = `${name}.${profile.name}.${colorScheme}`;
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${label}.png` });
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${label}.png`, fullPage: isFullPage });
       if (index === 0) expect.soft(await findViolations(page), label).toEqual([]);
     }
   }
