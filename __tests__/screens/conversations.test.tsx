@@ -1,5 +1,8 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import type { SqliteConnection } from '@/adapters/Sqlite';
+
+import { createTestAdapters } from '../support/createTestAdapters';
 import { pressButton } from '../support/pressButton';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
@@ -9,8 +12,9 @@ function getRowTitles(): string[] {
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 
-function renderList(titles: string[]): Promise<RenderedApp> {
+function renderList(titles: string[], adapters = createTestAdapters()): Promise<RenderedApp> {
   return renderApp({
+    adapters,
     hasLocalProfile: true,
     async prepareServices({ conversations }) {
       for (const title of titles) {
@@ -82,4 +86,19 @@ test('names the query that has no results', async () => {
   await renderList(['Lisbon']);
   fireEvent.changeText(screen.getByLabelText('Search chats and messages'), 'zebra');
   expect(await screen.findByText('No results for “zebra”')).toBeOnTheScreen();
+});
+
+test('Retry runs a failed search again', async () => {
+  const adapters = createTestAdapters();
+  const openSpy = jest.spyOn(adapters.sqlite, 'open');
+  await renderList(['Lisbon'], adapters);
+  const connection: SqliteConnection = await openSpy.mock.results.at(-1)!.value;
+  await connection.execute('ALTER TABLE conversations RENAME TO hidden_conversations');
+  fireEvent.changeText(screen.getByLabelText('Search chats and messages'), 'Lisbon');
+  await screen.findByText('Search failed');
+  await connection.execute('ALTER TABLE hidden_conversations RENAME TO conversations');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByTestId('search-result')).toBeOnTheScreen();
 });

@@ -79,6 +79,16 @@ test('a missing capability offers the picker with that filter', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Video' })).toBeChecked();
 });
 
+test('Retry regenerates a failed reply', async () => {
+  const chat = await openVoice();
+  const completion = await chat.captureCompletion(() => sayText(chat, 'What is 2+2?'));
+  completion.rejectCompletion(new Error('decode failed'));
+
+  await chat.captureCompletion(() => pressButton('Retry'));
+
+  expect(await screen.findByText('Thinking')).toBeOnTheScreen();
+});
+
 test('the voice selector changes the voice', async () => {
   await openVoice(({ preferences }) => preferences.setState({ language: 'fr-FR' }));
 

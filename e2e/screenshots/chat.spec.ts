@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import type { LlamaOutput } from '@/adapters/Llama';
+
 import type { AppDriver } from '../support/AppDriver';
 import { ChatDriver } from '../support/ChatDriver';
 import { updateAccount } from '../support/devServer';
@@ -59,6 +61,10 @@ test('a chat on a local model', async ({ app, page }) => {
   await app.getButton('Chat settings').click();
   await page.getByRole('checkbox', { name: /^Set the temperature/ }).click();
   await app.captureScreen('chat-settings');
+  await app.captureScreen('chat-settings-end', {
+    prepareScreen: () =>
+      page.getByRole('dialog').getByText('Fits this device').scrollIntoViewIfNeeded(),
+  });
 
   await app.getButton('Manage presets').click();
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -88,6 +94,32 @@ test('a local model that is loading, and was killed during the load', async ({ a
   await app.captureScreen('chat-load-warning');
 });
 
+test('a reply before its first text', async ({ app, page }) => {
+  const chat = new ChatDriver(app);
+  await app.continueOffline();
+  await app.installScriptedModel();
+  await chat.startChat();
+  const completion = await page.evaluateHandle(() => {
+    const { llama } = window.simulator.adapters;
+    const { initLlama } = llama;
+    const controls: { emitToken?: (output: LlamaOutput) => void } = {};
+    llama.initLlama = async (params, onProgress) => ({
+      ...(await initLlama(params, onProgress)),
+      completion: (_params, onToken) => new Promise(() => (controls.emitToken = onToken)),
+    });
+    return controls;
+  });
+  await chat.sendMessage('Is 91 a prime number?');
+  await expect(page.getByText('Waiting for the model')).toBeVisible();
+  await app.captureScreen('chat-waiting');
+
+  await completion.evaluate(({ emitToken }) =>
+    emitToken?.({ reasoning_content: 'It is odd, and its digits add up to 10. Try 7 next:' }),
+  );
+  await app.getButton('Thinking').click();
+  await app.captureScreen('chat-thinking');
+});
+
 test('formatted replies', async ({ app, page }) => {
   const chat = await startChat(app);
   await chat.completeTurn('Explain compound interest in markdown');
@@ -96,8 +128,14 @@ test('formatted replies', async ({ app, page }) => {
 
   await chat.completeTurn(RICH_TEXT);
   await app.captureScreen('chat-rich-text');
-  await chat.scrollBy(-2000);
-  await app.captureScreen('chat-scrolled');
+  await app.captureScreen('chat-scrolled', {
+    // Just after a change of width, the transcript returns to its end unless it is being dragged.
+    prepareScreen: () =>
+      expect(async () => {
+        await chat.scrollBy(-10_000);
+        await expect(app.getButton('Jump to latest')).toBeVisible({ timeout: 500 });
+      }).toPass(),
+  });
 });
 
 test('the states and actions of a reply', async ({ app, page }) => {

@@ -47,3 +47,20 @@ test('conversation list', async ({ app, page }) => {
   await expect(page.getByText('fruits.csv')).toBeVisible();
   await app.captureScreen('conversations-split', { profiles: [TABLET] });
 });
+
+test('a database that fails to read', async ({ app, page }) => {
+  await app.continueOffline();
+  await app.installScriptedModel();
+  await createConversation(app, 'What is 2+2?');
+  // The device has one connection, so opening another closes the app's.
+  await page.evaluate(async () => void (await window.simulator.adapters.sqlite.open()));
+
+  await page.getByLabel('Search chats and messages').fill('four');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await app.captureScreen('conversations-search-error');
+
+  await app.getButton('Clear search').click();
+  await app.getButton(/^What is/).click();
+  await expect(page.getByText('This chat couldn’t be opened')).toBeVisible();
+  await app.captureScreen('chat-open-error');
+});

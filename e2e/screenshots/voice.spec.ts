@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { RecognitionEvent } from '@/adapters/Speech';
 
+import { ChatDriver } from '../support/ChatDriver';
 import { expect, test } from '../support/fixtures';
 
 function emitRecognitionEvent(page: Page, event: RecognitionEvent): Promise<void> {
@@ -45,6 +46,20 @@ test('voice phases', async ({ app, page }) => {
   await app.captureScreen('voice-transcribing');
   await emitRecognitionEvent(page, { type: 'end' });
   await app.captureScreen('voice-thinking');
+});
+
+test('voice replies that fail', async ({ app, page }) => {
+  await app.signIn({ plan: 'pro' });
+  await new ChatDriver(app).startChat('Satchel Pro');
+  await app.getButton('Start voice mode').click();
+  await app.sayText('Make a video of waves');
+  await expect(app.getButton('Show video models')).toBeVisible();
+  await app.captureScreen('voice-missing-capability');
+
+  await app.getButton('Start listening').click();
+  await app.sayText('Answer with an error midstream');
+  await expect(page.getByText(/^The model is not responding/).last()).toBeVisible();
+  await app.captureScreen('voice-error');
 });
 
 test('voice notices and settings', async ({ app, page }) => {

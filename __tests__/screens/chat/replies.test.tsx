@@ -204,6 +204,15 @@ describe('message actions', () => {
     expect(adapters.device.copiedTexts).toEqual(['Answer 1']);
   });
 
+  test('Share passes the text of the reply to the share sheet', async () => {
+    const { adapters } = await renderAnsweredChat();
+
+    await pressButton('Message options');
+    await pressButton('Share');
+
+    await waitFor(() => expect(adapters.sharing.sharedTexts).toEqual(['Answer 1']));
+  });
+
   test('Regenerate keeps the earlier reply as a version', async () => {
     const chat = await renderAnsweredChat();
     await finishReply(await chat.captureCompletion(() => pressButton('Regenerate')), 'Second try');

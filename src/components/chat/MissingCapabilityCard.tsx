@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Failure } from '@/types/AppError';
 import { MEDIA_KINDS, type MediaKind } from '@/types/artifact';
@@ -36,9 +35,8 @@ export function MissingCapabilityCard({
     <NoticeCard
       icon={MEDIA_ICONS[kind]}
       tone="warning"
+      title={translateFailure({ code: 'missing_capability', params: { kind } })}
       buttons={[{ label: t(`reply.showModels.${kind}`), variant: 'tinted', onPress: onShowModels }]}
-    >
-      <Text>{translateFailure({ code: 'missing_capability', params: { kind } })}</Text>
-    </NoticeCard>
+    />
   );
 }

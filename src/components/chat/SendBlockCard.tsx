@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { ModelLoadWarning } from '@/components/modelPicker/ModelLoadWarning';
 import { ModelPicker } from '@/components/modelPicker/ModelPicker';
-import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -83,21 +82,18 @@ function BlockNotice(props: BlockNoticeProps): ReactElement | null {
     <NoticeCard
       icon={description.icon}
       tone={description.tone}
+      title={description.title}
+      description={description.body}
       buttons={description.actions.map((name, index) => ({
         ...actions[name],
         variant: index === 0 ? 'primary' : 'tinted',
       }))}
       trailing={
-        <View className="-m-2.5">
+        <View className="-mx-2.5 -my-0.5">
           <DismissButton label={t('block.dismiss')} onPress={guard.dismissBlock} />
         </View>
       }
-    >
-      <Text weight="semibold">{description.title}</Text>
-      <Text variant="caption" tone="secondary">
-        {description.body}
-      </Text>
-    </NoticeCard>
+    />
   );
 }
 

@@ -112,6 +112,7 @@ function ReplyLengthSection({ conversation, onChange }: SectionProps): ReactElem
       <SectionLabel>{t('settings.replyLength')}</SectionLabel>
       <SegmentedControl
         label={t('settings.replyLength')}
+        overflow="wrap"
         options={REPLY_LENGTHS.map(({ value }) => ({
           value,
           label: t(`settings.length.${value}`),

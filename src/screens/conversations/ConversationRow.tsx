@@ -12,16 +12,14 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFontScale } from '@/hooks/useFontScale';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useModel } from '@/hooks/useModel';
 import { useServices } from '@/hooks/useServices';
 import type { ConversationSummary } from '@/services/chat/ConversationService';
 import { isOfflineModel } from '@/services/models/getAvailability';
 
 import { ConversationTile } from './ConversationTile';
-
-const LARGE_FONT_SCALE = 1.3;
 
 export interface ConversationRowProps {
   conversation: ConversationSummary;
@@ -58,7 +56,7 @@ export function ConversationRow({
   const { formatListTime } = useFormatters();
   const { id, artifactCount } = conversation;
   const isReplying = useStore(useServices().chat.store, (state) => id in state.activeReplies);
-  const hasLargeText = useFontScale() >= LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const model = useModel(conversation.modelId);
   const worksOffline = model ? isOfflineModel(model) : false;
   const title = conversation.title || t('common:untitledConversation');
@@ -71,6 +69,13 @@ export function ConversationRow({
     artifactCount > 0 && t('fileCount', { count: artifactCount }),
     isReplying ? t('replying') : time,
   ];
+  const activity = isReplying ? (
+    <Spinner label={t('replying')} />
+  ) : (
+    <Text variant="caption" tone="secondary">
+      {time}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -86,26 +91,26 @@ export function ConversationRow({
         (isOpen || isChecked) && 'bg-accent-tint',
       )}
     >
-      {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
-      <ConversationTile modelId={conversation.modelId} />
+      {isChecked === undefined ? (
+        <ConversationTile modelId={conversation.modelId} />
+      ) : (
+        <View className="size-10 items-center justify-center">
+          <CheckMark isChecked={isChecked} />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text weight="semibold" numberOfLines={1} className="flex-1">
+          <Text weight="semibold" numberOfLines={hasLargeText ? 2 : 1} className="flex-1">
             {title}
           </Text>
-          {isReplying ? (
-            <Spinner label={t('replying')} />
-          ) : (
-            <Text variant="caption" tone="secondary">
-              {time}
-            </Text>
-          )}
+          {!hasLargeText && activity}
         </View>
         <View className={clsx('flex-row items-center gap-1.5', hasLargeText && 'flex-wrap')}>
           <Text variant="caption" tone="secondary" numberOfLines={1} className="shrink">
             {modelName}
           </Text>
           {worksOffline && <Tag label={t('offline')} tone="success" icon="offline-bolt" />}
+          {hasLargeText && activity}
           <View className="grow" />
           {artifactCount > 0 && <ArtifactCount count={artifactCount} />}
         </View>

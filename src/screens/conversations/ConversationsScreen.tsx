@@ -87,7 +87,7 @@ export function ConversationsScreen({
         />
       )}
       {!isEmpty && !checkedIds && (
-        <ContentColumn>
+        <ContentColumn className="pb-1">
           <SearchField label={t('search')} value={query} onChangeText={setQuery} />
         </ContentColumn>
       )}

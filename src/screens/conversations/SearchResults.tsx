@@ -1,14 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FailureState } from '@/components/FailureState';
 import { CardSlice } from '@/components/ui/Card';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { ContentColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOpenChat } from '@/hooks/useOpenChat';
 import type { SearchResult } from '@/services/chat/ConversationService';
 import { GUTTER } from '@/theme/metrics';
@@ -38,6 +41,7 @@ function SearchResultRow({ conversation, messageId, excerpt }: SearchResult): Re
   const { t } = useTranslation();
   const { formatListTime } = useFormatters();
   const openChat = useOpenChat();
+  const hasLargeText = useHasLargeText();
   const title = conversation.title || t('untitledConversation');
   return (
     <Touchable
@@ -48,8 +52,12 @@ function SearchResultRow({ conversation, messageId, excerpt }: SearchResult): Re
     >
       <ConversationTile modelId={conversation.modelId} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text weight="semibold" numberOfLines={1} className="flex-1">
+        <View className={hasLargeText ? 'gap-0.5' : 'flex-row items-center gap-2'}>
+          <Text
+            weight="semibold"
+            numberOfLines={hasLargeText ? 2 : 1}
+            className={clsx(!hasLargeText && 'flex-1')}
+          >
             {title}
           </Text>
           <Text variant="caption" tone="secondary">
@@ -66,13 +74,10 @@ function SearchResultRow({ conversation, messageId, excerpt }: SearchResult): Re
 
 export function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('conversations');
-  const { translateFailure } = useFormatters();
-  const state = useSearchResults(query);
+  const { state, retrySearch } = useSearchResults(query);
   if (state.status === 'loading') return <LoadingState />;
   if (state.status === 'failed') {
-    return (
-      <EmptyState icon="error-outline" tone="danger" title={translateFailure(state.failure)} />
-    );
+    return <FailureState title={t('searchFailed')} failure={state.failure} onRetry={retrySearch} />;
   }
   const { results } = state;
   if (results.length === 0) {

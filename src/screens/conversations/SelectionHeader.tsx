@@ -17,7 +17,13 @@ export function SelectionHeader({ count, onCancel, onDelete }: SelectionHeaderPr
   return (
     <ContentColumn className="min-h-[60px] flex-row items-center gap-2 py-2">
       <IconButton icon="close" variant="inset" label={t('endSelection')} onPress={onCancel} />
-      <Text role="heading" aria-live="polite" variant="heading" className="flex-1">
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="heading"
+        maxFontSizeMultiplier={1.4}
+        className="flex-1"
+      >
         {t('selectedCount', { count })}
       </Text>
       <Button

@@ -12,11 +12,17 @@ type SearchState =
   | { status: 'ready'; query: string; results: SearchResult[] }
   | { status: 'failed'; failure: Failure };
 
+interface Search {
+  state: SearchState;
+  retrySearch: () => void;
+}
+
 /** Keeps the previous results while the next query runs, and searches again when the list changes. */
-export function useSearchResults(query: string): SearchState {
+export function useSearchResults(query: string): Search {
   const { conversations } = useServices();
   const summaries = useStore(conversations.store, (state) => state.conversations);
   const [state, setState] = useState<SearchState>({ status: 'loading' });
+  const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
@@ -30,7 +36,12 @@ export function useSearchResults(query: string): SearchState {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [conversations, query, summaries]);
+  }, [conversations, query, summaries, attemptCount]);
 
-  return state;
+  function retrySearch(): void {
+    setState({ status: 'loading' });
+    setAttemptCount((count) => count + 1);
+  }
+
+  return { state, retrySearch };
 }

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { ContentColumn, Screen } from '@/components/ui/Screen';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useServices';
 import { useTranscript } from '@/hooks/useTranscript';
 import type { RootParamList } from '@/navigation/routes';
@@ -47,17 +48,16 @@ export function VoiceScreen({
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const hasCard = useStore(
-    voice.store,
-    (state) => state.notice !== null || state.artifacts.length > 0,
-  );
-  const orbSize = Math.min(hasCard ? COMPACT_ORB_SIZE : MAX_ORB_SIZE, height * ORB_HEIGHT_RATIO);
+  const hasNotice = useStore(voice.store, (state) => state.notice !== null);
+  const hasFile = useStore(voice.store, (state) => state.artifacts.length > 0);
+  const isCompact = useHasLargeText() || hasNotice || hasFile;
+  const orbSize = Math.min(isCompact ? COMPACT_ORB_SIZE : MAX_ORB_SIZE, height * ORB_HEIGHT_RATIO);
   const scrollView = useRef<ScrollView>(null);
   useVoiceSession(conversationId);
 
-  // A notice and an answer are read from the top. The words being dictated come last.
+  // A notice and an answer are read from the top. Dictated words and a file's buttons come last.
   function scrollToLatest(): void {
-    if (phase === 'listening') scrollView.current?.scrollToEnd();
+    if (phase === 'listening' || (hasFile && !hasNotice)) scrollView.current?.scrollToEnd();
     else if (phase === 'thinking' || phase === 'idle') scrollView.current?.scrollTo({ y: 0 });
   }
 

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { LanguageSheet } from '@/components/voice/LanguageSheet';
 import { VoiceOptions } from '@/components/voice/VoiceOptions';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useServices';
 import { useVoices } from '@/hooks/useVoices';
 import { getLanguageName } from '@/services/voice/voices';
@@ -20,13 +21,14 @@ interface SelectorProps {
 }
 
 function Selector({ icon, label, value, onPress }: SelectorProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       label={label}
       onPress={onPress}
       className="min-h-11 shrink flex-row items-center gap-1.5 rounded-full border border-border bg-surface pl-3.5 pr-2.5"
     >
-      <Icon name={icon} size={18} />
+      {!hasLargeText && <Icon name={icon} size={18} />}
       <Text variant="caption" weight="semibold" numberOfLines={1} className="shrink">
         {value}
       </Text>

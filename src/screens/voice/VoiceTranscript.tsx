@@ -16,7 +16,8 @@ export function VoiceTranscript(): ReactElement {
   const artifacts = useStore(store, (state) => state.artifacts);
   const isAnswerLatest = useStore(
     store,
-    (state) => state.phase === 'thinking' || state.phase === 'speaking',
+    (state) =>
+      state.phase === 'thinking' || state.phase === 'speaking' || state.failedReplyId !== null,
   );
   const hasNotice = useStore(store, (state) => state.notice !== null);
   const isEmpty = !transcript && !answer && artifacts.length === 0;

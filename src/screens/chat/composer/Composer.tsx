@@ -16,7 +16,7 @@ import type { Draft } from './useDraft';
 
 const LINE_HEIGHT = 22;
 const MAX_LINE_COUNT = 6;
-const VERTICAL_PADDING = 11;
+const BUTTON_SIZE = 44;
 /** Large text or a low window lowers the line limit, so that the keyboard leaves room to read. */
 const MAX_WINDOW_SHARE = 0.25;
 /** With a hardware keyboard, a tablet shows at most a shortcut bar, which is lower than this. */
@@ -48,6 +48,8 @@ export function Composer(props: ComposerProps): ReactElement {
     MAX_LINE_COUNT * LINE_HEIGHT * fontScale,
     height * MAX_WINDOW_SHARE,
   );
+  // Centres the last line on the buttons at every font scale.
+  const verticalPadding = (BUTTON_SIZE - LINE_HEIGHT * fontScale) / 2;
 
   function getMainButton(): IconButtonProps {
     if (isReplying) return { icon: 'stop', label: t('composer.stop'), onPress: onStop };
@@ -96,9 +98,9 @@ export function Composer(props: ComposerProps): ReactElement {
           className="min-w-0 flex-1"
           style={{
             lineHeight: LINE_HEIGHT,
-            maxHeight: maxTextHeight + 2 * VERTICAL_PADDING,
-            paddingTop: VERTICAL_PADDING,
-            paddingBottom: VERTICAL_PADDING,
+            maxHeight: maxTextHeight + 2 * verticalPadding,
+            paddingTop: verticalPadding,
+            paddingBottom: verticalPadding,
             paddingLeft: canAttach ? 2 : 14,
             paddingRight: 6,
           }}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +22,11 @@ export function ReplyActivity({ message }: { message: TranscriptMessage }): Reac
 
   const label = t(`reply.phase.${phase === 'creatingFile' ? 'makingMedia' : phase}`);
   return (
-    <View role="status" aria-live="polite" className="max-w-64 gap-2 py-1">
+    <View
+      role="status"
+      aria-live="polite"
+      className={clsx('gap-2 py-1', progress !== null && 'max-w-64')}
+    >
       <View className="flex-row items-center gap-2">
         <Spinner label={label} />
         <Text variant="caption" weight="semibold" tone="secondary" className="shrink">

@@ -101,6 +101,7 @@ export const TranscriptList = memo(function TranscriptList({
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           onScroll={follow.handleScroll}
+          onScrollBeginDrag={follow.handleScrollBeginDrag}
           onLoad={follow.handleLoad}
           onContentSizeChange={follow.handleContentSizeChange}
           onStartReached={hasEarlier ? () => loadEarlier().catch(reportError) : undefined}
@@ -115,10 +116,11 @@ export const TranscriptList = memo(function TranscriptList({
         />
       </StopFollowingContext>
       {follow.isAwayFromLatest && (
-        <View className="absolute bottom-2 self-center">
+        <View className="absolute bottom-2 self-center rounded-full bg-border">
           <IconButton
             icon="arrow-downward"
             variant="outline"
+            tone="accent"
             iconSize={20}
             label={t('transcript.jumpToLatest')}
             onPress={follow.jumpToLatest}

@@ -21,7 +21,7 @@ export const UserMessage = memo(function UserMessage({
   return (
     <View testID="user-message" className="max-w-[85%] items-end gap-1.5 self-end">
       {message.attachments.length > 0 && (
-        <View className="max-w-full flex-row flex-wrap justify-end gap-1.5">
+        <View className="max-w-full flex-row flex-wrap items-end justify-end gap-1.5">
           {message.attachments.map((attachment) => (
             <AttachmentTile key={attachment.id} attachment={attachment} imageSize={120} />
           ))}

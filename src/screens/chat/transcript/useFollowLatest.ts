@@ -20,6 +20,7 @@ export interface FollowLatest {
   handleLayout: (event: LayoutChangeEvent) => void;
   handleContentSizeChange: (width: number, height: number) => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  handleScrollBeginDrag: () => void;
   handleLoad: () => void;
 }
 
@@ -86,6 +87,10 @@ export function useFollowLatest<Item>(
       followEnd();
     },
     handleScroll,
+    // The scroll events of a drag are the user's, also during a relayout.
+    handleScrollBeginDrag: () => {
+      relayoutEndAt.current = 0;
+    },
     handleLoad: followEnd,
   };
 }
