@@ -5,6 +5,7 @@ import { runCleanups } from '../__tests__/support/cleanup';
 import { SCRIPTED_MODEL_NAME } from '../dev/gguf/scriptedReplies';
 import { expect, test } from './support/fixtures';
 import { openPicker, replaceListing, submitModelUrl } from './support/models';
+import { SMALL_PHONE } from './support/screenProfiles';
 
 test.afterEach(runCleanups);
 
@@ -83,4 +84,15 @@ test('keeps a downloaded model after a restart in airplane mode', async ({ app }
   await app.openTab('Models');
 
   await expect(app.getButton(`Details of ${SCRIPTED_MODEL_NAME}`)).toBeVisible();
+});
+
+test('"Set up Ollama" scrolls the Models tab to the Ollama card', async ({ app }) => {
+  await app.emulateScreen(SMALL_PHONE);
+  await app.continueOffline();
+  const picker = await openPicker(app);
+  await picker.getByRole('tab', { name: 'Ollama' }).click();
+
+  await app.getButton('Set up Ollama').click();
+
+  await expect(app.getButton('Test the Ollama server')).toBeInViewport();
 });

@@ -43,7 +43,7 @@ async function submitForm(
 
 async function signIn(page: Page, { email, password }: TestAccount): Promise<void> {
   await page.goto('/sign-in/password');
-  await submitForm(page, 'Sign in', { 'Email address': email, Password: password });
+  await submitForm(page, 'Sign in', { 'E-mail address': email, Password: password });
 }
 
 test('account pages for signing in', async ({ page, capturePage }) => {
@@ -51,14 +51,14 @@ test('account pages for signing in', async ({ page, capturePage }) => {
   await page.goto('/');
   await capturePage('sign-in', 'Sign in to Satchel');
 
-  await submitForm(page, 'Send me a sign-in link', { 'Email address': email });
-  await capturePage('code', 'Check your email');
+  await submitForm(page, 'Send me a sign-in link', { 'E-mail address': email });
+  await capturePage('code', 'Check your e-mail');
   await submitForm(page, 'Sign in', { Code: '0' });
   await capturePage('code-refused', 'wrong or has expired');
 
   await page.goto('/sign-in/password');
-  await submitForm(page, 'Sign in', { 'Email address': email, Password: 'not-the-password' });
-  await capturePage('password-refused', 'Email me a link instead');
+  await submitForm(page, 'Sign in', { 'E-mail address': email, Password: 'not-the-password' });
+  await capturePage('password-refused', 'E-mail me a link instead');
 
   await page.goto('/sign-in?token=expired');
   await capturePage('link', 'Finish signing in');
@@ -105,8 +105,8 @@ test('account pages for deleting the account', async ({ page, capturePage }) => 
 
   await page.getByRole('link', { name: 'Delete account' }).click();
   await capturePage('delete', 'Delete your account?');
-  await submitForm(page, 'Delete my account', { 'Email address': createEmailAddress() });
+  await submitForm(page, 'Delete my account', { 'E-mail address': createEmailAddress() });
   await capturePage('delete-refused', 'That isn’t this account’s address');
-  await submitForm(page, 'Delete my account', { 'Email address': testAccount.email });
+  await submitForm(page, 'Delete my account', { 'E-mail address': testAccount.email });
   await capturePage('deleted', 'Your account is deleted');
 });

@@ -215,7 +215,7 @@ test('blocked messages on a local profile', async ({ app, page }) => {
   await app.captureScreen('chat-blocked-sign-in');
 
   await app.getButton(/^Model: /).click();
-  await page.getByPlaceholder(/^Search \d/).fill('Scripted Video');
+  await page.getByLabel(/^Search \d/).fill('Scripted Video');
   await app.getButton(/^Scripted Video/).click();
   await page.getByLabel('API key', { exact: true }).fill('sk-or-v1-0123456789abcdef');
   await app.getButton('Test and save').click();

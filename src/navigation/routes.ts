@@ -6,7 +6,8 @@ export type TabParamList = {
   /** The parameters select the conversation of the split view. */
   Chats: Partial<ChatParams> | undefined;
   Files: undefined;
-  Models: undefined;
+  /** `section` is scrolled into view. */
+  Models: { section?: 'ollama' } | undefined;
   Plan: undefined;
   Settings: undefined;
 };

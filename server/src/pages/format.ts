@@ -30,7 +30,7 @@ export function formatFailure({ code, resetAt }: ApiError, now: Date): string {
     case 'invalid_code':
       return 'That code is wrong or has expired. Check it, or ask for a new one.';
     case 'invalid_credentials':
-      return 'The email address or password is wrong.';
+      return 'The e-mail address or password is wrong.';
     case 'rate_limited': {
       const minuteCount = Math.ceil((Number(resetAt ?? now) - Number(now)) / MINUTE_MS);
       const [value, unit] =
@@ -40,9 +40,9 @@ export function formatFailure({ code, resetAt }: ApiError, now: Date): string {
       return `Too many attempts. Try again ${new Intl.RelativeTimeFormat(LOCALE).format(value, unit)}.`;
     }
     case 'feature_unavailable':
-      return 'This server can’t send email. Sign in with your password instead.';
+      return 'This server can’t send e-mail. Sign in with your password instead.';
     case 'service_unavailable':
-      return 'We couldn’t send the email. Try again in a moment.';
+      return 'We couldn’t send the e-mail. Try again in a moment.';
     case 'forbidden':
       return 'That request didn’t come from this site, so nothing was changed.';
     case 'plan_required':

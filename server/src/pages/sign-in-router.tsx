@@ -52,7 +52,7 @@ export const signInRouter = new Hono<AppEnv>()
     const email = emailSchema.safeParse(form.email).data;
     if (!email) {
       return c.html(
-        <EmailSignInPage email={form.email} error="Enter a valid email address." />,
+        <EmailSignInPage email={form.email} error="Enter a valid e-mail address." />,
         400,
       );
     }
@@ -78,7 +78,7 @@ export const signInRouter = new Hono<AppEnv>()
       return completeSignIn(c, await verifySignIn(c.var.context, { token }, getClientIp(c)));
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'invalid_code')) throw error;
-      const description = 'It has expired, was already used, or was replaced by a newer email.';
+      const description = 'It has expired, was already used, or was replaced by a newer e-mail.';
       const action = { label: 'Get a new link', href: '/sign-in' };
       return c.html(
         <MessagePage title="This link no longer works" description={description} action={action} />,

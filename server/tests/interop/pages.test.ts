@@ -39,7 +39,7 @@ async function submitForm(
 
 async function signIn(page: Page, { email }: TestUser): Promise<void> {
   await page.goto('/sign-in/password');
-  await submitForm(page, 'Sign in', { 'Email address': email, Password: TEST_PASSWORD });
+  await submitForm(page, 'Sign in', { 'E-mail address': email, Password: TEST_PASSWORD });
 }
 
 function getHeading(page: Page): Promise<string | null> {
@@ -71,7 +71,7 @@ describe.each([
   test('signs in with a code after a wrong one', async () => {
     const { server, page } = await openSite();
     await page.goto('/');
-    await submitForm(page, 'Send me a sign-in link', { 'Email address': EMAIL });
+    await submitForm(page, 'Send me a sign-in link', { 'E-mail address': EMAIL });
 
     await submitForm(page, 'Sign in', { Code: '0' });
     const alertText = await page.getByRole('alert').textContent();
@@ -137,7 +137,7 @@ describe.each([
     await signIn(page, user);
 
     await page.goto('/my/account/delete');
-    await submitForm(page, 'Delete my account', { 'Email address': user.email });
+    await submitForm(page, 'Delete my account', { 'E-mail address': user.email });
 
     expect((await user.api.sendRequest('GET /account')).status).toBe(401);
   });

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ContentColumn } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { useAccount } from '@/hooks/useAccount';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
@@ -20,6 +21,7 @@ function LoadedAd(): ReactElement | null {
   const { adSlot, device, serverUrl } = useServices().adapters;
   const openTab = useOpenTab();
   const reportError = useReportError();
+  const hasLargeText = useHasLargeText();
   const [ad, setAd] = useState<Ad | null>(null);
 
   useEffect(() => {
@@ -52,6 +54,7 @@ function LoadedAd(): ReactElement | null {
             </View>
           }
           {...rowProps}
+          subtitle={hasLargeText ? undefined : rowProps.subtitle}
         />
       </Card>
     </ContentColumn>

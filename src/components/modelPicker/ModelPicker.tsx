@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Sheet } from '@/components/ui/Sheet';
+import { useOpenOllamaSetup } from '@/hooks/useOpenOllamaSetup';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useServices } from '@/hooks/useServices';
 import {
@@ -38,6 +39,7 @@ function PickerContent({
   const { models: catalog, adapters } = useServices();
   const navigation = useNavigation();
   const openTab = useOpenTab();
+  const openOllamaSetup = useOpenOllamaSetup();
   const models = useStore(catalog.store, (state) => state.models);
   const recentModelIds = useStore(catalog.store, (state) => state.recentModelIds);
   const access = useStore(catalog.store, (state) => state.access);
@@ -54,7 +56,7 @@ function PickerContent({
   const unlockActions: Partial<Record<UnavailableReason, () => void>> = {
     needs_plan: () => openTab('Plan'),
     needs_key: () => navigation.navigate('OpenRouterKey'),
-    ollama_unreachable: () => openTab('Models'),
+    ollama_unreachable: openOllamaSetup,
   };
 
   function handlePressItem({ model, availability }: PickerItem): void {
@@ -89,7 +91,8 @@ function PickerContent({
           source={filter.source}
           onClearFilters={() => setFilter({ source: 'all', capabilities: [], query: '' })}
           onOpenModels={() => {
-            openTab('Models');
+            if (filter.source === 'ollama') openOllamaSetup();
+            else openTab('Models');
             onClose();
           }}
         />

@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { FilterChip, ModelFilter } from '@/services/models/listPickerItems';
 import { CAPABILITIES, type Capability, MODEL_SOURCES } from '@/types/model';
@@ -31,6 +32,7 @@ export function PickerFilters({
   const { t } = useTranslation('models');
   const { formatNumber } = useFormatters();
   const isTablet = useIsTablet();
+  const hasLargeText = useHasLargeText();
   const chipNames = leadingChip
     ? [leadingChip, ...CAPABILITIES.filter((other) => other !== leadingChip)]
     : CAPABILITIES;
@@ -78,6 +80,7 @@ export function PickerFilters({
           label={t('picker.sourceTabs')}
           options={SOURCE_TABS.map((value) => ({ value, label: t(`sources.${value}`) }))}
           value={filter.source}
+          overflow={hasLargeText ? 'wrap' : 'scroll'}
           onChange={(source) => onChange({ ...filter, source })}
         />
       </View>

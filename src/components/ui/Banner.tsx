@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { TONES, type Tone } from '@/theme/colors';
 
 import { Button, type ButtonProps } from './Button';
@@ -25,6 +26,7 @@ export function Banner({
   className,
 }: BannerProps): ReactElement {
   const { color, backgroundClassName } = TONES[tone];
+  const hasLargeText = useHasLargeText();
   return (
     <View
       testID="banner"
@@ -32,14 +34,19 @@ export function Banner({
       aria-live="polite"
       className={clsx(
         'flex-row flex-wrap items-center justify-end gap-x-2 rounded-2xl px-3',
-        action && 'py-1',
+        action && (hasLargeText ? 'pb-3 pt-1' : 'py-1'),
         backgroundClassName,
         className,
       )}
     >
-      <View className="min-w-[55%] flex-1 flex-row items-center gap-2.5 py-2.5">
+      <View
+        className={clsx(
+          'flex-1 flex-row items-center gap-2.5 py-2.5',
+          hasLargeText ? 'min-w-full' : 'min-w-[55%]',
+        )}
+      >
         <Icon name={icon} size={18} tone={color} />
-        <Text variant="caption" weight="medium" tone={color} className="flex-1">
+        <Text variant="caption" weight="medium" tone={color} className="min-w-0 flex-1">
           {text}
         </Text>
       </View>

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/theme/metrics';
@@ -31,11 +34,16 @@ export function ContentColumn({ className, ...props }: ViewProps): ReactElement 
   return <View className={clsx('w-full max-w-content self-center px-4', className)} {...props} />;
 }
 
+interface ScreenScrollProps extends ViewProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** A scrolling ContentColumn that stays clear of the keyboard and the home indicator. */
-export function ScreenScroll({ className, ...props }: ViewProps): ReactElement {
+export function ScreenScroll({ ref, className, ...props }: ScreenScrollProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + GUTTER }}
@@ -74,11 +82,23 @@ export function StackHeader({
     <View className="min-h-[56px] flex-row items-center gap-1 border-b border-border px-2 py-1">
       <IconButton icon="arrow-back" label={t('back')} onPress={() => navigation.goBack()} />
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={1} className="text-center">
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="text-center"
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="secondary" numberOfLines={1} className="text-center">
+          <Text
+            variant="caption"
+            tone="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            className="text-center"
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -12,10 +14,12 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <TextField
       label={label}
       isLabelHidden
+      placeholder={hasLargeText ? t('search') : label}
       icon="search"
       value={value}
       onChangeText={onChangeText}

@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Logo } from '@/components/ui/Logo';
 import { ContentColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useOpenOllamaSetup } from '@/hooks/useOpenOllamaSetup';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useServices } from '@/hooks/useServices';
 import { getPromptedMediaKind } from '@/services/models/getPromptedMediaKind';
@@ -81,6 +82,7 @@ export function ModelSetup(): ReactElement {
   const { account, adapters } = useServices();
   const navigation = useNavigation();
   const openTab = useOpenTab();
+  const openOllamaSetup = useOpenOllamaSetup();
   const isSignedIn = useStore(account.store, (state) => state.status === 'signedIn');
 
   function renderSetupOption(
@@ -105,7 +107,7 @@ export function ModelSetup(): ReactElement {
         {!isSignedIn &&
           adapters.serverUrl !== null &&
           renderSetupOption('signIn', { icon: 'person' }, () => navigation.navigate('SignIn'))}
-        {renderSetupOption('ollama', { icon: 'lan', tone: 'violet' }, () => openTab('Models'))}
+        {renderSetupOption('ollama', { icon: 'lan', tone: 'violet' }, openOllamaSetup)}
         {renderSetupOption('key', { icon: 'key', tone: 'warning' }, () =>
           navigation.navigate('OpenRouterKey'),
         )}

@@ -50,7 +50,7 @@ export function PairingCodeView({ code, expiresAt }: PairingCode): ReactElement 
           {t('devices.instruction')}
         </Text>
         <View className="flex-row items-center rounded-2xl bg-inset pl-3.5 pr-1">
-          <Text selectable variant="code" className="flex-1 py-3">
+          <Text selectable variant="code" className="min-w-0 flex-1 py-3">
             {command}
           </Text>
           <IconButton

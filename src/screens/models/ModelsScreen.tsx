@@ -1,7 +1,9 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { DownloadableRow } from '@/components/localModels/DownloadableRow';
@@ -14,6 +16,7 @@ import { Screen, ScreenScroll, TabHeader } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
+import type { TabParamList } from '@/navigation/routes';
 
 import { AddFileSheet } from './AddFileSheet';
 import { ModelDetailsSheet } from './ModelDetailsSheet';
@@ -38,12 +41,16 @@ function NoModelsCard({ onAdd }: { onAdd: () => void }): ReactElement {
   );
 }
 
-export function ModelsScreen(): ReactElement {
+export function ModelsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Models'>): ReactElement {
   const { t } = useTranslation('models');
   const { models: catalog, localModels } = useServices();
   const models = useStore(catalog.store, (state) => state.models);
   const [isAdding, setIsAdding] = useState(false);
   const [detailsModelId, setDetailsModelId] = useState<string | null>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const localRows = models.filter((model) => model.source === 'local');
   const deviceModels = localRows.filter((model) => model.downloadState !== 'none');
   const downloadableModels = localRows.filter((model) => model.downloadState === 'none');
@@ -51,13 +58,18 @@ export function ModelsScreen(): ReactElement {
 
   useFocusEffect(useCallback(() => void catalog.refreshModels(), [catalog]));
 
+  function scrollToSection({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    navigation.setParams({ section: undefined });
+  }
+
   return (
     <Screen>
       <TabHeader
         title={t('screen.title')}
         trailing={<Button size="small" icon="add" label={t('screen.add')} onPress={openAddSheet} />}
       />
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef}>
         <StorageCard />
         <SectionLabel>{t('screen.onDevice')}</SectionLabel>
         {deviceModels.length === 0 ? (
@@ -87,6 +99,7 @@ export function ModelsScreen(): ReactElement {
             </CardGroup>
           </>
         )}
+        {route.params?.section === 'ollama' && <View onLayout={scrollToSection} />}
         <SectionLabel>{t('sources.ollama')}</SectionLabel>
         <OllamaCard />
       </ScreenScroll>

@@ -58,7 +58,7 @@ export function DeleteAccountPage({ account, email, error }: DeleteAccountPagePr
       )}
       <form class="stack" method="post">
         <Field
-          label="Email address"
+          label="E-mail address"
           name="email"
           type="email"
           autocomplete="off"

@@ -12,7 +12,7 @@ const DESCRIPTION = 'See your plan and usage, and manage your devices.';
 function EmailField({ email, error }: FormProps) {
   return (
     <Field
-      label="Email address"
+      label="E-mail address"
       name="email"
       type="email"
       autocomplete="email"
@@ -51,7 +51,7 @@ export function PasswordSignInPage({ email, error }: FormProps) {
         <button class="button primary">Sign in</button>
       </form>
       <a class="button plain" href="/sign-in">
-        Email me a link instead
+        E-mail me a link instead
       </a>
     </NarrowPage>
   );
@@ -64,7 +64,7 @@ export function CodePage({ email, error }: FormProps) {
     </>
   );
   return (
-    <NarrowPage title="Check your email" description={description}>
+    <NarrowPage title="Check your e-mail" description={description}>
       <form class="stack" method="post" action="/sign-in/code">
         <input type="hidden" name="email" value={email} />
         <Field
@@ -102,7 +102,7 @@ export function LinkLandingPage({ token }: { token: string }) {
         <input type="hidden" name="token" value={token} />
         <button class="button">Continue in this browser</button>
       </form>
-      <Banner>Is the app on another device? Enter the code from the email there.</Banner>
+      <Banner>Is the app on another device? Enter the code from the e-mail there.</Banner>
     </NarrowPage>
   );
 }
