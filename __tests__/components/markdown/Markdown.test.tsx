@@ -6,6 +6,7 @@ import { Markdown } from '@/components/markdown/Markdown';
 import { ToastProvider } from '@/components/ui/Toast';
 import { ServicesContext } from '@/hooks/useServices';
 import { COLORS } from '@/theme/colors';
+import { ThemeScope } from '@/theme/ThemeScope';
 import { FONT_FAMILIES } from '@/theme/typography';
 
 import { createTestServices, type TestServices } from '../../support/createTestServices';
@@ -23,6 +24,15 @@ async function renderMarkdown(text: string): Promise<TestServices> {
   );
   return services;
 }
+
+test('recolours finished text when the colour scheme changes', () => {
+  const markdown = <Markdown text="- Item" />;
+  render(<ThemeScope scheme="light">{markdown}</ThemeScope>);
+
+  screen.rerender(<ThemeScope scheme="dark">{markdown}</ThemeScope>);
+
+  expect(screen.getByText('Item')).toHaveStyle({ color: COLORS.dark.ink });
+});
 
 test('opens an https link', async () => {
   const { adapters } = await renderMarkdown('[Docs](https://example.com/docs)');

@@ -98,10 +98,21 @@ test('parses a text that replaces the previous one from its start', () => {
   expect(serializeNodes(parseMarkdown('# New', false))).toBe('heading1(New)');
 });
 
+test.each(['$$\n# \n1. \n', '> $$\n- \n\nword'])(
+  'restores the withheld text of %j when the reply ends',
+  (text) => {
+    const parseMarkdown = createMarkdownParser();
+    parseMarkdown(text, true);
+
+    expect(serializeNodes(parseMarkdown(text, false))).toBe(parseCompleteText(text));
+  },
+);
+
 test('gives the same tree incrementally as in one pass, for every prefix', () => {
   const fragments = fc.constantFrom(
     ...['\n', '\n\n', '\r\n', ' ', '  ', 'word', '- ', '1. ', '2', '.', '> ', '# ', '---', '==='],
     ...[
+      '\n\nword',
       '```',
       '`',
       '**',

@@ -5,3 +5,7 @@ test('converts Markdown to the plain text that can be selected', () => {
 
   expect(toPlainText(markdown)).toBe('Plan\n\n2. Pack bags\n    • Socks\n\nA\tB\n1\t2');
 });
+
+test('numbers a nested list apart from the list around it', () => {
+  expect(toPlainText('3. A\n   1. B\n   1. C\n3. D')).toBe('3. A\n    1. B\n    2. C\n4. D');
+});

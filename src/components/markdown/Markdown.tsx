@@ -1,17 +1,19 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createMarkdownParser } from './parser/createMarkdownParser';
-import { renderBlock } from './renderBlock';
+import { useColors } from '@/theme/ThemeScope';
+
+import { createBlockRenderer } from './createBlockRenderer';
 
 /**
  * Returns the formatted blocks of `text`, for a `MarkdownLayout`. When `text` grows, only the blocks
  * that changed render again. While `isStreaming`, half-written syntax is withheld or closed, and a
  * cursor follows the text.
  */
-export function useMarkdownBlocks(text: string, isStreaming: boolean): ReactNode[] {
-  const [parseMarkdown] = useState(createMarkdownParser);
-  return parseMarkdown(text, isStreaming).map(renderBlock);
+export function useMarkdownBlocks(text: string, isStreaming: boolean): ReactNode {
+  const colors = useColors();
+  const renderBlocks = useMemo(() => createBlockRenderer(colors), [colors]);
+  return renderBlocks(text, isStreaming);
 }
 
 export function MarkdownLayout({ children }: { children: ReactNode }): ReactElement {

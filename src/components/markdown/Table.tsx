@@ -5,6 +5,8 @@ import { shallow } from 'zustand/shallow';
 
 import { Card } from '@/components/ui/Card';
 import { useFontScale } from '@/hooks/useFontScale';
+import type { Colors } from '@/theme/colors';
+import { useColors } from '@/theme/ThemeScope';
 
 import { HorizontalScroll } from './HorizontalScroll';
 import { getNodeText, type MarkdownNode } from './parser/MarkdownNode';
@@ -33,9 +35,9 @@ function estimateColumnWidths(rows: MarkdownNode[], fontScale: number): number[]
   });
 }
 
-function renderCell(node: MarkdownNode, width: number | undefined): ReactElement {
+function renderCell(node: MarkdownNode, colors: Colors, width: number | undefined): ReactElement {
   const isHeader = node.type === 'th';
-  return renderInlineContent(node, {
+  return renderInlineContent(node, colors, {
     role: isHeader ? 'columnheader' : 'cell',
     variant: isHeader ? 'caption' : 'row',
     weight: isHeader ? 'semibold' : undefined,
@@ -54,13 +56,14 @@ interface RowProps {
 
 const Row = memo(
   function Row({ node, columnWidths }: RowProps): ReactElement {
+    const colors = useColors();
     const isHeader = node.children[0]?.type === 'th';
     return (
       <View
         role="row"
         className={clsx('flex-row', isHeader ? 'bg-inset' : 'border-t border-border')}
       >
-        {node.children.map((cell) => renderCell(cell, columnWidths[cell.index]))}
+        {node.children.map((cell) => renderCell(cell, colors, columnWidths[cell.index]))}
       </View>
     );
   },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Card';
+import type { Colors } from '@/theme/colors';
 
 import { CodeBlock } from './code/CodeBlock';
 import { ListItem } from './ListItem';
@@ -17,36 +18,41 @@ const styles = StyleSheet.create({
   heading3: { fontSize: 17, lineHeight: 24 },
 });
 
-function createBlockElement(node: MarkdownNode): ReactElement | null {
+function createBlockElement(node: MarkdownNode, colors: Colors): ReactElement | null {
   const { key, type } = node;
+  const renderChildren = () => node.children.map((child) => renderBlock(child, colors));
   switch (type) {
     case 'paragraph':
-      return renderInlineContent(node);
+      return renderInlineContent(node, colors);
     case 'heading1':
     case 'heading2':
     case 'heading3':
-      return renderInlineContent(node, { role: 'heading', weight: 'bold', style: styles[type] });
+      return renderInlineContent(node, colors, {
+        role: 'heading',
+        weight: 'bold',
+        style: styles[type],
+      });
     case 'heading4':
     case 'heading5':
     case 'heading6':
-      return renderInlineContent(node, { role: 'heading', weight: 'semibold' });
+      return renderInlineContent(node, colors, { role: 'heading', weight: 'semibold' });
     case 'bullet_list':
     case 'ordered_list':
       return (
         <View key={key} role="list" className="gap-1.5">
-          {node.children.map(renderBlock)}
+          {renderChildren()}
         </View>
       );
     case 'list_item':
       return (
         <ListItem key={key} node={node}>
-          {node.children.map(renderBlock)}
+          {renderChildren()}
         </ListItem>
       );
     case 'blockquote':
       return (
         <View key={key} className="gap-3 border-l-[3px] border-outline pl-3">
-          {node.children.map(renderBlock)}
+          {renderChildren()}
         </View>
       );
     case 'fence':

@@ -1,5 +1,7 @@
+// These elements render for each delta, so they bypass NativeWind and take no `className`.
+/** @jsxImportSource react */
 import type { ReactElement, ReactNode } from 'react';
-import { Text as Span } from 'react-native';
+import { Text as NativeText, type Role } from 'react-native';
 import {
   AstRenderer,
   hasParents,
@@ -7,8 +9,9 @@ import {
   type RenderRules,
 } from 'react-native-markdown-display';
 
-import { Text, type TextProps } from '@/components/ui/Text';
-import { FONT_FAMILIES } from '@/theme/typography';
+import { getTextStyle, type TextAppearance } from '@/components/ui/getTextStyle';
+import type { Colors } from '@/theme/colors';
+import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/theme/typography';
 
 import { CodeSpan, CursorSpan, ImageSpan, LinkSpan } from './InlineSpans';
 import { InlineFormula } from './math/Formula';
@@ -24,9 +27,9 @@ function renderEmphasis(node: ASTNode, children: ReactNode[], parents: ASTNode[]
     : FONT_FAMILIES.italic;
   const fontFamily = hasParents(nodes, 'em') ? italicFamily : FONT_FAMILIES.semibold;
   return (
-    <Span key={node.key} style={{ fontFamily }}>
+    <NativeText key={node.key} style={{ fontFamily }}>
       {children}
-    </Span>
+    </NativeText>
   );
 }
 
@@ -43,9 +46,9 @@ const INLINE_RULES: RenderRules = {
   strong: renderEmphasis,
   em: renderEmphasis,
   s: (node, children) => (
-    <Span key={node.key} style={{ textDecorationLine: 'line-through' }}>
+    <NativeText key={node.key} style={{ textDecorationLine: 'line-through' }}>
       {children}
-    </Span>
+    </NativeText>
   ),
   code_inline: (node) => <CodeSpan key={node.key} code={node.content} />,
   link: (node, children) => (
@@ -66,22 +69,25 @@ const renderSpan = memoizeByNode((node) => inlineRenderer.renderNode(node, []));
 /** Renders the text and spans of a paragraph, heading or table cell as one native text view. */
 export function renderInlineContent(
   node: MarkdownNode,
-  { style, ...props }: TextProps = {},
+  colors: Colors,
+  appearance: TextAppearance & { role?: Role } = {},
 ): ReactElement {
   const [inlineNode] = node.children;
   const text = getNodeText(node);
+  const { variant = 'message', tone, weight, style, role } = appearance;
   return (
-    <Text
+    <NativeText
       key={node.key}
-      variant="message"
+      role={role}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
+        getTextStyle(colors, { variant, tone, weight }),
         getDirectionStyle(text),
         TALL_FORMULA_PATTERN.test(text) && NATURAL_LINE_HEIGHT,
         style,
       ]}
-      {...props}
     >
-      {inlineNode?.children.map(renderSpan)}
-    </Text>
+      {inlineNode?.children.map((child) => renderSpan(child, colors))}
+    </NativeText>
   );
 }

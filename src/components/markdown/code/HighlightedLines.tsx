@@ -1,8 +1,11 @@
+// These elements render for each delta, so they bypass NativeWind and take no `className`.
+/** @jsxImportSource react */
 import { useMemo, useState, type ReactElement } from 'react';
-import { Text as Span } from 'react-native';
+import { Text as NativeText } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { getTextStyle } from '@/components/ui/getTextStyle';
 import { useColors } from '@/theme/ThemeScope';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { highlightCode, type CodeSegment } from './highlightCode';
 
@@ -10,15 +13,22 @@ function CodeLine({ segments }: { segments: CodeSegment[] }): ReactElement {
   const colors = useColors();
   const spans = segments.map(({ text, tone }, index) =>
     tone ? (
-      <Span key={index} style={{ color: colors[tone] }}>
+      <NativeText key={index} style={{ color: colors[tone] }}>
         {text}
-      </Span>
+      </NativeText>
     ) : (
       text
     ),
   );
-  // An empty text view has no height.
-  return <Text variant="code">{segments.some(({ text }) => text) ? spans : ' '}</Text>;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={getTextStyle(colors, { variant: 'code' })}
+    >
+      {/* An empty text view has no height. */}
+      {segments.some(({ text }) => text) ? spans : ' '}
+    </NativeText>
+  );
 }
 
 /** The renderer returns a line's previous element while its segments are equal, which React skips. */

@@ -54,7 +54,9 @@ function parseBlockMath(
 
   const closingIndex = findClosingIndex();
   const { isStreaming } = state.env as ParseEnvironment;
-  const isPending = closingIndex === -1 && isStreaming && nextLine >= state.lineMax;
+  // A blockquote lowers `state.lineMax`, so the offset tells whether the source ends here.
+  const isAtSourceEnd = state.bMarks[nextLine] === state.src.length;
+  const isPending = closingIndex === -1 && isStreaming && isAtSourceEnd;
   const isClosed = closingIndex !== -1 && closingIndex === source.length - DELIMITER_LENGTH;
   if (!isClosed && !isPending) return false;
   if (isSilent) return true;

@@ -13,7 +13,7 @@ function isSameNode(first: MarkdownNode, second: MarkdownNode): boolean {
 }
 
 /**
- * Keys `nodes` by index, counting from `startIndex`, and substitutes the node of `previousNodes` at
+ * Keys `nodes` in place by index, counting from `startIndex`, and substitutes the node of `previousNodes` at
  * that index wherever the two are equal, so that React neither remounts nor re-renders it.
  */
 export function reuseNodes(
@@ -24,8 +24,9 @@ export function reuseNodes(
   return nodes.map((node, offset) => {
     const index = startIndex + offset;
     const previousNode = previousNodes[index];
-    const children = reuseNodes(node.children, previousNode?.children ?? []);
-    const keyedNode = { ...node, key: String(index), index, children };
-    return previousNode && isSameNode(previousNode, keyedNode) ? previousNode : keyedNode;
+    node.key = `${index}`;
+    node.index = index;
+    node.children = reuseNodes(node.children, previousNode?.children ?? []);
+    return previousNode && isSameNode(previousNode, node) ? previousNode : node;
   });
 }

@@ -64,8 +64,12 @@ function closeOpenMarks(state: StateCore): void {
   token.meta = { hasCursor: true };
 }
 
+export function hasCursor(token: Token): boolean {
+  return token.meta?.hasCursor === true;
+}
+
 function appendCursor(state: StateCore): void {
-  const token = state.tokens.find(({ meta }) => meta?.hasCursor);
+  const token = state.tokens.find(hasCursor);
   token?.children?.push(new state.Token('cursor', '', 0));
 }
 
