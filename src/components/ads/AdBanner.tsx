@@ -9,7 +9,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ContentColumn } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { useAccount } from '@/hooks/useAccount';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
@@ -21,7 +20,6 @@ function LoadedAd(): ReactElement | null {
   const { adSlot, device, serverUrl } = useServices().adapters;
   const openTab = useOpenTab();
   const reportError = useReportError();
-  const hasLargeText = useHasLargeText();
   const [ad, setAd] = useState<Ad | null>(null);
 
   useEffect(() => {
@@ -54,7 +52,6 @@ function LoadedAd(): ReactElement | null {
             </View>
           }
           {...rowProps}
-          subtitle={hasLargeText ? undefined : rowProps.subtitle}
         />
       </Card>
     </ContentColumn>
