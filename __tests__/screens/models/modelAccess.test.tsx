@@ -102,3 +102,14 @@ test('Cancel discards an interrupted download and its partial file', async () =>
   expect(await screen.findByLabelText('Download Compact 3B')).toBeOnTheScreen();
   await waitFor(async () => expect(await adapters.files.listDirectory('models')).toEqual([]));
 });
+
+test('Cancel asks before it discards a download that has received no bytes', async () => {
+  const fileServer = await startFileServer(createGgufFixture(), { stallOffset: 0 });
+  await openChatWithModel(FREE_ENTRY, [FREE_ENTRY, { ...LISTED_ENTRY, url: fileServer.url }]);
+  await pressButton(/^Model: /);
+  await pressButton('Download Compact 3B');
+
+  await pressButton('Cancel Compact 3B');
+
+  expect(await screen.findByText('Discard this download?')).toBeOnTheScreen();
+});

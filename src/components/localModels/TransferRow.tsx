@@ -52,6 +52,8 @@ function TransferControls(props: TransferControlsProps): ReactElement {
   );
   const { state } = file.status;
   const hasFailed = state === 'failed';
+  // receivedBytes lags behind a running transfer and stays 0 for an import.
+  const requiresConfirmation = !hasFailed || receivedBytes > 0;
   const deleteFile = (): void => void localModels.deleteFile(modelId, fileRole).catch(reportError);
 
   return (
@@ -76,12 +78,12 @@ function TransferControls(props: TransferControlsProps): ReactElement {
         variant="inset"
         icon="close"
         label={t(hasFailed ? 'transfer.remove' : 'transfer.cancel', { name })}
-        onPress={receivedBytes > 0 ? () => setIsConfirmingCancel(true) : deleteFile}
+        onPress={requiresConfirmation ? () => setIsConfirmingCancel(true) : deleteFile}
       />
       <Dialog {...dialogProps} />
       <Dialog
         isOpen={isConfirmingCancel}
-        title={t('transfer.cancelTitle')}
+        title={t(file.url === null ? 'transfer.cancelImportTitle' : 'transfer.cancelTitle')}
         message={t('transfer.cancelMessage', { name })}
         cancelLabel={t('transfer.keep')}
         action={{ label: t('transfer.discard'), variant: 'destructive', onPress: deleteFile }}
