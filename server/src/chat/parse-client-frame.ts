@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { formatIssues } from '../http/router.js';
+import { countJsonValues } from '../lib/count-json-values.js';
 import { parseJson } from '../lib/parse-json.js';
 import { clientFrameSchema, type ClientFrame } from './client-frames.js';
 import type { ErrorFrame } from './server-frames.js';
 
-// A 16 MB frame can hold millions of issues, and listing them all exhausts the heap.
+// A 16 MB frame can hold millions of values, and parsing them blocks the worker for seconds.
+export const MAX_FRAME_VALUE_COUNT = 250_000;
+// Each value of a large frame can have several issues, and listing them all is as slow.
 const MAX_ISSUE_LISTING_LENGTH = 16_384;
 
 const optionalId = z.string().max(100).optional().catch(undefined);
@@ -18,6 +21,9 @@ function createErrorFrame(json: unknown, message: string): ErrorFrame {
 /** For an invalid frame, returns the error to send, with the ids that could be read. */
 export function parseClientFrame(data: unknown): ClientFrame | ErrorFrame {
   const text = typeof data === 'string' ? data : '';
+  if (text.length > MAX_FRAME_VALUE_COUNT && countJsonValues(text) > MAX_FRAME_VALUE_COUNT) {
+    return createErrorFrame(undefined, `The frame exceeds ${MAX_FRAME_VALUE_COUNT} JSON values`);
+  }
   const json = parseJson(text);
   if (json === undefined) return createErrorFrame(json, 'The frame is not JSON text');
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseClientFrame } from '../../src/chat/parse-client-frame.js';
+import { MAX_FRAME_VALUE_COUNT, parseClientFrame } from '../../src/chat/parse-client-frame.js';
 import { serverFrameSchema } from '../../src/chat/server-frames.js';
 
 const SEED = 20_270_115;
@@ -15,6 +15,22 @@ test('rejects a large invalid frame without listing its issues', () => {
     code: 'invalid_frame',
     message: 'The frame does not match the ClientFrame schema',
   });
+});
+
+test('rejects a frame with more than MAX_FRAME_VALUE_COUNT values', () => {
+  const values = Array.from({ length: MAX_FRAME_VALUE_COUNT + 1 }, () => 0);
+
+  expect(parseClientFrame(JSON.stringify(values))).toMatchObject({
+    code: 'invalid_frame',
+    message: 'The frame exceeds 250000 JSON values',
+  });
+});
+
+test('does not count JSON inside a string towards MAX_FRAME_VALUE_COUNT', () => {
+  const text = '{"[,\\'.repeat(MAX_FRAME_VALUE_COUNT);
+  const frame = { type: 'send', conversationId: 'a', modelId: 'b', text };
+
+  expect(parseClientFrame(JSON.stringify(frame))).toEqual(frame);
 });
 
 test('parses any input into a client frame or a valid error frame', () => {
