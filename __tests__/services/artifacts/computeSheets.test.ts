@@ -45,6 +45,8 @@ describe('literal cells', () => {
     '1.200 €',
     '01/02/2027',
     '2027-02-30',
+    '2027-13-01',
+    '2027-03-00',
     '1e5',
   ])('keeps %j as text', async (text) => {
     expect(await computeCell(text)).toEqual({ value: text });

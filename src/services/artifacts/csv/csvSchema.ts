@@ -18,7 +18,9 @@ function trimField(field: string, index: number, row: string[]): void {
 
 /** Trims each field and drops blank rows. Papa Parse's options for both copy every row. */
 function parseRows(text: string, delimiter: string, preview = 0): Papa.ParseResult<string[]> {
-  const result = Papa.parse<string[]>(text, { delimiter, preview, newline: '\n' });
+  // Fast mode, the default for text without quotes, splits the whole text even for a preview.
+  const fastMode = preview > 0 ? false : undefined;
+  const result = Papa.parse<string[]>(text, { delimiter, preview, fastMode, newline: '\n' });
   for (const row of result.data) row.forEach(trimField);
   return { ...result, data: result.data.filter((row) => row.some(Boolean)) };
 }

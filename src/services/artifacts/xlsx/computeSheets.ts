@@ -25,12 +25,14 @@ function findFormulaCells(
   rowIndex: number,
   sheetNames: ReadonlyMap<string, string>,
 ): FormulaCell[] {
-  return (sheet.rows[rowIndex] ?? []).flatMap((cell, columnIndex) => {
-    if (typeof cell.value !== 'string' || !cell.value.startsWith('=')) return [];
+  const formulaCells: FormulaCell[] = [];
+  sheet.rows[rowIndex]?.forEach((cell, columnIndex) => {
+    if (typeof cell.value !== 'string' || !cell.value.startsWith('=')) return;
     const formula = normalizeFormula(cell.value.slice(1), sheetNames);
     const position = { sheet: sheet.name, row: rowIndex + 1, col: columnIndex + 1 };
-    return formula === null ? [] : [{ cell, formula, position }];
+    if (formula !== null) formulaCells.push({ cell, formula, position });
   });
+  return formulaCells;
 }
 
 /** Types every cell and computes every formula. The file and the viewer both show this result. */

@@ -9,17 +9,20 @@ const CELL = String.raw`\$?[A-Za-z]{1,2}\$?[1-9]\d{0,5}`;
 const RANGE = String.raw`${CELL}:${CELL}|\$?[A-Za-z]{1,2}:\$?[A-Za-z]{1,2}`;
 const SHEET = String.raw`'(?:[^']|'')+'|[\w.\u00C0-\uFFFD]+`;
 
-/** Everything that a formula may contain. External references and defined names do not match. */
+/**
+ * Everything that a formula may contain. External references and defined names do not match. The
+ * groups are the fields of `Token`, in order; named groups would allocate a dictionary per match.
+ */
 const TOKEN = new RegExp(
   [
-    String.raw`(?<text>"(?:[^"]|""){0,255}")`,
-    String.raw`(?<call>[A-Za-z][A-Za-z\d]*) *\(`,
-    String.raw`(?:(?<sheet>${SHEET})!)?(?:(?<range>${RANGE})|(?<cell>${CELL}))(?![\w!])`,
-    String.raw`(?<operator><>|<=|>=|[-+*/^&=<>%])`,
-    String.raw`(?<other>\d*\.?\d+(?:[eE][+-]?\d+)?|[(),;]|TRUE|FALSE)`,
-    String.raw`(?<space>\s+)`,
+    String.raw`("(?:[^"]|""){0,255}")`,
+    String.raw`([A-Za-z][A-Za-z\d]*) *\(`,
+    String.raw`(?:(${SHEET})!)?(?:(${RANGE})|(${CELL}))(?![\w!])`,
+    String.raw`(<>|<=|>=|[-+*/^&=<>%])`,
+    String.raw`(\d*\.?\d+(?:[eE][+-]?\d+)?|[(),;]|TRUE|FALSE)`,
+    String.raw`\s+`,
   ].join('|'),
-  'gi',
+  'iy',
 );
 
 /** `SUMPRODUCT(a*b)` needs array arithmetic, which the evaluator lacks; `SUMPRODUCT(a,b)` is equal. */
@@ -39,7 +42,28 @@ const PREFIXED_FUNCTION_NAMES = new Set([
   'TEXTJOIN',
 ]);
 
-type Token = Record<string, string | undefined>;
+interface Token {
+  text?: string;
+  call?: string;
+  sheet?: string;
+  range?: string;
+  cell?: string;
+  operator?: string;
+  other?: string;
+}
+
+/** Skips whitespace. Returns null if any part of `source` is not a token. */
+function tokenizeFormula(source: string): Token[] | null {
+  const tokens: Token[] = [];
+  TOKEN.lastIndex = 0;
+  while (TOKEN.lastIndex < source.length) {
+    const match = TOKEN.exec(source);
+    if (!match) return null;
+    const [matchedText, text, call, sheet, range, cell, operator, other] = match;
+    if (matchedText.trim() !== '') tokens.push({ text, call, sheet, range, cell, operator, other });
+  }
+  return tokens;
+}
 
 function formatReference(token: Token, sheetNames: ReadonlyMap<string, string>): string | null {
   const address = (token.range ?? token.cell ?? '').toUpperCase();
@@ -58,11 +82,14 @@ function formatToken(token: Token, sheetNames: ReadonlyMap<string, string>): str
   return `${PREFIXED_FUNCTION_NAMES.has(name) ? '_xlfn.' : ''}${name}(`;
 }
 
+function isOperand(token: Token | undefined): boolean {
+  return !!token?.cell || /\w/.test(token?.other ?? '');
+}
+
 /** A range must be a whole argument, and two operands need an operator between them. */
 function isPlacementValid(token: Token, index: number, tokens: Token[]): boolean {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   if (token.range) return !!previous && !previous.operator && !!next && !next.operator;
-  const isOperand = (candidate?: Token) => !!candidate?.cell || /\w/.test(candidate?.other ?? '');
   return !(isOperand(token) && isOperand(next));
 }
 
@@ -93,11 +120,9 @@ export function normalizeFormula(
   sheetNames: ReadonlyMap<string, string>,
 ): string | null {
   if (expression.length > MAX_FORMULA_LENGTH) return null;
-  const source = expression.replace(RANGE_PRODUCT, '$1,$2');
-  const matches = Array.from(source.matchAll(TOKEN));
-  if (matches.reduce((length, match) => length + match[0].length, 0) !== source.length) return null;
+  const tokens = tokenizeFormula(expression.replace(RANGE_PRODUCT, '$1,$2'));
+  if (!tokens) return null;
 
-  const tokens = matches.map((match): Token => match.groups ?? {}).filter((token) => !token.space);
   // Beside semicolons, a comma is a decimal separator.
   const separators = new Set(tokens.map((token) => token.other));
   if (separators.has(';') && separators.has(',')) return null;

@@ -49,7 +49,7 @@ export function inheritNumberFormat(formula: string, inputFormats: string[]): st
 }
 
 function hasAtMostTwoDecimals(value: number): boolean {
-  return Number(value.toFixed(2)) === value;
+  return Number.isInteger(value) || Number(value.toFixed(2)) === value;
 }
 
 function formatColumn(cells: (Cell & { value: number })[]): void {
@@ -60,12 +60,13 @@ function formatColumn(cells: (Cell & { value: number })[]): void {
     Number.isInteger,
   );
   if (!literals.every(hasAtMostTwoDecimals)) return;
+  const decimalFormat = `${wholePart}.00`;
   for (const cell of cells) {
     // A computed ratio or rate needs more than two decimals.
     const isRatio = Math.abs(cell.value) < 1 && !hasAtMostTwoDecimals(cell.value);
     const hasDecimals = hasFractions || !Number.isInteger(cell.value);
     if (isRatio) cell.numberFormat = RATIO_FORMAT;
-    else cell.numberFormat = hasDecimals ? `${wholePart}.00` : wholePart;
+    else cell.numberFormat = hasDecimals ? decimalFormat : wholePart;
   }
 }
 

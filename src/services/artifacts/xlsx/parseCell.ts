@@ -19,7 +19,8 @@ const COMMA_NUMBER =
 function parseDate(text: string): Cell | null {
   if (!ISO_DATE.test(text)) return null;
   const timeMs = Date.parse(text);
-  if (Number.isNaN(timeMs) || !new Date(timeMs).toISOString().startsWith(text)) return null;
+  // An impossible date, such as February 30, parses as NaN or overflows into another month.
+  if (new Date(timeMs).getUTCMonth() + 1 !== Number(text.slice(5, 7))) return null;
   return { value: timeMs / MS_PER_DAY + UNIX_EPOCH_SERIAL, numberFormat: DATE_FORMAT };
 }
 
