@@ -4,9 +4,10 @@ import { AppError } from '@/types/AppError';
 import type { Conversation, ConversationSummary } from '@/types/conversation';
 
 import type { Session } from './Database';
+import { insertRows } from './insertRows';
 import { isInList } from './jsonParameters';
 import { conversations } from './schema/conversations';
-import { replaceSearchDocument } from './searchRepository';
+import { insertSearchDocuments, replaceSearchDocument } from './searchRepository';
 
 const isVisible = isNull(conversations.deletedAt);
 const listOrder = [conversations.isPinned, conversations.updatedAt, conversations.id].map(desc);
@@ -18,13 +19,26 @@ export const summaryColumns = {
     WHERE messages.conversation_id = conversations.id)`,
 };
 
-export async function insertConversation(
+export async function insertConversations(session: Session, rows: Conversation[]): Promise<void> {
+  await insertRows(session, conversations, rows);
+  await insertSearchDocuments(
+    session,
+    rows
+      .filter(({ title }) => title !== '')
+      .map(({ id, title }) => ({ conversationId: id, messageId: null, text: title })),
+  );
+}
+
+/** Returns conversations by id, without those that are missing or deleted. */
+export async function selectConversations(
   session: Session,
-  conversation: Conversation,
-): Promise<void> {
-  const { id, title } = conversation;
-  await session.insert(conversations).values(conversation);
-  await replaceSearchDocument(session, { conversationId: id, messageId: null, text: title });
+  conversationIds: string[],
+): Promise<Map<string, Conversation>> {
+  const rows = await session
+    .select()
+    .from(conversations)
+    .where(and(isInList(conversations.id, conversationIds), isVisible));
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** Returns null for a missing or deleted conversation. */
@@ -32,11 +46,7 @@ export async function selectConversation(
   session: Session,
   conversationId: string,
 ): Promise<Conversation | null> {
-  const [conversation] = await session
-    .select()
-    .from(conversations)
-    .where(and(eq(conversations.id, conversationId), isVisible));
-  return conversation ?? null;
+  return (await selectConversations(session, [conversationId])).get(conversationId) ?? null;
 }
 
 export async function requireConversation(

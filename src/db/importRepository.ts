@@ -1,14 +1,15 @@
-import { eq, max } from 'drizzle-orm';
+import { max } from 'drizzle-orm';
 
 import type { Message } from '@/types/conversation';
 
 import type { Session } from './Database';
+import { insertRows } from './insertRows';
 import { isInList } from './jsonParameters';
 import { messages } from './schema/messages';
 import { insertSearchDocuments } from './searchRepository';
 
-/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
-const INSERT_BATCH_SIZE = 200;
+/** Bounds the JSON parameter of a statement in a very long conversation. */
+const INSERT_BATCH_SIZE = 500;
 
 /** Returns the conversation id of each of `messageIds` that is stored. */
 export async function selectMessageOwners(
@@ -22,25 +23,30 @@ export async function selectMessageOwners(
   return new Map(rows.map((row) => [row.id, row.conversationId]));
 }
 
-/** Inserts and indexes messages, in their order, after a conversation's last `seq`. */
+/** Inserts and indexes messages, in their order, after the last `seq` of their conversations. */
 export async function appendMessages(
   session: Session,
-  conversationId: string,
-  newMessages: Omit<Message, 'conversationId' | 'seq'>[],
+  newMessages: Omit<Message, 'seq'>[],
 ): Promise<void> {
-  const [last] = await session
-    .select({ seq: max(messages.seq) })
+  const conversationIds = [...new Set(newMessages.map((message) => message.conversationId))];
+  const lastRows = await session
+    .select({ conversationId: messages.conversationId, seq: max(messages.seq) })
     .from(messages)
-    .where(eq(messages.conversationId, conversationId));
-  const firstSeq = (last?.seq ?? 0) + 1;
-  const rows = newMessages.map((row, index) => ({ ...row, conversationId, seq: firstSeq + index }));
+    .where(isInList(messages.conversationId, conversationIds))
+    .groupBy(messages.conversationId);
+  const lastSeqs = new Map(lastRows.map((row) => [row.conversationId, row.seq]));
+  const rows = newMessages.map((message) => {
+    const seq = (lastSeqs.get(message.conversationId) ?? 0) + 1;
+    lastSeqs.set(message.conversationId, seq);
+    return { ...message, seq };
+  });
 
   for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
     const batch = rows.slice(start, start + INSERT_BATCH_SIZE);
-    await session.insert(messages).values(batch);
+    await insertRows(session, messages, batch);
     await insertSearchDocuments(
       session,
-      batch.map(({ id, text }) => ({ conversationId, messageId: id, text })),
+      batch.map(({ id, conversationId, text }) => ({ conversationId, messageId: id, text })),
     );
   }
 }

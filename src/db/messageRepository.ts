@@ -73,16 +73,16 @@ export async function selectActiveMessages(
   return rows.reverse();
 }
 
-/** Returns every version of every message, by `seq`. */
+/** Returns every version of every message, by conversation and `seq`. */
 export async function selectAllMessages(
   session: Session,
-  conversationId: string,
+  conversationIds: string[],
 ): Promise<Message[]> {
   return session
     .select()
     .from(messages)
-    .where(eq(messages.conversationId, conversationId))
-    .orderBy(messages.seq);
+    .where(isInList(messages.conversationId, conversationIds))
+    .orderBy(messages.conversationId, messages.seq);
 }
 
 export async function selectUnfinishedMessages(session: Session): Promise<Message[]> {

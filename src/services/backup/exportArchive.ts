@@ -1,12 +1,15 @@
-import { selectConversation, selectConversationIds } from '@/db/conversationRepository';
+import { selectConversationIds, selectConversations } from '@/db/conversationRepository';
+import type { Session } from '@/db/Database';
+import { groupRows } from '@/db/groupRows';
 import { selectAllMessages } from '@/db/messageRepository';
 import { selectPresets } from '@/db/presetRepository';
+import { selectConversationSizes } from '@/db/selectConversationSizes';
 import { addMessageContents, type MessageContents } from '@/db/transcriptRepository';
 import { sanitizeFileName } from '@/services/artifacts/fileNames';
 import { formatMarkdown, getDisplayTitle } from '@/services/chat/conversations/formatMarkdown';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { AppError } from '@/types/AppError';
-import type { Message } from '@/types/conversation';
+import type { Conversation, Message } from '@/types/conversation';
 
 import {
   ARCHIVE_FORMAT,
@@ -20,6 +23,23 @@ import {
 } from './archiveFormat';
 import type { ExportSummary } from './BackupService';
 import { createZipWriter, type ZipWriter } from './createZipWriter';
+import { groupIntoBatches } from './groupIntoBatches';
+
+interface StoredConversation {
+  conversation: Conversation;
+  rows: (Message & MessageContents)[];
+}
+
+/** Keeps the order of `ids`, and omits a conversation that was deleted since the export began. */
+async function readConversations(session: Session, ids: string[]): Promise<StoredConversation[]> {
+  const conversations = await selectConversations(session, ids);
+  const rows = await addMessageContents(session, await selectAllMessages(session, ids));
+  const rowGroups = groupRows(rows, (row) => row.conversationId);
+  return ids.flatMap((id) => {
+    const conversation = conversations.get(id);
+    return conversation ? { conversation, rows: rowGroups.get(id) ?? [] } : [];
+  });
+}
 
 /** Adds the message's files to `zip`. `writtenImageIds` holds the images that versions share. */
 async function archiveMessage(
@@ -53,19 +73,12 @@ async function archiveMessage(
   return archived;
 }
 
-/** Returns false if the conversation was deleted since the export began. */
 async function exportConversation(
-  { database, i18n }: ServiceContext,
+  { i18n }: ServiceContext,
   zip: ZipWriter,
-  conversationId: string,
+  { conversation, rows }: StoredConversation,
   position: number,
-): Promise<boolean> {
-  const { conversation, rows } = await database.read(async (session) => ({
-    conversation: await selectConversation(session, conversationId),
-    rows: await addMessageContents(session, await selectAllMessages(session, conversationId)),
-  }));
-  if (!conversation) return false;
-
+): Promise<void> {
   const { id, deletedAt, ...fields } = conversation;
   const archived: ArchivedConversation = { ...fields, messages: [] };
   const writtenImageIds = new Set<string>();
@@ -76,10 +89,9 @@ async function exportConversation(
   const activeMessages = archived.messages.filter((message) => message.isActive);
   const markdownPath = `markdown/${position} ${sanitizeFileName(title, 'md')}`;
   await zip.addText(markdownPath, formatMarkdown(title, activeMessages, i18n));
-  return true;
 }
 
-/** Writes every conversation to a new ZIP file at `path`, one conversation at a time. */
+/** Writes every conversation to a new ZIP file at `path`, a batch of conversations at a time. */
 export async function exportArchive(
   context: ServiceContext,
   path: string,
@@ -98,9 +110,13 @@ export async function exportArchive(
     conversationIds: [],
     presets: await database.read(selectPresets),
   };
-  for (const [index, id] of ids.entries()) {
-    if (await exportConversation(context, zip, id, index + 1)) manifest.conversationIds.push(id);
-    onProgress((index + 1) / ids.length);
+  const sizes = await database.read(selectConversationSizes);
+  for (const batchIds of groupIntoBatches(ids, (id) => sizes.get(id) ?? 0)) {
+    for (const stored of await database.read((session) => readConversations(session, batchIds))) {
+      const position = manifest.conversationIds.push(stored.conversation.id);
+      await exportConversation(context, zip, stored, position);
+      onProgress(position / ids.length);
+    }
   }
   await zip.addText(MANIFEST_PATH, JSON.stringify(manifest, null, 2));
   await zip.finishArchive();

@@ -22,6 +22,8 @@ export interface Archive {
   manifest: Manifest;
   /** The size of all entries after extraction. */
   totalBytes: number;
+  /** The size of the conversation's JSON, or 0 if its entry is missing. */
+  getConversationBytes(conversationId: string): number;
   readConversation(conversationId: string): Promise<ArchivedConversation>;
   /** Returns the number of bytes written to `destinationPath`. */
   extractFile(fileId: string, destinationPath: string): Promise<number>;
@@ -89,6 +91,8 @@ export async function openArchive(files: FileSystem, path: string): Promise<Arch
   return {
     manifest: validateEntry(manifestSchema, manifestJson, MANIFEST_PATH),
     totalBytes: [...entries.values()].reduce((total, entry) => total + entry.bytes, 0),
+    getConversationBytes: (conversationId) =>
+      entries.get(getConversationPath(conversationId))?.bytes ?? 0,
     async readConversation(conversationId) {
       const key = getConversationPath(conversationId);
       return validateEntry(conversationSchema, await readJson(key), key);

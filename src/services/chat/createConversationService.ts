@@ -1,5 +1,5 @@
 import {
-  insertConversation,
+  insertConversations,
   markConversationsDeleted,
   requireConversation,
   selectConversationIds,
@@ -54,7 +54,7 @@ export async function createConversationService(
       updatedAt: now,
       deletedAt: null,
     };
-    await database.transaction((session) => insertConversation(session, conversation));
+    await database.transaction((session) => insertConversations(session, [conversation]));
     await views.refreshConversation(conversation.id);
     return conversation;
   }

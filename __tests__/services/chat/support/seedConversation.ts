@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { insertConversation } from '@/db/conversationRepository';
+import { insertConversations } from '@/db/conversationRepository';
 import type { Session } from '@/db/Database';
 import { appendMessages } from '@/db/importRepository';
 import type { Conversation } from '@/types/conversation';
@@ -17,23 +17,26 @@ export async function seedConversation(
 ): Promise<{ chatId: string; messageIds: string[] }> {
   const chatId = randomUUID();
   const createdAt = Date.now();
-  await insertConversation(session, {
-    ...MODEL_FIELDS,
-    id: chatId,
-    title: '',
-    isPinned: false,
-    presetId: null,
-    temperature: null,
-    maxOutputTokens: null,
-    createdAt,
-    updatedAt: createdAt,
-    deletedAt: null,
-    ...fields,
-  });
+  await insertConversations(session, [
+    {
+      ...MODEL_FIELDS,
+      id: chatId,
+      title: '',
+      isPinned: false,
+      presetId: null,
+      temperature: null,
+      maxOutputTokens: null,
+      createdAt,
+      updatedAt: createdAt,
+      deletedAt: null,
+      ...fields,
+    },
+  ]);
   const messageIds = texts.map(() => randomUUID());
   const messages = messageIds.map((id, index) => ({
     ...MODEL_FIELDS,
     id,
+    conversationId: chatId,
     parentId: messageIds[index - 1] ?? null,
     isActive: true,
     role: index % 2 === 0 ? ('user' as const) : ('assistant' as const),
@@ -49,6 +52,6 @@ export async function seedConversation(
     jobId: null,
     createdAt,
   }));
-  await appendMessages(session, chatId, messages);
+  await appendMessages(session, messages);
   return { chatId, messageIds };
 }

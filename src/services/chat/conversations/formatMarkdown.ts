@@ -21,8 +21,8 @@ function closeCodeBlock(text: string): string {
   return openFence === '' ? text : `${text}\n${openFence}`;
 }
 
-function formatMessage(message: FormattedMessage, { t }: i18n): string[] {
-  const author = message.role === 'user' ? t('transcripts:user') : message.modelName;
+function formatMessage(message: FormattedMessage, userLabel: string, { t }: i18n): string[] {
+  const author = message.role === 'user' ? userLabel : message.modelName;
   const formatNote = (key: 'attachment' | 'file', fileName: string): string =>
     `*${t(`transcripts:${key}`, { fileName: escapeMarkdown(fileName) })}*`;
   const blocks = [
@@ -39,6 +39,7 @@ export function getDisplayTitle(conversation: Pick<Conversation, 'title'>, { t }
 
 /** Formats a conversation for people to read. Reasoning is left out. */
 export function formatMarkdown(title: string, messages: FormattedMessage[], i18n: i18n): string {
-  const blocks = messages.flatMap((message) => formatMessage(message, i18n));
+  const userLabel = i18n.t('transcripts:user');
+  const blocks = messages.flatMap((message) => formatMessage(message, userLabel, i18n));
   return `${[`# ${escapeMarkdown(title)}`, ...blocks].join('\n\n')}\n`;
 }
