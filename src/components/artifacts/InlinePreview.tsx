@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { FadingPressable } from '@/components/ui/FadingPressable';
 import { useServices } from '@/hooks/useServices';
 import type { Artifact } from '@/types/artifact';
 
@@ -41,8 +42,8 @@ export function InlinePreview({ artifact, onPress }: InlinePreviewProps): ReactE
   if (artifact.kind === 'audio') return <AudioPlayer uri={uri} />;
   // A shortcut for touch only: the Open button is the same action for keyboards and screen readers.
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={onPress} className="active:opacity-60">
+    <FadingPressable accessible={false} tabIndex={-1} onPress={onPress}>
       {renderStillPreview(artifact, uri)}
-    </Pressable>
+    </FadingPressable>
   );
 }

@@ -1,25 +1,13 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
 
-export interface TouchableProps extends PressableProps {
+import { FadingPressable, type FadingPressableProps } from './FadingPressable';
+
+export interface TouchableProps extends FadingPressableProps {
   /** The accessible name. */
   label: string;
 }
 
 /** The base of every control: a role, a name and pressed feedback. State goes in `aria-*` props. */
-export function Touchable({
-  label,
-  role = 'button',
-  className,
-  ...props
-}: TouchableProps): ReactElement {
-  return (
-    <Pressable
-      role={role}
-      aria-label={label}
-      className={clsx('active:opacity-60', className)}
-      {...props}
-    />
-  );
+export function Touchable({ label, role = 'button', ...props }: TouchableProps): ReactElement {
+  return <FadingPressable role={role} aria-label={label} {...props} />;
 }

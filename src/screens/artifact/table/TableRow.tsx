@@ -1,10 +1,9 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { getRowRole, type TableData } from '@/services/artifacts/content/TableData';
 
 import { CELL_FONT_SIZE, CELL_PADDING, type TableColumn } from './useTableColumns';
@@ -56,14 +55,15 @@ export const TableRow = memo(function TableRow({
       {columns.map(({ index: columnIndex, width }) => {
         const text = table.getText(rowIndex, columnIndex).slice(0, MAX_VISIBLE_LENGTH);
         const isNumeric = table.numericColumns[columnIndex];
+        // Scrolling mounts cells by the hundred, so they dim without Touchable's animated wrapper.
         return (
-          <Touchable
+          <Pressable
             key={columnIndex}
             role={role === 'header' ? 'columnheader' : 'cell'}
-            label={text || t('table.emptyCell')}
+            aria-label={text || t('table.emptyCell')}
             onPress={() => onSelect({ rowIndex, columnIndex })}
             className={clsx(
-              'min-h-11 justify-center border-2 py-1',
+              'min-h-11 justify-center border-2 py-1 active:opacity-60',
               columnIndex === selectedColumnIndex ? 'border-primary' : 'border-transparent',
             )}
             style={{ width, paddingHorizontal: CELL_PADDING - 2 }}
@@ -76,7 +76,7 @@ export const TableRow = memo(function TableRow({
             >
               {text}
             </Text>
-          </Touchable>
+          </Pressable>
         );
       })}
     </View>
