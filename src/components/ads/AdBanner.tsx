@@ -1,19 +1,17 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Ad } from '@/adapters/AdSlot';
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
 import { ContentColumn } from '@/components/ui/Screen';
-import { Tag } from '@/components/ui/Tag';
 import { useAccount } from '@/hooks/useAccount';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
 import { hasPaidPlan } from '@/services/account/balance';
 import { toFailure } from '@/types/AppError';
+
+import { AdCard } from './AdCard';
 
 function LoadedAd(): ReactElement | null {
   const { t } = useTranslation('plan');
@@ -29,31 +27,22 @@ function LoadedAd(): ReactElement | null {
 
   // Promotions advertise plans, which a build without a server does not have.
   if (!ad || (ad.type === 'promotion' && serverUrl === null)) return null;
-  const rowProps =
+  const cardProps =
     ad.type === 'promotion'
       ? {
           title: t(`ads.${ad.promotion}.title`),
-          subtitle: t(`ads.${ad.promotion}.description`),
+          description: t(`ads.${ad.promotion}.description`),
           onPress: () => openTab('Plan'),
         }
       : {
           title: ad.title,
-          subtitle: ad.description,
+          description: ad.description,
           onPress: () => device.openUrl(ad.url).catch(reportError),
         };
 
   return (
     <ContentColumn role="complementary" aria-label={t('ads.label')} className="pb-3 pt-2">
-      <Card>
-        <ListRow
-          leading={
-            <View aria-hidden>
-              <Tag label={t('ads.tag')} />
-            </View>
-          }
-          {...rowProps}
-        />
-      </Card>
+      <AdCard {...cardProps} />
     </ContentColumn>
   );
 }

@@ -56,10 +56,7 @@ export function TextField({
         <TextInput
           placeholder={isLabelHidden ? props.label : undefined}
           textAlignVertical={props.multiline ? 'top' : 'center'}
-          className={clsx(
-            'min-w-0 flex-1',
-            props.multiline ? 'min-h-32 py-3' : 'min-h-[46px] py-2',
-          )}
+          className={clsx('min-w-0 flex-1', props.multiline ? 'min-h-32 py-3' : 'min-h-12 py-2')}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
