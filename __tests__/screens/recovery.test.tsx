@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { createI18n } from '@/i18n/createI18n';
 import { ScreenErrorBoundary } from '@/navigation/ScreenErrorBoundary';
+import { AppError } from '@/types/AppError';
 
 import { createTestAdapters } from '../support/createTestAdapters';
 import { pressButton } from '../support/pressButton';
@@ -26,11 +27,6 @@ test('leaves a corrupt database unchanged', async () => {
   expect(readFileSync(sqlite.filePath, 'utf8')).toBe(CORRUPT_CONTENT);
 });
 
-test('says how to start again with a corrupt database', async () => {
-  await renderWithCorruptDatabase();
-  expect(screen.getByText(/save a copy, then reinstall Satchel/)).toBeOnTheScreen();
-});
-
 test('shares a copy of a database that cannot be opened', async () => {
   const { sharing } = await renderWithCorruptDatabase();
   await pressButton('Save a copy of your data');
@@ -42,6 +38,47 @@ test('launches on Try again after the corrupt file is removed', async () => {
   rmSync(sqlite.filePath);
   await pressButton('Try again');
   expect(await screen.findByText('Continue offline')).toBeOnTheScreen();
+});
+
+describe('Start again', () => {
+  async function openDialog(): Promise<void> {
+    await pressButton('Start again with no chats');
+    await screen.findByText('Start again with no chats?');
+  }
+
+  test('launches the app after a confirmation', async () => {
+    await renderWithCorruptDatabase();
+    await openDialog();
+    await pressButton('Start again');
+    expect(await screen.findByText('Continue offline')).toBeOnTheScreen();
+  });
+
+  test('leaves the database in place when it is cancelled', async () => {
+    const { sqlite } = await renderWithCorruptDatabase();
+    await openDialog();
+    await pressButton('Cancel');
+    await waitFor(() => expect(screen.queryByText('Start again with no chats?')).toBeNull());
+    expect(readFileSync(sqlite.filePath, 'utf8')).toBe(CORRUPT_CONTENT);
+  });
+
+  test('shows why the database could not be moved', async () => {
+    const { sqlite } = await renderWithCorruptDatabase();
+    sqlite.moveFiles = () => Promise.reject(new AppError('disk_full', 'No space for a directory'));
+    await openDialog();
+    await pressButton('Start again');
+    expect(await screen.findByText(/^This device is out of space/)).toBeOnTheScreen();
+  });
+
+  test.each(['disk_full', 'database_too_new', 'database_migration_failed'] as const)(
+    'is not offered for %s',
+    async (code) => {
+      const adapters = createTestAdapters();
+      adapters.sqlite.open = () => Promise.reject(new AppError(code, 'open failed'));
+      await renderApp({ adapters });
+      await screen.findByText('Satchel can’t open your chats');
+      expect(screen.queryByText(/^Start again/)).toBeNull();
+    },
+  );
 });
 
 test('replaces a screen that throws with an explanation', () => {

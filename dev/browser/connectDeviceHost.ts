@@ -34,6 +34,7 @@ export async function connectDeviceHost(deviceUrl: string): Promise<HostAdapters
     sqlite: {
       open: async () => bindRemote(await device.openSqlite()),
       getUri: () => `${deviceUrl}/${DEVICE_LAYOUT.databaseFile}`,
+      moveFiles: device.moveSqliteFiles,
     },
   };
 }

@@ -28,6 +28,7 @@ export interface DeviceApi {
   pdf: Pdf;
   secrets: SecretStore;
   openSqlite(): Promise<SqliteConnection>;
+  moveSqliteFiles(directory: string): Promise<void>;
   saveKeyValueEntries(entries: KeyValueEntries): Promise<void>;
   startRequest(request: HttpRequest): Promise<HttpExchange>;
 }

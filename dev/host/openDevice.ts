@@ -41,6 +41,7 @@ export function openDevice(deviceDirectory: string, signal: AbortSignal): Device
     pdf: device.pdf,
     secrets: device.secrets,
     openSqlite: device.sqlite.open,
+    moveSqliteFiles: device.sqlite.moveFiles,
     saveKeyValueEntries: async (entries) =>
       writeKeyValueFile(path.join(deviceDirectory, DEVICE_LAYOUT.keyValueFile), entries),
     startRequest: async (request) => startRequest(request, signal),

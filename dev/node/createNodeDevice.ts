@@ -31,7 +31,10 @@ export interface NodeDevice {
 export function createNodeDevice(deviceDirectory: string, tokenIntervalMs = 0): NodeDevice {
   mkdirSync(deviceDirectory, { recursive: true });
   const dataDirectory = path.join(deviceDirectory, DEVICE_LAYOUT.dataDirectory);
-  const sqlite = createNodeSqlite(path.join(deviceDirectory, DEVICE_LAYOUT.databaseFile));
+  const sqlite = createNodeSqlite(
+    path.join(deviceDirectory, DEVICE_LAYOUT.databaseFile),
+    dataDirectory,
+  );
   const keyValue = createNodeKeyValueStore(path.join(deviceDirectory, DEVICE_LAYOUT.keyValueFile));
   const llama = createNodeLlama(tokenIntervalMs);
   const pdf = createNodePdf(dataDirectory);

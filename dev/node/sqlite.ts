@@ -1,9 +1,17 @@
-import { rmSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
+import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { Database } from 'node-sqlite3-wasm';
 
-import type { Sqlite, SqliteConnection, SqlValue } from '@/adapters/Sqlite';
+import {
+  DATABASE_FILE_SUFFIXES,
+  type Sqlite,
+  type SqliteConnection,
+  type SqlValue,
+} from '@/adapters/Sqlite';
+
+import { resolveInside } from './resolveInside';
 
 export interface NodeSqlite extends Sqlite {
   filePath: string;
@@ -36,7 +44,7 @@ function createConnection(database: Database): SqliteConnection {
 }
 
 /** SQLite on a real file. One connection is open at a time: `open` closes the previous one. */
-export function createNodeSqlite(filePath: string): NodeSqlite {
+export function createNodeSqlite(filePath: string, dataDirectory: string): NodeSqlite {
   let database: Database | null = null;
 
   function dispose(): void {
@@ -48,6 +56,14 @@ export function createNodeSqlite(filePath: string): NodeSqlite {
     isOpen: () => database?.isOpen ?? false,
     dispose,
     getUri: () => pathToFileURL(filePath).href,
+    async moveFiles(directory) {
+      const destination = resolveInside(dataDirectory, directory);
+      mkdirSync(destination, { recursive: true });
+      for (const suffix of DATABASE_FILE_SUFFIXES) {
+        const source = filePath + suffix;
+        if (existsSync(source)) renameSync(source, path.join(destination, path.basename(source)));
+      }
+    },
     async open() {
       dispose();
       // The library's lock is a directory, which a killed process leaves behind.

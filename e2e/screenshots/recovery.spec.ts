@@ -24,6 +24,13 @@ for (const [name, errorMessage, expectedText] of [
   });
 }
 
+test('starting again after a corrupt database', async ({ app, page }) => {
+  await launchWithSqliteError(app, 'database disk image is malformed');
+  await app.getButton('Start again with no chats').click();
+  await expect(page.getByText('Start again with no chats?')).toBeVisible();
+  await app.captureScreen('recovery-start-again');
+});
+
 test('a screen that throws while it renders', async ({ app, page }) => {
   await app.continueOffline();
   await page.evaluate(() => {

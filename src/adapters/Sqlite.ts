@@ -1,5 +1,11 @@
 export type SqlValue = string | number | null | Uint8Array;
 
+/**
+ * The suffixes of a database's files, in the order in which to move them. The main file is last,
+ * because SQLite deletes a log that it finds without its database.
+ */
+export const DATABASE_FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
+
 export interface SqliteConnection {
   /** Runs one statement and returns its rows as arrays of column values. */
   query(sql: string, params: SqlValue[]): Promise<SqlValue[][]>;
@@ -13,4 +19,6 @@ export interface Sqlite {
   open(): Promise<SqliteConnection>;
   /** Returns the database file's URI, so that the recovery screen can share it. */
   getUri(): string;
+  /** Moves the closed database's files into `directory`, which is relative to the data directory. */
+  moveFiles(directory: string): Promise<void>;
 }

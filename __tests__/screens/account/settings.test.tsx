@@ -92,6 +92,17 @@ describe('account deletion', () => {
     expect(await screen.findByTestId('conversation-row')).toBeOnTheScreen();
   });
 
+  test('erases a quarantined database with the chats', async () => {
+    const { files } = (await openDeleteDialog()).adapters;
+    await files.writeBytes('quarantine/1/satchel.db', Uint8Array.of(1));
+
+    fireEvent.press(screen.getByRole('checkbox', { name: /^Also erase/ }));
+    await pressButton('Delete account');
+
+    await screen.findByText('Account deleted');
+    expect(await files.listDirectory('quarantine')).toEqual([]);
+  });
+
   test('erases nothing when the server fails', async () => {
     const { server, relaunchApp } = await openDeleteDialog();
     server.faults.set('DELETE /account', 'serverError');

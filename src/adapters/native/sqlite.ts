@@ -1,7 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { Sqlite, SqlValue } from '../Sqlite';
+import { DATABASE_FILE_SUFFIXES, type Sqlite, type SqlValue } from '../Sqlite';
 
 const DATABASE_NAME = 'satchel.db';
 
@@ -10,6 +10,11 @@ const OPEN_OPTIONS = {
   // The default also finalises the statements that FTS5 owns, which FTS5 then frees a second time.
   finalizeUnusedStatementsBeforeClosing: false,
 };
+
+function getDatabaseFile(suffix = ''): File {
+  // expo-sqlite's default directory on both platforms.
+  return new File(Paths.document, 'SQLite', DATABASE_NAME + suffix);
+}
 
 async function queryRows(
   database: SQLiteDatabase,
@@ -27,8 +32,15 @@ async function queryRows(
 
 export function createNativeSqlite(): Sqlite {
   return {
-    // expo-sqlite's default directory on both platforms.
-    getUri: () => new File(Paths.document, 'SQLite', DATABASE_NAME).uri,
+    getUri: () => getDatabaseFile().uri,
+    async moveFiles(directory) {
+      const destination = new Directory(Paths.document, directory);
+      destination.create({ intermediates: true, idempotent: true });
+      for (const suffix of DATABASE_FILE_SUFFIXES) {
+        const file = getDatabaseFile(suffix);
+        if (file.exists) await file.move(new File(destination, file.name));
+      }
+    },
     async open() {
       const database = await openDatabaseAsync(DATABASE_NAME, OPEN_OPTIONS);
       return {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
@@ -16,6 +16,8 @@ interface EmptyStateProps {
   tone?: Tone;
   action?: ButtonProps;
   secondaryAction?: ButtonProps;
+  /** Further controls, below the actions. */
+  children?: ReactNode;
 }
 
 /** Fills the remaining space of a screen that is empty, has no results or failed to load. */
@@ -26,6 +28,7 @@ export function EmptyState({
   tone,
   action,
   secondaryAction,
+  children,
 }: EmptyStateProps): ReactElement {
   return (
     <ScrollView
@@ -46,6 +49,7 @@ export function EmptyState({
       <View className="gap-1">
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="plain" {...secondaryAction} />}
+        {children}
       </View>
     </ScrollView>
   );

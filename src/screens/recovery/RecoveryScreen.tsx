@@ -11,6 +11,8 @@ import { createI18n, resolveLocale } from '@/i18n/createI18n';
 import { AppTheme } from '@/theme/AppTheme';
 import type { Failure } from '@/types/AppError';
 
+import { StartAgainButton } from './StartAgainButton';
+
 interface RecoveryScreenProps {
   adapters: Adapters;
   failure: Failure;
@@ -21,9 +23,6 @@ function RecoveryContent({ adapters, failure, onRetry }: RecoveryScreenProps): R
   const { t } = useTranslation();
   const { translateFailure } = useFormatters();
   const reportError = useReportError();
-  const reason = translateFailure(failure);
-  const description =
-    failure.code === 'database_corrupt' ? `${reason} ${t('recovery.reinstall')}` : reason;
 
   function shareDatabase(): void {
     const file = {
@@ -40,10 +39,14 @@ function RecoveryContent({ adapters, failure, onRetry }: RecoveryScreenProps): R
         icon="storage"
         tone="danger"
         title={t('recovery.title')}
-        description={description}
+        description={translateFailure(failure)}
         action={{ label: t('recovery.retry'), icon: 'refresh', onPress: onRetry }}
         secondaryAction={{ label: t('recovery.saveCopy'), onPress: shareDatabase }}
-      />
+      >
+        {failure.code === 'database_corrupt' && (
+          <StartAgainButton adapters={adapters} onDatabaseReplaced={onRetry} />
+        )}
+      </EmptyState>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { useToast } from '@/components/ui/Toast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
+import { deleteQuarantinedData } from '@/services/recovery/quarantine';
 import type { Account } from '@/types/account';
 
 interface DeleteAccountDialogProps {
@@ -24,13 +25,16 @@ export function DeleteAccountDialog({
   onClose,
 }: DeleteAccountDialogProps): ReactElement {
   const { t } = useTranslation('account');
-  const { account: accountService, usage, conversations } = useServices();
+  const { account: accountService, adapters, usage, conversations } = useServices();
   const showToast = useToast();
   const reportError = useReportError();
   const [shouldEraseChats, setShouldEraseChats] = useState(false);
 
   async function eraseDeviceData(): Promise<void> {
-    if (shouldEraseChats) await conversations.deleteAllConversations();
+    if (shouldEraseChats) {
+      await conversations.deleteAllConversations();
+      await deleteQuarantinedData(adapters.files);
+    }
     await usage.deleteAccountEvents(account.id);
     showToast({ text: t('deletion.done') });
   }
