@@ -74,6 +74,42 @@ describe('the composer', () => {
     expect(await screen.findByTestId('user-message')).toHaveTextContent('Hello');
   });
 
+  test.each([
+    [{ start: 3, end: 3 }, 'One\n two'],
+    [{ start: 3, end: 4 }, 'One\ntwo'],
+    [{ start: 7, end: 7 }, 'One two\n'],
+  ])('replaces the selection %j with a line break on a tablet', async (selection, expectedText) => {
+    setWindowSize(1024, 768);
+    await renderFakeChat();
+    fireEvent.changeText(getComposer(), 'One two');
+    fireEvent(getComposer(), 'selectionChange', { nativeEvent: { selection } });
+
+    await pressButton('New line');
+
+    expect(getComposer()).toHaveProp('value', expectedText);
+  });
+
+  test('adds a line break after a starter prompt on a tablet', async () => {
+    setWindowSize(1024, 768);
+    await renderFakeChat();
+    const selection = { start: 0, end: 0 };
+    fireEvent(getComposer(), 'selectionChange', { nativeEvent: { selection } });
+    await pressButton('A monthly budget spreadsheet');
+
+    await pressButton('New line');
+
+    expect(getComposer()).toHaveProp('value', 'A monthly budget spreadsheet\n');
+  });
+
+  test('has no New line button on a phone', async () => {
+    setWindowSize(360, 800);
+    await renderFakeChat();
+
+    fireEvent.changeText(getComposer(), 'Hello');
+
+    expect(screen.queryByLabelText('New line')).toBeNull();
+  });
+
   test('adds a line on Enter on a phone', async () => {
     await renderFakeChat();
 

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -12,6 +12,7 @@ import { getPromptedMediaKind } from '@/services/models/getPromptedMediaKind';
 import type { Model } from '@/types/model';
 
 import { DraftAccessories } from './DraftAccessories';
+import { useCursorInsertion } from './useCursorInsertion';
 import type { Draft } from './useDraft';
 
 const LINE_HEIGHT = 22;
@@ -23,7 +24,7 @@ const MAX_WINDOW_SHARE = 0.25;
 const MIN_SOFT_KEYBOARD_HEIGHT = 120;
 
 interface ComposerProps {
-  inputRef: Ref<NativeTextInput>;
+  inputRef: RefObject<NativeTextInput | null>;
   draft: Draft;
   model: Model | undefined;
   isReplying: boolean;
@@ -40,6 +41,7 @@ export function Composer(props: ComposerProps): ReactElement {
   const fontScale = useFontScale();
   const hasSoftKeyboard = useKeyboardState((state) => state.height >= MIN_SOFT_KEYBOARD_HEIGHT);
   const sendsOnEnter = useIsTablet() && !hasSoftKeyboard;
+  const { inputProps, insertText } = useCursorInsertion(draft.text, draft.setText);
   const mediaKind = getPromptedMediaKind(model);
   const canAttach = !mediaKind && !draft.isEditing;
   const hasContent = draft.text.trim() !== '' || draft.attachments.length > 0;
@@ -50,6 +52,12 @@ export function Composer(props: ComposerProps): ReactElement {
   );
   // Centres the last line on the buttons at every font scale.
   const verticalPadding = (BUTTON_SIZE - LINE_HEIGHT * fontScale) / 2;
+
+  // React Native reports no modifier keys to a text field, so Shift+Enter cannot do this.
+  function insertLineBreak(): void {
+    insertText('\n');
+    inputRef.current?.focus();
+  }
 
   function getMainButton(): IconButtonProps {
     if (isReplying) return { icon: 'stop', label: t('composer.stop'), onPress: onStop };
@@ -89,8 +97,7 @@ export function Composer(props: ComposerProps): ReactElement {
           ref={inputRef}
           label={t('composer.label')}
           placeholder={t(`composer.placeholder.${mediaKind ?? 'text'}`)}
-          value={draft.text}
-          onChangeText={draft.setText}
+          {...inputProps}
           multiline
           submitBehavior={sendsOnEnter ? 'submit' : 'newline'}
           blurOnSubmit={sendsOnEnter}
@@ -105,6 +112,14 @@ export function Composer(props: ComposerProps): ReactElement {
             paddingRight: 6,
           }}
         />
+        {sendsOnEnter && draft.text !== '' && (
+          <IconButton
+            icon="keyboard-return"
+            tone="secondary"
+            label={t('composer.newLine')}
+            onPress={insertLineBreak}
+          />
+        )}
         {isSubmitting && !isReplying ? (
           <View className="m-0.5 size-10 items-center justify-center rounded-full bg-primary">
             <Spinner tone="on-primary" label={t('composer.sending')} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -21,7 +21,7 @@ interface ComposerDockProps {
   conversation: Conversation;
   draft: Draft;
   guard: SendGuard;
-  inputRef: Ref<TextInput>;
+  inputRef: RefObject<TextInput | null>;
 }
 
 /** The composer, under the card of a blocked request. The card scrolls when both do not fit. */
