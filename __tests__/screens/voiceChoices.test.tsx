@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SCRIPTED_MODEL_NAME } from '../../dev/gguf/scriptedReplies';
 import { FREE_ENTRY, ONLINE_ENTRIES } from '../services/models/support/modelEntries';
 import { startListingServer } from '../services/models/support/startListingServer';
+import { registerCleanup } from '../support/cleanup';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import { openTab } from '../support/userActions';
@@ -87,6 +88,18 @@ test('Retry regenerates a failed reply', async () => {
   await chat.captureCompletion(() => pressButton('Retry'));
 
   expect(await screen.findByText('Thinking')).toBeOnTheScreen();
+});
+
+test('says when the model is loading', async () => {
+  const chat = await openVoice();
+  let finishLoad = (): void => {};
+  const load = new Promise<void>((resolve) => (finishLoad = resolve));
+  chat.llama.onLoad = () => load;
+  registerCleanup(finishLoad);
+
+  await sayText(chat, 'What is 2+2?');
+
+  expect(await screen.findByText('Loading model')).toBeOnTheScreen();
 });
 
 test('the voice selector changes the voice', async () => {

@@ -4,9 +4,11 @@ import type { LlamaOutput } from '@/adapters/Llama';
 
 import type { AppDriver } from '../support/AppDriver';
 import { ChatDriver } from '../support/ChatDriver';
+import { createConversation } from '../support/conversations';
 import { updateAccount } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
-import { PHONE } from '../support/screenProfiles';
+import { holdQueries, launchWithQueryControl, settleQueries } from '../support/queryControl';
+import { PHONE, PHONES, TABLET } from '../support/screenProfiles';
 
 const RICH_TEXT = String.raw`echo Tea is $3 and cake is $5. Area: $\pi r^2$, unlike $\unknown{x}$.
 
@@ -92,6 +94,31 @@ test('a local model that is loading, and was killed during the load', async ({ a
   await app.launchApp();
   await app.getButton(/^hi/i).click();
   await app.captureScreen('chat-load-warning');
+});
+
+test('a chat that is loading, and was deleted meanwhile', async ({ app, page }) => {
+  await launchWithQueryControl(app);
+  await app.continueOffline();
+  await app.installScriptedModel();
+  await createConversation(app, 'What is 2+2?');
+  await holdQueries(app, /from "conversations"/);
+  await app.getButton(/^What is 2/).click();
+  await expect(page.getByText('Opening the chat')).toBeVisible();
+  await app.captureScreen('chat-loading', PHONES);
+
+  await settleQueries(app, 'empty');
+  await expect(app.getButton('Back to chats')).toBeVisible();
+  await app.captureScreen('chat-deleted', PHONES);
+});
+
+test('a draft of two lines on a tablet', async ({ app }) => {
+  await app.emulateScreen(TABLET);
+  const chat = await startChat(app);
+  await chat.composer.fill('Translate this:');
+  await app.getButton('New line').click();
+  await chat.composer.pressSequentially('See you at noon.');
+  await expect(chat.composer).toHaveValue('Translate this:\nSee you at noon.');
+  await app.captureScreen('chat-new-line', { profiles: [TABLET] });
 });
 
 test('a reply before its first text', async ({ app, page }) => {

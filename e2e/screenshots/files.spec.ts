@@ -16,9 +16,9 @@ import {
   startScriptedChat,
 } from '../support/files';
 import { expect, test } from '../support/fixtures';
-import { PHONE, SMALL_PHONE, TABLET } from '../support/screenProfiles';
+import { holdQueries, launchWithQueryControl, settleQueries } from '../support/queryControl';
+import { PHONE, PHONES, TABLET } from '../support/screenProfiles';
 
-const PHONES = { profiles: [PHONE, SMALL_PHONE] };
 /** The narrowest window with the split view. */
 const PORTRAIT_TABLET = { ...TABLET, viewport: { width: 768, height: 1024 } };
 /** A development server bundles each document library on first use, and a video job is polled. */
@@ -48,30 +48,6 @@ async function requestFile(
 async function switchModel(app: AppDriver, modelName: string): Promise<void> {
   await app.getButton(/^Model: /).click();
   await new ChatDriver(app).pickModel(modelName);
-}
-
-/** Runs in the page. The Files tab's query stays pending until a `rejectFileQuery` event. */
-function installPendingFileQuery(): void {
-  const waitForRejection = () =>
-    new Promise<never>((_, reject) => {
-      addEventListener('rejectFileQuery', () => reject(new Error('disk I/O error')));
-    });
-  function wrapSqlite(simulator: Window['simulator']): void {
-    Object.defineProperty(window, 'simulator', { value: simulator });
-    const { sqlite } = simulator.adapters;
-    const { open } = sqlite;
-    sqlite.open = async () => {
-      const connection = await open();
-      return {
-        ...connection,
-        query: (sql, params) =>
-          /from "artifacts".* limit /.test(sql)
-            ? waitForRejection()
-            : connection.query(sql, params),
-      };
-    };
-  }
-  Object.defineProperty(window, 'simulator', { configurable: true, set: wrapSqlite });
 }
 
 test('spreadsheets', async ({ app, page }) => {
@@ -156,14 +132,14 @@ test('the Files tab without files', async ({ app, page }) => {
 });
 
 test('the Files tab with a failing query', async ({ app, page }) => {
-  await page.addInitScript(installPendingFileQuery);
-  await app.launchApp();
+  await launchWithQueryControl(app);
   await app.continueOffline();
+  await holdQueries(app, /from "artifacts".* limit /);
   await app.openTab('Files');
   await expect(page.getByRole('radio', { name: 'All' })).toBeVisible();
   await app.captureScreen('files-loading', PHONES);
 
-  await page.evaluate(() => dispatchEvent(new Event('rejectFileQuery')));
+  await settleQueries(app, 'error');
   await expect(page.getByText('Your files couldn’t be loaded')).toBeVisible();
   await app.captureScreen('files-failed', PHONES);
 });
@@ -191,6 +167,45 @@ test('the Files tab', async ({ app, page }) => {
 
   await page.getByRole('radio', { name: 'Video' }).click();
   await app.captureScreen('files-no-results', PHONES);
+});
+
+test('a file that is loading, and was deleted meanwhile', async ({ app, page }) => {
+  await launchWithQueryControl(app);
+  await app.continueOffline();
+  await app.installScriptedModel();
+  const chat = new ChatDriver(app);
+  await chat.startChat();
+  await chat.completeTurn('Make a CSV of three fruits and prices');
+  await holdQueries(app, /from "artifacts"/);
+  await app.getButton('Open fruits.csv').click();
+  await expect(page.getByText('Opening the file')).toBeVisible();
+  await app.captureScreen('file-viewer-loading', PHONES);
+
+  await settleQueries(app, 'empty');
+  await expect(page.getByText('This file was deleted')).toBeVisible();
+  await app.captureScreen('file-viewer-deleted', PHONES);
+});
+
+test('an empty sheet', async ({ app, page }) => {
+  await startFileChat(app);
+  const sheets = [...BUDGET.sheets, { name: 'Notes', rows: [] }];
+  await requestFile(app, 'xlsx', 'budget-2027', { sheets });
+  await app.getButton('Open budget-2027.xlsx').click();
+  await page.getByRole('tab', { name: 'Notes' }).click();
+  await expect(page.getByText('This sheet is empty')).toBeVisible();
+  await app.captureScreen('file-viewer-empty-sheet', PHONES);
+});
+
+test('a PDF that was made again in the viewer', async ({ app }) => {
+  await startFileChat(app);
+  await requestFile(app, 'pdf', 'invoice', INVOICE);
+  await deleteStoredFiles(app);
+  await app.launchApp();
+  await app.openTab('Files');
+  await app.getButton(/^invoice\.pdf, File missing/).click();
+  await app.getButton('Make it again').click();
+  await expect(app.getButton('Open PDF')).toBeVisible();
+  await app.captureScreen('file-viewer-pdf', PHONES);
 });
 
 test('an unreadable file', async ({ app, page }) => {

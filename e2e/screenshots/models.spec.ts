@@ -195,6 +195,18 @@ test('details of a loaded model', async ({ app, page }) => {
   });
 });
 
+test('cancelling an import', async ({ app, page }) => {
+  await app.continueOffline();
+  await app.openTab('Models');
+  await page.evaluate(() => {
+    window.simulator.adapters.files.importFile = () => new Promise(() => {});
+  });
+  await importModel(app, createGgufFixture());
+  await app.getButton(/^Cancel .*notes/).click();
+  await expect(page.getByText('Discard this import?')).toBeVisible();
+  await app.captureScreen('model-cancel-import');
+});
+
 test('model details', async ({ app, page }) => {
   await app.continueOffline();
   await app.openTab('Models');

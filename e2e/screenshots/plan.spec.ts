@@ -3,9 +3,7 @@ import type { AppDriver } from '../support/AppDriver';
 import { createConversation } from '../support/conversations';
 import { updateAccount } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
-import { PHONE, SMALL_PHONE } from '../support/screenProfiles';
-
-const PHONES = { profiles: [PHONE, SMALL_PHONE] };
+import { PHONE, PHONES } from '../support/screenProfiles';
 
 function captureAt(app: AppDriver, name: string, text: string): Promise<void> {
   const target = app.page.getByText(text, { exact: true }).last();

@@ -7,9 +7,7 @@ import {
 } from '../support/accounts';
 import { requestDevServer } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
-import { PHONE, SMALL_PHONE } from '../support/screenProfiles';
-
-const PHONES = { profiles: [PHONE, SMALL_PHONE] };
+import { PHONE, PHONES } from '../support/screenProfiles';
 
 test('sign-in by link and code', async ({ app, page }) => {
   await app.captureScreen('sign-in');

@@ -4,6 +4,7 @@ import type { RecognitionEvent } from '@/adapters/Speech';
 
 import { ChatDriver } from '../support/ChatDriver';
 import { expect, test } from '../support/fixtures';
+import { holdQueries, launchWithQueryControl, settleQueries } from '../support/queryControl';
 
 function emitRecognitionEvent(page: Page, event: RecognitionEvent): Promise<void> {
   return page.evaluate((value) => window.simulator.adapters.speech.emitEvent(value), event);
@@ -46,6 +47,29 @@ test('voice phases', async ({ app, page }) => {
   await app.captureScreen('voice-transcribing');
   await emitRecognitionEvent(page, { type: 'end' });
   await app.captureScreen('voice-thinking');
+});
+
+test('voice while its conversation and its model load', async ({ app, page }) => {
+  await launchWithQueryControl(app);
+  await app.continueOffline();
+  await app.installScriptedModel();
+  await new ChatDriver(app).startChat();
+  await disableLongTimers(page);
+  await page.evaluate(() => {
+    const { llama } = window.simulator.adapters;
+    const { initLlama } = llama;
+    llama.initLlama = (params, onProgress) =>
+      params.vocab_only ? initLlama(params, onProgress) : new Promise(() => onProgress(60));
+  });
+  await holdQueries(app, /from "conversations"/);
+  await app.getButton('Start voice mode').click();
+  await expect(page.getByText('Listening', { exact: true })).toBeVisible();
+  await app.captureScreen('voice-loading');
+
+  await settleQueries(app, 'rows');
+  await app.sayText('What is 2+2?');
+  await expect(page.getByText('Loading model').last()).toBeVisible();
+  await app.captureScreen('voice-loading-model');
 });
 
 test('voice replies that fail', async ({ app, page }) => {

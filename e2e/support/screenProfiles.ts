@@ -24,6 +24,9 @@ export const TABLET: ScreenProfile = {
   insets: { top: 24, bottom: 20 },
 };
 
+/** The capture options that leave out the tablet. */
+export const PHONES = { profiles: [PHONE, SMALL_PHONE] };
+
 export type ScreenEmulator = (profile: ScreenProfile) => Promise<void>;
 
 /** Returns a function that sets the page's size and its status bar and home indicator insets. */

@@ -51,6 +51,7 @@ function TransferControls(props: TransferControlsProps): ReactElement {
     () => localModels.resumeDownload(modelId, fileRole),
   );
   const { state } = file.status;
+  const isImport = file.url === null;
   const hasFailed = state === 'failed';
   // receivedBytes lags behind a running transfer and stays 0 for an import.
   const requiresConfirmation = !hasFailed || receivedBytes > 0;
@@ -66,7 +67,7 @@ function TransferControls(props: TransferControlsProps): ReactElement {
           onPress={() => void localModels.pauseDownload(modelId, fileRole)}
         />
       )}
-      {file.url !== null && state !== 'downloading' && (
+      {!isImport && state !== 'downloading' && (
         <IconButton
           variant="inset"
           icon={hasFailed ? 'refresh' : 'play-arrow'}
@@ -83,8 +84,8 @@ function TransferControls(props: TransferControlsProps): ReactElement {
       <Dialog {...dialogProps} />
       <Dialog
         isOpen={isConfirmingCancel}
-        title={t(file.url === null ? 'transfer.cancelImportTitle' : 'transfer.cancelTitle')}
-        message={t('transfer.cancelMessage', { name })}
+        title={t(isImport ? 'transfer.cancelImportTitle' : 'transfer.cancelTitle')}
+        message={t(isImport ? 'transfer.cancelImportMessage' : 'transfer.cancelMessage', { name })}
         cancelLabel={t('transfer.keep')}
         action={{ label: t('transfer.discard'), variant: 'destructive', onPress: deleteFile }}
         onClose={() => setIsConfirmingCancel(false)}

@@ -90,7 +90,8 @@ export function ArtifactScreen(): ReactElement {
         icon="delete-outline"
         tone="neutral"
         title={t('viewer.deletedTitle')}
-        action={{ label: t('common:back'), variant: 'tinted', onPress: () => navigation.goBack() }}
+        description={t('viewer.deletedDescription')}
+        action={{ label: t('common:back'), icon: 'arrow-back', onPress: () => navigation.goBack() }}
       />
     );
   }

@@ -22,7 +22,7 @@ function TranscriptStatus({
   onBack,
 }: Pick<ChatViewProps, 'onBack'> & { transcript: OpenTranscript }): ReactElement {
   const { t } = useTranslation('chat');
-  if (transcript.status === 'loading') return <LoadingState />;
+  if (transcript.status === 'loading') return <LoadingState label={t('status.opening')} />;
   if (transcript.status === 'failed' && transcript.failure) {
     return (
       <FailureState

@@ -84,7 +84,7 @@ export function VoiceScreen({
         </ScrollView>
         <ContentColumn className="items-center" style={{ paddingBottom: bottom + GUTTER }}>
           <VoiceOrb phase={phase} size={orbSize} />
-          <VoiceStatus phase={phase} />
+          <VoiceStatus conversationId={conversationId} phase={phase} />
           <VoiceSelectors />
         </ContentColumn>
       </Screen>

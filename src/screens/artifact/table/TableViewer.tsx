@@ -39,7 +39,12 @@ export function TableViewer({ fileName, tables }: TableViewerProps): ReactElemen
           onSelect={setSelection}
         />
       ) : (
-        <EmptyState icon="grid-off" tone="neutral" title={t('table.emptySheet')} />
+        <EmptyState
+          icon="grid-off"
+          tone="neutral"
+          title={t('table.emptySheet')}
+          description={tables.length > 1 ? t('table.emptySheetDescription') : undefined}
+        />
       )}
       <BottomBar>
         {table && selection ? (
