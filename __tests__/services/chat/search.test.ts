@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { MAX_JOINED_HIT_COUNT } from '@/db/selectSearchMatches';
 import type { SearchResult } from '@/services/chat/ConversationService';
 
 import { launchChat, launchEngine, sendText } from './support/launchEngine';
@@ -79,6 +80,28 @@ test('returns the latest matching message of a conversation', async () => {
     { messageId: parentId },
   ]);
 });
+
+test('returns the same matches when the hits exceed MAX_JOINED_HIT_COUNT', async () => {
+  const { conversations, database } = await launchEngine();
+  await database.transaction(async (session) => {
+    await seedConversation(session, ['Coffee'], { title: 'Tea time', updatedAt: 100 });
+    await seedConversation(session, ['Coffee'], { updatedAt: 101 });
+    await seedConversation(session, ['Tea'], { updatedAt: 102, deletedAt: 1 });
+    for (let index = 1; index <= 60; index += 1) {
+      const fields = { title: 'Tea', updatedAt: (index * 7) % 61 };
+      await seedConversation(session, ['Tea', 'More tea', 'Coffee'], fields);
+    }
+  });
+  const expectedResults = await conversations.searchConversations('t');
+  await database.transaction((session) =>
+    seedConversation(session, Array(MAX_JOINED_HIT_COUNT).fill('Tea'), { updatedAt: 0 }),
+  );
+
+  const results = await conversations.searchConversations('t');
+
+  expect(results).toHaveLength(50);
+  expect(results).toEqual(expectedResults);
+}, 60_000);
 
 test('finds the current title only', async () => {
   const { engine, chatId } = await launchChat();
