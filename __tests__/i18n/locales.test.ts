@@ -17,6 +17,11 @@ test.each(['fr', 'es'] as const)('%s has the same keys and placeholders as Engli
   expect(getPlaceholdersByKey(language)).toEqual(getPlaceholdersByKey('en'));
 });
 
+test('has no breaking space between French punctuation and its word', () => {
+  const breakableTexts = flattenTexts(resources.fr).filter(([, text]) => / [?!:;»%]|« /.test(text));
+  expect(breakableTexts).toEqual([]);
+});
+
 test('selects the singular for zero in French', () => {
   expect(createI18n('fr-FR').t('conversations:fileCount', { count: 0 })).toBe('0 fichier');
 });

@@ -27,7 +27,7 @@ function TabButtons({
   className,
 }: {
   activeTab?: string;
-  className: string;
+  className?: string;
 }): ReactElement[] {
   const { t } = useTranslation();
   const openTab = useOpenTab();
@@ -85,7 +85,7 @@ export function TabBar({ activeTab }: { activeTab?: string }): ReactElement {
           className="w-20"
         >
           <View role="tablist" className="gap-1">
-            <TabButtons activeTab={activeTab} className="px-1" />
+            <TabButtons activeTab={activeTab} />
           </View>
         </ScrollView>
       </View>
@@ -97,7 +97,8 @@ export function TabBar({ activeTab }: { activeTab?: string }): ReactElement {
       className="flex-row border-t border-border bg-surface"
       style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
     >
-      <TabButtons activeTab={activeTab} className="flex-1" />
+      {/* Tabs are equally wide, unless a translation is wider than its icon. */}
+      <TabButtons activeTab={activeTab} className="shrink grow" />
     </View>
   );
 }

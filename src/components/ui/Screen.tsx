@@ -61,8 +61,9 @@ interface HeaderProps {
 /** The large title of a tab. */
 export function TabHeader({ title, trailing }: HeaderProps): ReactElement {
   return (
-    <ContentColumn className="min-h-[60px] flex-row items-center gap-3 py-2">
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} className="flex-1">
+    // With large text the action moves to a second line, so that a long title is not split mid-word.
+    <ContentColumn className="min-h-[60px] flex-row flex-wrap content-center items-center gap-x-3 py-2">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} className="shrink grow">
         {title}
       </Text>
       {trailing}
