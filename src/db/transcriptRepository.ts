@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 
 import type { ArtifactWithContent } from '@/types/artifact';
 import type { Attachment } from '@/types/attachment';
@@ -8,7 +8,7 @@ import { artifactColumns } from './artifactRepository';
 import type { Session } from './Database';
 import { groupRows } from './groupRows';
 import { isInList } from './jsonParameters';
-import { buildPathQuery } from './messageRepository';
+import { buildPathQuery, selectMessages } from './messageRepository';
 import { artifacts } from './schema/artifacts';
 import { attachments } from './schema/attachments';
 import { messages } from './schema/messages';
@@ -74,7 +74,7 @@ export async function addTranscriptFields(
   }));
 }
 
-/** Adds attachments, and artifacts with their stored content. */
+/** Adds attachments, and artifacts with their stored content, to `rows` in place. */
 export async function addMessageContents<Row extends { id: string }>(
   session: Session,
   rows: Row[],
@@ -87,11 +87,21 @@ export async function addMessageContents<Row extends { id: string }>(
     .orderBy(artifactOrder);
   const files = groupRows(artifactRows, (artifact) => artifact.messageId);
   const getAttachments = await selectAttachments(session, messageIds);
-  return rows.map((row) => ({
-    ...row,
-    files: files.get(row.id) ?? [],
-    attachments: getAttachments(row.id),
-  }));
+  return rows.map((row) =>
+    Object.assign(row, { files: files.get(row.id) ?? [], attachments: getAttachments(row.id) }),
+  );
+}
+
+/** A condition for a message and its ancestors. */
+async function buildPathCondition(session: Session, messageId: string): Promise<SQL | undefined> {
+  const [message] = await selectMessages(session, [messageId]);
+  if (!message?.isActive) return sql`${messages.id} IN ${buildPathQuery(messageId)}`;
+  // The active messages form one path, and a range scan is faster than following each `parentId`.
+  return and(
+    eq(messages.conversationId, message.conversationId),
+    eq(messages.isActive, true),
+    lte(messages.seq, message.seq),
+  );
 }
 
 /** Returns a message and its ancestors, oldest first, without their reasoning. */
@@ -103,7 +113,7 @@ export async function selectMessagePath(
   const rows = await session
     .select({ id, role, text, omittedMessageCount })
     .from(messages)
-    .where(sql`${messages.id} IN ${buildPathQuery(messageId)}`)
+    .where(await buildPathCondition(session, messageId))
     .orderBy(messages.seq);
   return addMessageContents(session, rows);
 }
