@@ -18,9 +18,7 @@ function trimField(field: string, index: number, row: string[]): void {
 
 /** Trims each field and drops blank rows. Papa Parse's options for both copy every row. */
 function parseRows(text: string, delimiter: string, preview = 0): Papa.ParseResult<string[]> {
-  // Fast mode, the default for text without quotes, splits the whole text even for a preview.
-  const fastMode = preview > 0 ? false : undefined;
-  const result = Papa.parse<string[]>(text, { delimiter, preview, fastMode, newline: '\n' });
+  const result = Papa.parse<string[]>(text, { delimiter, preview, newline: '\n' });
   for (const row of result.data) row.forEach(trimField);
   return { ...result, data: result.data.filter((row) => row.some(Boolean)) };
 }
@@ -35,8 +33,10 @@ function findHeader(rows: string[][]): string[] | undefined {
  * a title row, and prefers decimal commas to semicolons.
  */
 function chooseDelimiter(text: string): string {
+  // Papa Parse splits all of a text that has no quotes, even for a preview.
+  const sample = text.includes('"') ? text : text.split('\n', SAMPLE_ROW_COUNT).join('\n');
   const candidates = DELIMITERS.map((delimiter) => {
-    const { data: rows, errors } = parseRows(text, delimiter, SAMPLE_ROW_COUNT);
+    const { data: rows, errors } = parseRows(sample, delimiter, SAMPLE_ROW_COUNT);
     const columnCount = findHeader(rows)?.length ?? 0;
     const matchCount = rows.filter((row) => row.length === columnCount).length;
     // Below the first row, one split row is a field of a one-column list, not a header under a title.
