@@ -1,13 +1,16 @@
 import { getTableColumns, sql, type Column } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import type { SqlValue } from '@/adapters/Sqlite';
+
 import type { Session } from './Database';
 import { toJsonRows } from './jsonParameters';
+import { replaceNullCharacters } from './replaceNullCharacters';
 
-function encodeValue(column: Column, value: unknown): unknown {
-  const driverValue = value === null ? null : column.mapToDriverValue(value);
+function encodeValue(column: Column, value: unknown): SqlValue {
+  if (value === null) return null;
   // JSON escapes a null character, which hides it from the session's own replacement.
-  return typeof driverValue === 'string' ? driverValue.replaceAll('\0', '\uFFFD') : driverValue;
+  return replaceNullCharacters(column.mapToDriverValue(value) as SqlValue);
 }
 
 /**

@@ -6,13 +6,9 @@ import type { Sqlite, SqliteConnection, SqlValue } from '@/adapters/Sqlite';
 import { applyMigrations, readSchemaVersion, type Migration } from './applyMigrations';
 import type { Database, Session } from './Database';
 import bundledMigrations from './migrations/bundle.json';
+import { replaceNullCharacters } from './replaceNullCharacters';
 import { runTransaction } from './runTransaction';
 import { translateSqliteError } from './translateSqliteError';
-
-/** Drivers bind text as a C string, which would drop everything after a null character. */
-function replaceNullCharacters(value: SqlValue): SqlValue {
-  return typeof value === 'string' ? value.replaceAll('\0', '\uFFFD') : value;
-}
 
 function createSession(connection: SqliteConnection): Session {
   return drizzle(
