@@ -1,6 +1,6 @@
 import { createI18n } from '@/i18n/createI18n';
 import { translateFailure } from '@/i18n/errorMessages';
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 
 import { CliError, type ErrorCategory } from './CliError';
 import { MESSAGE_LOCALE } from './terminal';
@@ -46,7 +46,7 @@ const TEXT_BY_CODE: Partial<Record<ErrorCode, string>> = {
 
 export function toCliError(error: unknown): CliError {
   if (error instanceof CliError) return error;
-  if (!(error instanceof AppError)) {
+  if (!(error instanceof SatchelError)) {
     return new CliError('unexpected', error instanceof Error ? `${error.stack}` : String(error));
   }
   // The renderer wraps a failure of `printHtml`, whose own text says what to do.

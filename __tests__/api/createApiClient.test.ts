@@ -42,7 +42,7 @@ test('aborts a request whose body stalls after the headers', async () => {
   const { url } = await startHttpServer((_, response) => response.writeHead(200).write('{'));
   const api = createClient(url, { timeoutMs: 200 });
 
-  await expect(readResponse(api.GET('/plans'))).rejects.toMatchObject({ name: 'AppError' });
+  await expect(readResponse(api.GET('/plans'))).rejects.toMatchObject({ name: 'SatchelError' });
 });
 
 test.each([

@@ -6,7 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { createI18n } from '@/i18n/createI18n';
 import { ScreenErrorBoundary } from '@/navigation/ScreenErrorBoundary';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { createTestAdapters } from '../support/createTestAdapters';
 import { pressButton } from '../support/pressButton';
@@ -63,7 +63,8 @@ describe('Start again', () => {
 
   test('shows why the database could not be moved', async () => {
     const { sqlite } = await renderWithCorruptDatabase();
-    sqlite.moveFiles = () => Promise.reject(new AppError('disk_full', 'No space for a directory'));
+    sqlite.moveFiles = () =>
+      Promise.reject(new SatchelError('disk_full', 'No space for a directory'));
     await openDialog();
     await pressButton('Start again');
     expect(await screen.findByText(/^This device is out of space/)).toBeOnTheScreen();
@@ -73,7 +74,7 @@ describe('Start again', () => {
     'is not offered for %s',
     async (code) => {
       const adapters = createTestAdapters();
-      adapters.sqlite.open = () => Promise.reject(new AppError(code, 'open failed'));
+      adapters.sqlite.open = () => Promise.reject(new SatchelError(code, 'open failed'));
       await renderApp({ adapters });
       await screen.findByText('Satchel can’t open your chats');
       expect(screen.queryByText(/^Start again/)).toBeNull();

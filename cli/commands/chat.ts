@@ -1,6 +1,6 @@
 import { intro, isCancel, outro, select, text } from '@clack/prompts';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { CliError } from '../CliError';
 import { createChatSession, type ChatSession } from '../createChatSession';
@@ -41,7 +41,7 @@ async function handleInput(session: ChatSession, input: string): Promise<void> {
   try {
     await runTurn(session, input);
   } catch (error) {
-    if (error instanceof AppError && error.code === 'session_expired') throw error;
+    if (error instanceof SatchelError && error.code === 'session_expired') throw error;
     await reportError(error, session.options);
   }
 }

@@ -1,5 +1,5 @@
 import { readResponse } from '@/api/readResponse';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { deleteConfiguration, readConfiguration, type Configuration } from '../configuration';
 import type { ProgramOptions } from '../createProgram';
@@ -12,7 +12,7 @@ async function revokeToken({ serverUrl, token }: Configuration): Promise<boolean
     await readResponse(createClient(serverUrl, token).POST('/auth/sign-out'));
     return true;
   } catch (error) {
-    if (!(error instanceof AppError)) throw error;
+    if (!(error instanceof SatchelError)) throw error;
     return error.code === 'session_expired';
   }
 }

@@ -1,5 +1,5 @@
 import type { FileSystem } from '@/adapters/FileSystem';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 export interface FakeDisk extends FileSystem {
   backupExcludedPaths: string[];
@@ -15,7 +15,10 @@ export function createFakeDisk(files: FileSystem): FakeDisk {
   function allocateBytes(path: string, byteCount: number): void {
     if (freeBytes === null) return;
     if (byteCount > freeBytes) {
-      throw new AppError('disk_full', `${path} needs ${byteCount} bytes; ${freeBytes} are free`);
+      throw new SatchelError(
+        'disk_full',
+        `${path} needs ${byteCount} bytes; ${freeBytes} are free`,
+      );
     }
     freeBytes -= byteCount;
   }

@@ -5,7 +5,7 @@ export interface ByteRange {
 
 /**
  * Paths are relative to the app's data directory, whose absolute location changes across updates.
- * Writes create missing parent directories and throw the AppError `disk_full` when space runs out.
+ * Writes create missing parent directories and throw the SatchelError `disk_full` when space runs out.
  */
 export interface FileSystem {
   /** Returns a URI that media views, sharing and llama.cpp can read. Never store it. */

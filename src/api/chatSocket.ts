@@ -1,5 +1,5 @@
 import type { Network } from '@/adapters/Network';
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 
 import { REQUEST_TIMEOUT_MS } from './createApiClient';
 import { parseJson } from './parseJson';
@@ -47,12 +47,12 @@ export function requestSocketReply(request: SocketRequest): Promise<FinalFrame> 
   return new Promise<FinalFrame>((resolve, reject) => {
     function startTimer(code: ErrorCode, timeoutMs: number): void {
       const message = `socket exceeded timeoutMs ${timeoutMs}`;
-      timer = setTimeout(() => reject(new AppError(code, message)), timeoutMs);
+      timer = setTimeout(() => reject(new SatchelError(code, message)), timeoutMs);
     }
 
     startTimer('server_timeout', REQUEST_TIMEOUT_MS);
     stopReply = () => {
-      if (!isOpen) return reject(new AppError('reply_interrupted', 'stopped before open'));
+      if (!isOpen) return reject(new SatchelError('reply_interrupted', 'stopped before open'));
       sendFrame({ type: 'stop', conversationId: frame.conversationId });
       startTimer('reply_interrupted', STOP_TIMEOUT_MS);
     };
@@ -79,7 +79,7 @@ export function requestSocketReply(request: SocketRequest): Promise<FinalFrame> 
     socket.onclose = ({ code }) => {
       const defaultCode = isOpen ? 'reply_interrupted' : 'server_unreachable';
       const errorCode = ERROR_CODE_BY_CLOSE_CODE[code] ?? defaultCode;
-      reject(new AppError(errorCode, `socket closed with code ${code}`));
+      reject(new SatchelError(errorCode, `socket closed with code ${code}`));
     };
   }).finally(() => {
     clearTimeout(timer);

@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import type { paths } from './schema';
 
@@ -21,7 +21,7 @@ export interface ApiClientOptions {
 /** These routes take credentials in the body, so their 401 says nothing about the session. */
 const SIGN_IN_PATHS: string[] = ['/auth/password', '/auth/verify'] satisfies (keyof paths)[];
 
-/** Creates the typed HTTP client. Pass a call to `readResponse` to get its data or an AppError. */
+/** Creates the typed HTTP client. Pass a call to `readResponse` to get its data or a SatchelError. */
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const { serverUrl, fetch, getToken, timeoutMs = REQUEST_TIMEOUT_MS } = options;
   if (serverUrl === null) return createClientWithoutServer();
@@ -33,8 +33,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     } catch (cause) {
       const requestLine = `${request.method} ${request.url}`;
       throw signal.aborted
-        ? new AppError('server_timeout', `${requestLine} exceeded timeoutMs ${timeoutMs}`)
-        : new AppError('server_unreachable', `${requestLine} failed`, { cause });
+        ? new SatchelError('server_timeout', `${requestLine} exceeded timeoutMs ${timeoutMs}`)
+        : new SatchelError('server_unreachable', `${requestLine} failed`, { cause });
     }
   }
 
@@ -57,6 +57,6 @@ function createClientWithoutServer(): ApiClient {
   return createClient<paths>({
     // The Request constructor needs an absolute URL, although nothing is sent.
     baseUrl: 'https://satchel.invalid',
-    fetch: () => Promise.reject(new AppError('server_not_configured', 'serverUrl is null')),
+    fetch: () => Promise.reject(new SatchelError('server_not_configured', 'serverUrl is null')),
   });
 }

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 /** Returns null if `text` is not JSON that matches `schema`. */
 export function tryParseJson<Value>(schema: z.ZodType<Value>, text: string): Value | null {
@@ -15,5 +15,8 @@ export function tryParseJson<Value>(schema: z.ZodType<Value>, text: string): Val
 export function parseJson<Value>(schema: z.ZodType<Value>, text: string): Value {
   const value = tryParseJson(schema, text);
   if (value !== null) return value;
-  throw new AppError('reply_malformed', `text of length ${text.length} is not the expected JSON`);
+  throw new SatchelError(
+    'reply_malformed',
+    `text of length ${text.length} is not the expected JSON`,
+  );
 }

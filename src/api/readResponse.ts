@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 
 import type { components } from './schema';
 
@@ -25,22 +25,24 @@ const APP_CODE_BY_SERVER_CODE: Record<Schemas['ErrorCode'], ErrorCode> = {
 /** A proxy or a captive portal may answer with any body, so `error.error` can be missing. */
 type ApiResult<Data> = { data?: Data; error?: Partial<Schemas['ErrorBody']>; response: Response };
 
-function createResponseError({ error: body, response }: ApiResult<unknown>): AppError {
+function createResponseError({ error: body, response }: ApiResult<unknown>): SatchelError {
   const error = body?.error;
   const code = (error && APP_CODE_BY_SERVER_CODE[error.code]) ?? 'server_error';
   const message = `HTTP ${response.status}: ${error?.message ?? response.url}`;
   if (code === 'too_many_attempts' && error?.resetAt) {
     const params = { resetAt: Date.parse(error.resetAt) };
-    return new AppError('too_many_attempts_until', message, { params });
+    return new SatchelError('too_many_attempts_until', message, { params });
   }
-  return new AppError(code, message);
+  return new SatchelError(code, message);
 }
 
-/** Returns the data of a 2xx response. Throws an AppError for every other outcome. */
+/** Returns the data of a 2xx response. Throws a SatchelError for every other outcome. */
 export async function readResponse<Data>(call: Promise<ApiResult<Data>>): Promise<Data> {
   const result = await call.catch((cause: unknown) => {
-    if (cause instanceof AppError) throw cause;
-    throw new AppError('server_unreachable', 'response body is incomplete or not JSON', { cause });
+    if (cause instanceof SatchelError) throw cause;
+    throw new SatchelError('server_unreachable', 'response body is incomplete or not JSON', {
+      cause,
+    });
   });
   if (!result.response.ok) throw createResponseError(result);
   return result.data as Data;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 interface FailureStateProps {
   title: string;

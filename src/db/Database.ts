@@ -5,7 +5,7 @@ export type Session = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
 /**
  * Serialised access to the one connection. A callback must use its `session` and never call `read`
- * or `transaction` itself, which would deadlock. Statements throw the AppErrors `disk_full` and
+ * or `transaction` itself, which would deadlock. Statements throw the SatchelErrors `disk_full` and
  * `database_corrupt`.
  */
 export interface Database {

@@ -1,5 +1,5 @@
 import type { SqliteConnection } from '@/adapters/Sqlite';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { runTransaction } from './runTransaction';
 import { translateSqliteError } from './translateSqliteError';
@@ -15,7 +15,7 @@ export async function readSchemaVersion(
   const rows = await connection.query('SELECT user_version FROM pragma_user_version', []);
   const schemaVersion = Number(rows[0]?.[0]);
   if (schemaVersion > migrations.length) {
-    throw new AppError(
+    throw new SatchelError(
       'database_too_new',
       `schemaVersion ${schemaVersion} exceeds the migration count ${migrations.length}`,
     );
@@ -44,8 +44,8 @@ export async function applyMigrations(
     });
   } catch (error) {
     const cause = translateSqliteError(error);
-    if (cause instanceof AppError) throw cause;
-    throw new AppError(
+    if (cause instanceof SatchelError) throw cause;
+    throw new SatchelError(
       'database_migration_failed',
       `Migration from schemaVersion ${schemaVersion} to ${migrations.length} failed`,
       { cause },

@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { Conversation, ConversationSummary } from '@/types/conversation';
 
 import type { Session } from './Database';
@@ -55,7 +55,7 @@ export async function requireConversation(
 ): Promise<Conversation> {
   const conversation = await selectConversation(session, conversationId);
   if (conversation) return conversation;
-  throw new AppError('conversation_missing', `Conversation ${conversationId} does not exist`);
+  throw new SatchelError('conversation_missing', `Conversation ${conversationId} does not exist`);
 }
 
 export async function selectNewestSummaries(

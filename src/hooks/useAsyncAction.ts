@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { toFailure, type Failure } from '@/types/AppError';
+import { toFailure, type Failure } from '@/types/SatchelError';
 
 export interface AsyncAction<Args extends unknown[]> {
   /** Never rejects, and does nothing while an earlier run is pending. */

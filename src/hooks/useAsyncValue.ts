@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { toFailure, type Failure } from '@/types/AppError';
+import { toFailure, type Failure } from '@/types/SatchelError';
 
 export type AsyncValue<Value> =
   | { status: 'loading' }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { translateFailure } from '@/i18n/errorMessages';
 import * as format from '@/i18n/format';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 export interface Formatters {
   locale: string;

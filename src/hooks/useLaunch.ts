@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Adapters } from '@/adapters/Adapters';
 import { createServices, type Services } from '@/services/createServices';
-import { toFailure, type Failure } from '@/types/AppError';
+import { toFailure, type Failure } from '@/types/SatchelError';
 
 type LaunchState =
   | { status: 'loading' }

@@ -1,5 +1,5 @@
 import { useToast } from '@/components/ui/Toast';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 
 import { useFormatters } from './useFormatters';
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 import { formatFailureParams } from './formatFailureParams';
 import type { errors } from './locales/en/errors';

@@ -1,4 +1,4 @@
-import type { ErrorParams } from '@/types/AppError';
+import type { ErrorParams } from '@/types/SatchelError';
 
 import { formatByteSize, formatDateTime, formatNumber } from './format';
 

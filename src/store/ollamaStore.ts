@@ -2,7 +2,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '@/adapters/KeyValueStore';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 import type { Model } from '@/types/model';
 
 export interface OllamaState {

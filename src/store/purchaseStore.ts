@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Receipt } from '@/adapters/Billing';
 import type { KeyValueStore } from '@/adapters/KeyValueStore';
 import type { PlanList, Purchase } from '@/types/account';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 /**
  * The purchase or restore that the user started. `pending` awaits the store's approval, and

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 import type { Artifact } from '@/types/artifact';
 
 export type VoicePhase = 'idle' | 'listening' | 'transcribing' | 'thinking' | 'speaking';

@@ -1,4 +1,4 @@
-import type { Failure } from './AppError';
+import type { Failure } from './SatchelError';
 import type { Artifact } from './artifact';
 import type { Attachment } from './attachment';
 import type { FinishReason } from './reply';

@@ -1,4 +1,4 @@
-import type { Failure } from './AppError';
+import type { Failure } from './SatchelError';
 import type { Capability, LoadPolicy } from './model';
 
 export type ModelFileRole = 'weights' | 'projector';

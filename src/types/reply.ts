@@ -59,7 +59,7 @@ export type ReplyEvent =
 export interface Provider {
   /**
    * Streams one reply and applies the provider's own timeouts. A complete reply ends with `finish`,
-   * a failure throws an AppError, and an aborted `signal` ends the stream without either.
+   * a failure throws a SatchelError, and an aborted `signal` ends the stream without either.
    */
   streamReply(request: ReplyRequest, signal: AbortSignal): AsyncIterable<ReplyEvent>;
 }

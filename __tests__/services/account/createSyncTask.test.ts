@@ -1,5 +1,5 @@
 import { createSyncTask } from '@/services/account/createSyncTask';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { createTestContext } from '../../support/createTestContext';
 
@@ -10,7 +10,7 @@ async function createTask() {
   return { ...context, synchronize, task: createSyncTask(context, synchronize) };
 }
 
-const UNREACHABLE_ERROR = new AppError('server_unreachable', 'connection refused');
+const UNREACHABLE_ERROR = new SatchelError('server_unreachable', 'connection refused');
 
 afterEach(() => jest.useRealTimers());
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 
 import type { ArchivedConversation } from '@/services/backup/archiveFormat';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { runCleanups } from '../../support/cleanup';
 import { launchEngine, listTitles, type Engine } from '../chat/support/launchEngine';
@@ -139,7 +139,7 @@ test('replaces an unknown error code with unexpected', async () => {
   expect(conversations.at(-1)?.messages[1]?.failure).toEqual({ code: 'unexpected' });
 });
 
-test('either imports the exact data or throws an AppError, for any corrupted byte', async () => {
+test('either imports the exact data or throws a SatchelError, for any corrupted byte', async () => {
   const engine = await launchEngine();
   const offsets = fc.noBias(fc.nat(validBytes.length - 1));
 
@@ -149,7 +149,7 @@ test('either imports the exact data or throws an AppError, for any corrupted byt
 
       const outcome = await importBytes(engine, bytes).catch((error: unknown) => error);
 
-      if (outcome instanceof AppError) return expect(listTitles(engine)).toEqual([]);
+      if (outcome instanceof SatchelError) return expect(listTitles(engine)).toEqual([]);
       expect(await readVisibleData(engine)).toEqual(validData);
       await engine.conversations.deleteAllConversations();
     }),

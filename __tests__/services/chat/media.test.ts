@@ -1,5 +1,5 @@
 import { translateFailure } from '@/i18n/errorMessages';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { ReplyEvent } from '@/types/reply';
 
 import { snapshotDevice } from '../../support/createTestAdapters';
@@ -94,7 +94,7 @@ describe('a call for media', () => {
 });
 
 describe('a video', () => {
-  async function sendFailingVideoRequest(error: AppError) {
+  async function sendFailingVideoRequest(error: SatchelError) {
     const { engine, chatId } = await launchChat(VIDEO_MODEL);
     engine.provider.queueReply(JOB_EVENT, error);
     const result = await engine.chat.sendMessage(chatId, { text: 'Waves' }, CONFIRMED_OPTIONS);
@@ -130,7 +130,7 @@ describe('a video', () => {
 
   test('resumes the same job on Retry after a lost connection', async () => {
     const { engine, reply } = await sendFailingVideoRequest(
-      new AppError('openrouter_unreachable', 'offline'),
+      new SatchelError('openrouter_unreachable', 'offline'),
     );
 
     await waitForReply(await engine.chat.regenerateReply(reply.id));
@@ -141,7 +141,7 @@ describe('a video', () => {
   test.each(['reply_video_failed', 'reply_media_missing', 'file_media_too_large'] as const)(
     'needs a new confirmation on Retry after %s',
     async (code) => {
-      const { engine, reply } = await sendFailingVideoRequest(new AppError(code, 'job failed'));
+      const { engine, reply } = await sendFailingVideoRequest(new SatchelError(code, 'job failed'));
 
       expect(await engine.chat.regenerateReply(reply.id)).toMatchObject({
         reason: { type: 'videoConfirmation' },

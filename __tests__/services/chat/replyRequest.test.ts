@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { createTextEvent, FINISH } from './support/fakeProvider';
 import {
@@ -76,7 +76,10 @@ describe('the request', () => {
 });
 
 describe('a prompt that the provider rejects as too long', () => {
-  const PROMPT_TOO_LONG_ERROR = new AppError('reply_prompt_too_long', 'context_length_exceeded');
+  const PROMPT_TOO_LONG_ERROR = new SatchelError(
+    'reply_prompt_too_long',
+    'context_length_exceeded',
+  );
 
   test('is sent again without its older turns', async () => {
     const { engine, chatId } = await launchChat();

@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { createTextEvent, FINISH } from './support/fakeProvider';
 import {
@@ -188,7 +188,7 @@ describe('a failed reply', () => {
   test('keeps its partial text with the failure', async () => {
     const { stream, result } = await startStreaming();
 
-    stream.writeEvents(new AppError('reply_timeout', 'idle timeout'));
+    stream.writeEvents(new SatchelError('reply_timeout', 'idle timeout'));
 
     expect(await waitForReply(result)).toMatchObject({
       status: 'error',
@@ -199,7 +199,7 @@ describe('a failed reply', () => {
 
   test('records no usage when it produced nothing', async () => {
     const { engine, chatId } = await launchChat();
-    engine.provider.queueReply(new AppError('server_unreachable', 'refused'));
+    engine.provider.queueReply(new SatchelError('server_unreachable', 'refused'));
 
     const reply = await sendText(engine, chatId, 'Hi');
 

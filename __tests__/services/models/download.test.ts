@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { waitUntil } from '../../support/waitUntil';
 import { createModelFixture } from './support/createModelFixture';
@@ -157,7 +157,9 @@ describe('running out of space', () => {
 
   test('fails when the disk fills during the download', async () => {
     const { startDownload, waitForTransferEnd, adapters } = await createModelFixture();
-    jest.spyOn(adapters.files, 'appendBytes').mockRejectedValue(new AppError('disk_full', 'full'));
+    jest
+      .spyOn(adapters.files, 'appendBytes')
+      .mockRejectedValue(new SatchelError('disk_full', 'full'));
 
     const status = await waitForTransferEnd(startDownload((await startFileServer(MODEL_FILE)).url));
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describeModel } from '@/services/models/gguf/describeModel';
 import type { GgufMetadata } from '@/services/models/gguf/parseGgufHeader';
 import { readGgufMetadata } from '@/services/models/gguf/readGgufMetadata';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { encodeGguf, type MetadataValue } from '../../../dev/gguf/encodeGguf';
 import { generateScriptedGguf } from '../../../dev/gguf/generateScriptedGguf';
@@ -129,15 +129,15 @@ describe('properties', () => {
     }
   });
 
-  test('throws an AppError for arbitrary bytes after the magic and version', async () => {
+  test('throws a SatchelError for arbitrary bytes after the magic and version', async () => {
     const property = fc.asyncProperty(fc.uint8Array({ maxLength: 200 }), async (bytes) => {
       const file = Buffer.concat([validFile.subarray(0, 8), bytes]);
-      expect(await getParseError(file)).toBeInstanceOf(AppError);
+      expect(await getParseError(file)).toBeInstanceOf(SatchelError);
     });
     await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  test('throws nothing but an AppError when header bytes are corrupted', async () => {
+  test('throws nothing but a SatchelError when header bytes are corrupted', async () => {
     const anyByteEdits = fc.array(fc.tuple(fc.nat(480), fc.nat(255)), {
       minLength: 1,
       maxLength: 6,
@@ -146,7 +146,7 @@ describe('properties', () => {
       const file = Buffer.from(validFile);
       for (const [offset, value] of byteEdits) file[offset] = value;
       const error = await getParseError(file);
-      expect(error === null || error instanceof AppError).toBe(true);
+      expect(error === null || error instanceof SatchelError).toBe(true);
     });
     await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 3000 });
   });

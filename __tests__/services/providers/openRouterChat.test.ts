@@ -1,4 +1,4 @@
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 import type { ReplyRequest } from '@/types/reply';
 
 import { installFakeClock } from '../support/installFakeClock';

@@ -44,7 +44,7 @@ function generateMessages(validMessages: object[]): fc.Arbitrary<string[]> {
   return fc.array(fc.oneof({ arbitrary: json, weight: 5 }, anyText), { maxLength: 5 });
 }
 
-/** `completion` has already rejected if the stream threw anything but an AppError. */
+/** `completion` has already rejected if the stream threw anything but a SatchelError. */
 function expectFinishOrFailure(reply: RecordedReply): void {
   const hasFinished = reply.events.at(-1)?.type === 'finish';
   expect(hasFinished).toBe(reply.failure === null);

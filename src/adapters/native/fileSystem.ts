@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-sys
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import type { FileSystem } from '../FileSystem';
 
@@ -43,7 +43,9 @@ async function runWrite(
     await write(prepareDestination(path));
   } catch (cause) {
     if (Paths.availableDiskSpace >= byteCount + RESERVED_DISK_BYTES) throw cause;
-    throw new AppError('disk_full', `No space to write ${byteCount} bytes to ${path}`, { cause });
+    throw new SatchelError('disk_full', `No space to write ${byteCount} bytes to ${path}`, {
+      cause,
+    });
   }
 }
 

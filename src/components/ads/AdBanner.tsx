@@ -9,7 +9,7 @@ import { useOpenTab } from '@/hooks/useOpenTab';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
 import { hasPaidPlan } from '@/services/account/balance';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 
 import { AdCard } from './AdCard';
 

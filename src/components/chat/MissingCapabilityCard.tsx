@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 import { MEDIA_KINDS, type MediaKind } from '@/types/artifact';
 
 import { NoticeCard } from './NoticeCard';

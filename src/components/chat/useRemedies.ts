@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useServices } from '@/hooks/useServices';
 import type { FilterChip } from '@/services/models/listPickerItems';
-import type { ErrorCode } from '@/types/AppError';
+import type { ErrorCode } from '@/types/SatchelError';
 import type { Model } from '@/types/model';
 
 /** A button that removes the cause of a blocked request or a failed reply. */

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useAvailability } from '@/hooks/useAvailability';
 import { useServices } from '@/hooks/useServices';
 import type { BlockReason, ReplyOptions, SendResult } from '@/services/chat/ChatService';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 import type { Availability } from '@/types/model';
 
 /** Starts a reply. It runs again, possibly with more options, when the user resolves a block. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner, type BannerProps } from '@/components/ui/Banner';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 interface FailureBannerProps extends Pick<BannerProps, 'action' | 'className'> {
   failure: Failure | null;

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 interface OllamaStatusProps {
   /** The failure of the last Test, which takes precedence over the saved server's state. */

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/useServices';
 import { parseOllamaUrl } from '@/services/connections/parseOllamaUrl';
-import { toFailure, type Failure } from '@/types/AppError';
+import { toFailure, type Failure } from '@/types/SatchelError';
 
 export interface OllamaForm {
   url: string;

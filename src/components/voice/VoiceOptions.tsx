@@ -8,7 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useVoices } from '@/hooks/useVoices';
 import { needsNetwork } from '@/services/voice/voices';
-import { toFailure, type Failure } from '@/types/AppError';
+import { toFailure, type Failure } from '@/types/SatchelError';
 
 import { FailureBanner } from '../forms/FailureBanner';
 import { Banner } from '../ui/Banner';

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/useServices';
 import type { SearchResult } from '@/services/chat/ConversationService';
-import { toFailure, type Failure } from '@/types/AppError';
+import { toFailure, type Failure } from '@/types/SatchelError';
 
 const DEBOUNCE_MS = 120;
 

@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useReportError } from '@/hooks/useReportError';
 import { useServices } from '@/hooks/useServices';
 import type { OpenRouterKeyUsage } from '@/services/connections/OpenRouterKeyService';
-import { toFailure, type Failure } from '@/types/AppError';
+import { toFailure, type Failure } from '@/types/SatchelError';
 
 const KEYS_PAGE_URL = 'https://openrouter.ai/settings/keys';
 

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { useServices } from '@/hooks/useServices';
 import type { OpenRouterKeyUsage } from '@/services/connections/OpenRouterKeyService';
-import { toFailure, type Failure } from '@/types/AppError';
+import { toFailure, type Failure } from '@/types/SatchelError';
 
 import { KeyUsageBanner } from './KeyUsageBanner';
 

@@ -6,7 +6,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import type { DailyUsage } from '@/types/account';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 
 export interface UsageHistory {
   scope: 'device' | 'account';

@@ -9,7 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useReportError } from '@/hooks/useReportError';
 import { createI18n, resolveLocale } from '@/i18n/createI18n';
 import { AppTheme } from '@/theme/AppTheme';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 import { StartAgainButton } from './StartAgainButton';
 

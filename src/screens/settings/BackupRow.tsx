@@ -7,7 +7,7 @@ import { FailureBanner } from '@/components/forms/FailureBanner';
 import { Banner } from '@/components/ui/Banner';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useServices } from '@/hooks/useServices';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 import { SettingsRow } from './SettingsRow';
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { emailSchema } from '@/services/account/credentialSchemas';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 import { EmailField } from './EmailField';
 

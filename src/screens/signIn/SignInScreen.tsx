@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useServices } from '@/hooks/useServices';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';

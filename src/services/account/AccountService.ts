@@ -4,7 +4,7 @@ import type { ApiClient } from '@/api/createApiClient';
 import type { AccountState } from '@/store/accountStore';
 import type { Account, Balance } from '@/types/account';
 
-/** Functions that call the server reject with an AppError and then change nothing. */
+/** Functions that call the server reject with a SatchelError and then change nothing. */
 export interface AccountService {
   store: StoreApi<AccountState>;
   /** Sends the session token, and calls `handleUnauthorized` when the server refuses it. */

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { DeviceToken } from '@/types/account';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 
 export interface DeviceState {
   /** The tokens that are not revoked, newest first. Null until loaded. */
@@ -18,7 +18,7 @@ export interface PairingCode {
   expiresAt: number;
 }
 
-/** Every function but `refreshDevices` rejects with an AppError on failure. */
+/** Every function but `refreshDevices` rejects with a SatchelError on failure. */
 export interface DeviceService {
   store: StoreApi<DeviceState>;
   refreshDevices(): Promise<void>;

@@ -3,7 +3,7 @@ import { createApiClient } from '@/api/createApiClient';
 import { readResponse } from '@/api/readResponse';
 import { createAccountStore, SIGNED_OUT_STATE } from '@/store/accountStore';
 import type { Account } from '@/types/account';
-import { AppError, toFailure } from '@/types/AppError';
+import { SatchelError, toFailure } from '@/types/SatchelError';
 
 import type { AccountService } from './AccountService';
 import { createSyncTask, type SyncTaskContext } from './createSyncTask';
@@ -59,8 +59,8 @@ export async function createAccountService(context: AccountContext): Promise<Acc
     try {
       await startSession(await readResponse(api.POST('/auth/verify', { body: { token } })));
     } catch (error) {
-      if (!(error instanceof AppError) || error.code !== 'invalid_code') throw error;
-      throw new AppError('invalid_sign_in_link', error.message);
+      if (!(error instanceof SatchelError) || error.code !== 'invalid_code') throw error;
+      throw new SatchelError('invalid_sign_in_link', error.message);
     }
   }
 

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { readResponse } from '@/api/readResponse';
 import type { DeviceToken } from '@/types/account';
-import { AppError, toFailure } from '@/types/AppError';
+import { SatchelError, toFailure } from '@/types/SatchelError';
 
 import type { ServiceContext } from '../ServiceContext';
 import type { AccountService } from './AccountService';
@@ -30,7 +30,7 @@ export function createDeviceService(
 
   /** A refusal for the plan means that the stored account is stale. */
   function rethrowAfterPlanCheck(error: unknown): never {
-    if (error instanceof AppError && error.code === 'paid_plan_required') {
+    if (error instanceof SatchelError && error.code === 'paid_plan_required') {
       void account.refreshAccount();
     }
     throw error;
@@ -55,7 +55,8 @@ export function createDeviceService(
       try {
         await readResponse(api.DELETE('/devices/{id}', { params: { path: { id } } }));
       } catch (error) {
-        const isAlreadyRevoked = error instanceof AppError && error.code === 'resource_not_found';
+        const isAlreadyRevoked =
+          error instanceof SatchelError && error.code === 'resource_not_found';
         if (!isAlreadyRevoked) throw error;
       }
       store.setState({ devices: getDevicesExcept((device) => device.id === id) });

@@ -3,7 +3,7 @@ import type { Receipt } from '@/adapters/Billing';
 import { readResponse } from '@/api/readResponse';
 import { createPurchaseStore, type Checkout } from '@/store/purchaseStore';
 import type { Purchase } from '@/types/account';
-import { toFailure, type Failure } from '@/types/AppError';
+import { toFailure, type Failure } from '@/types/SatchelError';
 
 import type { AccountService } from './AccountService';
 import { createReceiptQueue } from './createReceiptQueue';

@@ -2,7 +2,7 @@ import type { Billing, Receipt } from '@/adapters/Billing';
 import { readResponse } from '@/api/readResponse';
 import type { PurchaseStore } from '@/store/purchaseStore';
 import type { Purchase } from '@/types/account';
-import { AppError, toFailure, type ErrorCode, type Failure } from '@/types/AppError';
+import { SatchelError, toFailure, type ErrorCode, type Failure } from '@/types/SatchelError';
 
 import type { AccountService } from './AccountService';
 import { createSyncTask, type SyncTaskContext } from './createSyncTask';
@@ -49,7 +49,7 @@ export function createReceiptQueue(
       if (result.purchase.status === 'pending') return;
       await billing.finish(receipt);
     } catch (error) {
-      if (!(error instanceof AppError) || !FINAL_ERROR_CODES.includes(error.code)) throw error;
+      if (!(error instanceof SatchelError) || !FINAL_ERROR_CODES.includes(error.code)) throw error;
       onRefused(receipt, toFailure(error));
     }
     removeReceipt(receipt);

@@ -1,4 +1,4 @@
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 
 import type { ServiceContext } from '../ServiceContext';
 
@@ -38,7 +38,7 @@ export function createSyncTask(
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
     } catch (error) {
       if (disposal.signal.aborted) return;
-      // Logs anything but an AppError, which is the expected result of a bad connection.
+      // Logs anything but a SatchelError, which is the expected result of a bad connection.
       toFailure(error);
       retryTimer = setTimeout(runTask, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);

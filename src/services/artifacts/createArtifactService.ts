@@ -9,7 +9,7 @@ import {
   updateArtifactSize,
 } from '@/db/artifactRepository';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import { isMediaKind, type Artifact } from '@/types/artifact';
 
 import type { ArtifactService, ArtifactState } from './ArtifactService';
@@ -47,7 +47,7 @@ export function createArtifactService(
     const { localPath, fileName, mimeType } = artifact;
     if (!(await hasFile(artifact))) {
       notifyChanged();
-      throw new AppError('file_missing', `localPath ${localPath} does not exist`);
+      throw new SatchelError('file_missing', `localPath ${localPath} does not exist`);
     }
     return { uri: files.getUri(localPath), fileName, mimeType };
   }
@@ -101,7 +101,7 @@ export function createArtifactService(
     async restoreFile(artifactId) {
       const artifact = await database.read((session) => selectArtifact(session, artifactId));
       if (!artifact || isMediaKind(artifact.kind)) {
-        throw new AppError('file_missing', `artifactId ${artifactId} is not a stored document`);
+        throw new SatchelError('file_missing', `artifactId ${artifactId} is not a stored document`);
       }
       const { bytes } = await writer.renderSource(
         parseStoredContent(artifact.kind, artifact.content),

@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { DocumentKind } from '@/types/artifact';
 
 import { createTextTable, type TableData } from './content/TableData';
@@ -46,6 +46,8 @@ export async function loadDocumentView(
   try {
     return await createView(parseStoredContent(kind, content), locale);
   } catch (cause) {
-    throw new AppError('file_unreadable', `Stored content of kind ${kind} is invalid`, { cause });
+    throw new SatchelError('file_unreadable', `Stored content of kind ${kind} is invalid`, {
+      cause,
+    });
   }
 }

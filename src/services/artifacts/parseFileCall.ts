@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AppError, toFailure, type Failure } from '@/types/AppError';
+import { SatchelError, toFailure, type Failure } from '@/types/SatchelError';
 import { ARTIFACT_KINDS, type ArtifactKind } from '@/types/artifact';
 
 import { decodeJson, normalizeFields } from './content/looseInput';
@@ -94,7 +94,7 @@ export function parseFileCall(argumentsJson: string): FileCallResult {
     const safeName = sanitizeFileName(fileName, DEFAULT_FILE_TYPES[kind].extension);
     return { isValid: true, call: parseContent(kind, safeName, content) };
   } catch (error) {
-    if (error instanceof AppError) {
+    if (error instanceof SatchelError) {
       const { message } = error;
       return { isValid: false, message, failure: toFailure(error), isRepairable: false };
     }

@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { renderCsv } from './csv/renderCsv';
 import type { DocumentSource } from './FileCall';
@@ -23,7 +23,7 @@ async function renderByKind(
   }
 }
 
-/** Renders validated content to a file's bytes. Every failure is an AppError. */
+/** Renders validated content to a file's bytes. Every failure is a SatchelError. */
 export async function renderDocument(
   source: DocumentSource,
   options: RenderOptions,
@@ -31,7 +31,7 @@ export async function renderDocument(
   try {
     return await renderByKind(source, options);
   } catch (cause) {
-    if (cause instanceof AppError) throw cause;
-    throw new AppError('file_render_failed', `Rendering kind ${source.kind} failed`, { cause });
+    if (cause instanceof SatchelError) throw cause;
+    throw new SatchelError('file_render_failed', `Rendering kind ${source.kind} failed`, { cause });
   }
 }

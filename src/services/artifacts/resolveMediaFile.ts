@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import type { MediaInput } from './ArtifactService';
 import { createFileName, sanitizeFileName } from './fileNames';
@@ -12,7 +12,7 @@ export function resolveMediaFile(media: MediaInput): { fileName: string; mimeTyp
   const fileType = findFileType(media.mimeType);
   if (fileType?.kind !== kind || bytes.length === 0) {
     const message = `${bytes.length} bytes of mimeType ${media.mimeType} are not a supported ${kind}`;
-    throw new AppError('file_media_unsupported', message);
+    throw new SatchelError('file_media_unsupported', message);
   }
   const { extension, mimeType } = fileType;
   const fileName = media.fileName

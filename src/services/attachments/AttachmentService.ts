@@ -1,7 +1,7 @@
 import type { Attachment, DocumentAttachment, ImageAttachment } from '@/types/attachment';
 import type { PromptImage } from '@/types/reply';
 
-/** The pickers resolve to null when the user cancels, and throw an AppError that names the cause. */
+/** The pickers resolve to null when the user cancels, and throw a SatchelError that names the cause. */
 export interface AttachmentService {
   /** Stores a downscaled JPEG without metadata under `attachments/`. */
   pickImage(): Promise<ImageAttachment | null>;

@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
 import type { Adapters } from '@/adapters/Adapters';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import { ATTACHMENT_DIRECTORY } from '@/types/attachment';
 
 import type { AttachmentService } from './AttachmentService';
@@ -15,7 +15,7 @@ export function createAttachmentService(context: {
   return {
     async pickImage() {
       const image = await pickers.pickImage(MAX_IMAGE_DIMENSION_PIXELS).catch((cause: unknown) => {
-        throw new AppError('attachment_image_unreadable', 'Cannot decode the image', { cause });
+        throw new SatchelError('attachment_image_unreadable', 'Cannot decode the image', { cause });
       });
       if (!image) return null;
       const id = device.createUuid();
@@ -36,7 +36,9 @@ export function createAttachmentService(context: {
     async readPromptImage({ fileName, localPath, mimeType }) {
       if ((await files.getSize(localPath)) === null) {
         const params = { fileName };
-        throw new AppError('attachment_image_missing', `${localPath} does not exist`, { params });
+        throw new SatchelError('attachment_image_missing', `${localPath} does not exist`, {
+          params,
+        });
       }
       return { mimeType, base64: toBase64(await files.readBytes(localPath)) };
     },

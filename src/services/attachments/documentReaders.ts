@@ -1,5 +1,5 @@
 import type { Adapters } from '@/adapters/Adapters';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 export interface StoredDocument {
   /** Relative to the data directory. */
@@ -31,10 +31,10 @@ const readPdf: DocumentReader = async ({ path, fileName }, { pdf }) => {
   const text = await pdf.extractText(path);
   const params = { fileName };
   if (text === null) {
-    throw new AppError('attachment_password_protected', `${fileName} is encrypted`, { params });
+    throw new SatchelError('attachment_password_protected', `${fileName} is encrypted`, { params });
   }
   if (!text.trim()) {
-    throw new AppError('attachment_scanned', `${fileName} has no text layer`, { params });
+    throw new SatchelError('attachment_scanned', `${fileName} has no text layer`, { params });
   }
   // A glyph without a Unicode mapping can become U+0000, at which SQLite on iOS ends a string.
   return text.replaceAll('\0', '\uFFFD');
@@ -56,7 +56,7 @@ export function getDocumentReader(fileName: string): DocumentReader {
   const extension = /\.([^.]+)$/.exec(fileName)?.[1]?.toLowerCase() ?? '';
   const reader = READER_BY_EXTENSION.get(extension);
   if (reader) return reader;
-  throw new AppError('attachment_unsupported', `No reader for the extension "${extension}"`, {
+  throw new SatchelError('attachment_unsupported', `No reader for the extension "${extension}"`, {
     params: { fileName },
   });
 }

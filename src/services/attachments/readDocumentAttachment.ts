@@ -1,6 +1,6 @@
 import type { Adapters } from '@/adapters/Adapters';
 import type { PickedFile } from '@/adapters/Pickers';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { DocumentAttachment } from '@/types/attachment';
 
 import { getDocumentReader } from './documentReaders';
@@ -10,10 +10,10 @@ function checkSize(fileName: string, fileBytes: number): void {
   if (fileBytes <= MAX_DOCUMENT_BYTES) return;
   const message = `fileBytes ${fileBytes} exceeds MAX_DOCUMENT_BYTES ${MAX_DOCUMENT_BYTES}`;
   const params = { fileName, maxBytes: MAX_DOCUMENT_BYTES };
-  throw new AppError('attachment_too_large', message, { params });
+  throw new SatchelError('attachment_too_large', message, { params });
 }
 
-/** Extracts the text of a picked file through a temporary copy. Every failure is an AppError. */
+/** Extracts the text of a picked file through a temporary copy. Every failure is a SatchelError. */
 export async function readDocumentAttachment(
   { uri, fileName, bytes: reportedBytes }: PickedFile,
   adapters: Pick<Adapters, 'device' | 'files' | 'pdf'>,
@@ -30,11 +30,11 @@ export async function readDocumentAttachment(
     const bytes = (await adapters.files.getSize(path)) ?? 0;
     checkSize(fileName, bytes);
     const text = bytes > 0 ? (await readText({ path, fileName }, adapters)).trimEnd() : '';
-    if (!text) throw new AppError('attachment_empty', `${fileName} has no text`, { params });
+    if (!text) throw new SatchelError('attachment_empty', `${fileName} has no text`, { params });
     return { kind: 'document', id, fileName, bytes, text };
   } catch (cause) {
-    if (cause instanceof AppError) throw cause;
-    throw new AppError('attachment_unreadable', `Cannot read ${fileName}`, { params, cause });
+    if (cause instanceof SatchelError) throw cause;
+    throw new SatchelError('attachment_unreadable', `Cannot read ${fileName}`, { params, cause });
   } finally {
     await adapters.files.deletePath(path);
   }

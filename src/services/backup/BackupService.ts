@@ -16,7 +16,7 @@ export interface ImportSummary {
   skippedCount: number;
 }
 
-/** One operation runs at a time. Both throw an AppError on failure. */
+/** One operation runs at a time. Both throw a SatchelError on failure. */
 export interface BackupService {
   store: StoreApi<BackupState>;
   /** Writes the archive and opens the share sheet. Throws `backup_empty` when there is nothing to export. */

@@ -5,7 +5,7 @@ import { findFileType } from '@/services/artifacts/fileTypes';
 import { hasJsonContent } from '@/services/artifacts/storedContent';
 import { presetInputSchema } from '@/services/chat/PresetService';
 import { isJsonObject } from '@/services/chat/reply/isJsonObject';
-import type { ErrorCode } from '@/types/AppError';
+import type { ErrorCode } from '@/types/SatchelError';
 import { ARTIFACT_KINDS, artifactPreviewSchema } from '@/types/artifact';
 
 export const ARCHIVE_FORMAT = 'satchel-export';

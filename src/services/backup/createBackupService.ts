@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ConversationUpdates } from '@/services/chat/ConversationService';
 import type { PresetService } from '@/services/chat/PresetService';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import type { BackupService, BackupState, ExportSummary, ImportSummary } from './BackupService';
 
@@ -37,7 +37,7 @@ export function createBackupService(
     run: (onProgress: (progress: number) => void) => Promise<T>,
   ): Promise<T> {
     const runningType = store.getState().operation?.type;
-    if (runningType) throw new AppError('backup_busy', `Operation ${runningType} is running`);
+    if (runningType) throw new SatchelError('backup_busy', `Operation ${runningType} is running`);
 
     function reportProgress(exactProgress: number): void {
       const progress = Math.floor(exactProgress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;

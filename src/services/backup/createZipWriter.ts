@@ -2,7 +2,7 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { FileSystem } from '@/adapters/FileSystem';
 import { concatenateBytes } from '@/services/concatenateBytes';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { readChunks } from './readChunks';
 
@@ -35,7 +35,7 @@ export function createZipWriter(files: FileSystem, path: string): ZipWriter {
     if (entryCount > MAX_ENTRY_COUNT || writtenByteCount + pendingByteCount > MAX_ARCHIVE_BYTES) {
       const message = `Archive needs ZIP64 at entryCount ${entryCount}, ${writtenByteCount} bytes`;
       const params = { maxBytes: MAX_ARCHIVE_BYTES, maxEntryCount: MAX_ENTRY_COUNT };
-      throw new AppError('backup_too_large', message, { params });
+      throw new SatchelError('backup_too_large', message, { params });
     }
     if (pendingByteCount < minByteCount) return;
     const bytes = concatenateBytes(pendingChunks.splice(0));

@@ -8,7 +8,7 @@ import { addMessageContents, type MessageContents } from '@/db/transcriptReposit
 import { sanitizeFileName } from '@/services/artifacts/fileNames';
 import { formatMarkdown, getDisplayTitle } from '@/services/chat/conversations/formatMarkdown';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { Conversation, Message } from '@/types/conversation';
 
 import {
@@ -99,7 +99,8 @@ export async function exportArchive(
 ): Promise<ExportSummary> {
   const { adapters, database } = context;
   const ids = await database.read((session) => selectConversationIds(session, 'visible'));
-  if (ids.length === 0) throw new AppError('backup_empty', 'There is no conversation to export');
+  if (ids.length === 0)
+    throw new SatchelError('backup_empty', 'There is no conversation to export');
 
   const zip = createZipWriter(adapters.files, path);
   const manifest: Manifest = {

@@ -4,7 +4,7 @@ import { insertAttachment } from '@/db/messageRepository';
 import { insertPreset } from '@/db/presetRepository';
 import { purgeDeletedConversations } from '@/services/chat/conversations/purgeStorage';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import type { ImportSummary } from './BackupService';
 import { createFileImporter, type FileImporter } from './createFileImporter';
@@ -67,7 +67,9 @@ export async function importArchive(
   const { freeBytes } = await adapters.files.getDiskSpace();
   if (archive.totalBytes > freeBytes) {
     const message = `totalBytes ${archive.totalBytes} exceeds freeBytes ${freeBytes}`;
-    throw new AppError('backup_no_space', message, { params: { neededBytes: archive.totalBytes } });
+    throw new SatchelError('backup_no_space', message, {
+      params: { neededBytes: archive.totalBytes },
+    });
   }
   await purgeDeletedConversations(context);
 

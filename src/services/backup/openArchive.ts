@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { FileSystem } from '@/adapters/FileSystem';
 import { MAX_MEDIA_BYTES } from '@/services/artifacts/limits';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import {
   ARCHIVE_VERSION,
@@ -50,7 +50,7 @@ function validateEntry<T>(schema: z.ZodType<T>, value: unknown, name: string): T
   if (result.success) return result.data;
   const params = { entryName: name, field: result.error.issues[0]?.path.join('.') ?? '' };
   const message = `Entry ${name} does not match its schema`;
-  throw new AppError('backup_value_invalid', message, { params, cause: result.error });
+  throw new SatchelError('backup_value_invalid', message, { params, cause: result.error });
 }
 
 export async function openArchive(files: FileSystem, path: string): Promise<Archive> {
@@ -61,7 +61,7 @@ export async function openArchive(files: FileSystem, path: string): Promise<Arch
     if (!entry) throw createDamagedError(`Entry ${key} is missing`);
     if (entry.bytes > maxBytes) {
       const message = `Entry ${key} has ${entry.bytes} bytes, above maxBytes ${maxBytes}`;
-      throw new AppError('backup_entry_too_large', message, { params: { maxBytes } });
+      throw new SatchelError('backup_entry_too_large', message, { params: { maxBytes } });
     }
     return readZipEntry(files, path, entry);
   }
@@ -82,10 +82,10 @@ export async function openArchive(files: FileSystem, path: string): Promise<Arch
   const manifestJson = entries.has(MANIFEST_PATH) ? await readJson(MANIFEST_PATH) : null;
   const version = manifestHeaderSchema.safeParse(manifestJson).data?.version;
   if (version === undefined) {
-    throw new AppError('backup_unrecognized', `Archive has no ${MANIFEST_PATH} of this format`);
+    throw new SatchelError('backup_unrecognized', `Archive has no ${MANIFEST_PATH} of this format`);
   }
   if (version > ARCHIVE_VERSION) {
-    throw new AppError('backup_too_new', `version ${version} exceeds ${ARCHIVE_VERSION}`);
+    throw new SatchelError('backup_too_new', `version ${version} exceeds ${ARCHIVE_VERSION}`);
   }
 
   return {

@@ -4,7 +4,7 @@ import { buf as updateCrc32 } from 'crc-32';
 import { Inflate, strFromU8 } from 'fflate';
 
 import type { FileSystem } from '@/adapters/FileSystem';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { readChunks } from './readChunks';
 
@@ -26,8 +26,8 @@ const STORED_CHUNK_BYTES = 1_000_000;
 /** DEFLATE expands up to 1,032 times, so one chunk yields at most 34 MB. */
 const DEFLATED_CHUNK_BYTES = 32_768;
 
-export function createDamagedError(reason: string, cause?: unknown): AppError {
-  return new AppError('backup_damaged', reason, { cause });
+export function createDamagedError(reason: string, cause?: unknown): SatchelError {
+  return new SatchelError('backup_damaged', reason, { cause });
 }
 
 async function readView(files: FileSystem, path: string, offset: number, length: number) {
@@ -54,7 +54,7 @@ async function readDirectory(files: FileSystem, path: string): Promise<DataView>
   }
   const head = await readView(files, path, 0, Math.min(fileBytes, LOCAL_HEADER.length));
   if (hasRecord(head, 0, LOCAL_HEADER)) throw createDamagedError('ZIP has no central directory');
-  throw new AppError('backup_unrecognized', 'File has no ZIP signature');
+  throw new SatchelError('backup_unrecognized', 'File has no ZIP signature');
 }
 
 export async function listZipEntries(files: FileSystem, path: string): Promise<ZipEntry[]> {

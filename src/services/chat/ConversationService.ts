@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 import type { Attachment } from '@/types/attachment';
 import type {
   Conversation,

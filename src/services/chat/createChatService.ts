@@ -1,6 +1,6 @@
 import { selectMessages } from '@/db/messageRepository';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { AppError, toFailure } from '@/types/AppError';
+import { SatchelError, toFailure } from '@/types/SatchelError';
 import type { Message, MessageRole } from '@/types/conversation';
 
 import type { ChatContext, ChatDependencies } from './ChatDependencies';
@@ -40,7 +40,7 @@ async function readMessage(
 ): Promise<Message> {
   const [message] = await context.database.read((session) => selectMessages(session, [messageId]));
   if (message?.role === role) return message;
-  throw new AppError('conversation_missing', `No message has id ${messageId} and role ${role}`);
+  throw new SatchelError('conversation_missing', `No message has id ${messageId} and role ${role}`);
 }
 
 export async function createChatService(

@@ -8,7 +8,7 @@ import {
   updatePresetRow,
 } from '@/db/presetRepository';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { Preset } from '@/types/conversation';
 
 import {
@@ -22,7 +22,7 @@ const BUILT_IN_PRESET_KEYS = ['concise', 'writer', 'coder', 'tutor', 'analyst'] 
 
 function parsePreset(id: string, input: PresetInput): Preset {
   const result = presetInputSchema.safeParse(input);
-  if (!result.success) throw new AppError('preset_invalid', result.error.message);
+  if (!result.success) throw new SatchelError('preset_invalid', result.error.message);
   return { id, ...result.data };
 }
 

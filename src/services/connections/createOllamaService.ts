@@ -1,7 +1,7 @@
 import type { Adapters } from '@/adapters/Adapters';
 import { createOllamaClient } from '@/services/providers/ollama/createOllamaClient';
 import { createOllamaStore, DISCONNECTED_OLLAMA_STATE } from '@/store/ollamaStore';
-import { AppError, toFailure } from '@/types/AppError';
+import { SatchelError, toFailure } from '@/types/SatchelError';
 import type { Model } from '@/types/model';
 
 import type { ServiceContext } from '../ServiceContext';
@@ -51,7 +51,7 @@ export function createOllamaService(context: OllamaContext): OllamaService {
       );
     } catch (cause) {
       if (!timeoutSignal.aborted) throw cause;
-      throw new AppError('ollama_timeout', `exceeded LISTING_TIMEOUT_MS ${LISTING_TIMEOUT_MS}`);
+      throw new SatchelError('ollama_timeout', `exceeded LISTING_TIMEOUT_MS ${LISTING_TIMEOUT_MS}`);
     }
   }
 
@@ -85,10 +85,14 @@ export function createOllamaService(context: OllamaContext): OllamaService {
 
   async function connectServer(input: { url: string; token?: string }): Promise<void> {
     const baseUrl = parseOllamaUrl(input.url);
-    if (baseUrl === null) throw new AppError('ollama_url_invalid', 'url is not an HTTP address');
+    if (baseUrl === null)
+      throw new SatchelError('ollama_url_invalid', 'url is not an HTTP address');
     const token = input.token?.trim() || (await getSavedToken(baseUrl));
     if (token !== null && !TOKEN_PATTERN.test(token)) {
-      throw new AppError('ollama_token_invalid', 'token has characters outside printable ASCII');
+      throw new SatchelError(
+        'ollama_token_invalid',
+        'token has characters outside printable ASCII',
+      );
     }
     const models = await fetchModels({ baseUrl, token }).catch((error: unknown) => {
       // The picker should agree with a failed test of the saved server.

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '@/adapters/Adapters';
 import { REQUEST_TIMEOUT_MS } from '@/api/createApiClient';
 import { createOpenRouterClient } from '@/services/providers/openrouter/createOpenRouterClient';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import type { ServiceContext } from '../ServiceContext';
 import type {
@@ -51,7 +51,7 @@ export async function createOpenRouterKeyService({
 
   async function saveKey(input: string): Promise<OpenRouterKeyUsage> {
     const key = parseOpenRouterKey(input);
-    if (key === null) throw new AppError('openrouter_key_malformed', 'input is not a key');
+    if (key === null) throw new SatchelError('openrouter_key_malformed', 'input is not a key');
     const usage = await fetchUsage(key);
     await secrets.setSecret('openRouterKey', key);
     publishKey(key);
@@ -60,7 +60,7 @@ export async function createOpenRouterKeyService({
 
   async function testKey(): Promise<OpenRouterKeyUsage> {
     const key = await getKey();
-    if (key === null) throw new AppError('openrouter_key_missing', 'openRouterKey is null');
+    if (key === null) throw new SatchelError('openrouter_key_missing', 'openRouterKey is null');
     return fetchUsage(key);
   }
 

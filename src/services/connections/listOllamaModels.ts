@@ -4,7 +4,7 @@ import { tryParseJson } from '@/api/parseJson';
 import { getKvBytesPerToken } from '@/services/models/getKvBytesPerToken';
 import type { OllamaClient } from '@/services/providers/ollama/createOllamaClient';
 import { readText } from '@/services/providers/readBody';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { Capability, Model } from '@/types/model';
 
 /** Ollama's own default of 4,096 is too small for the file tool, and memory grows with this value. */
@@ -72,7 +72,7 @@ async function fetchDetails(client: OllamaClient, tag: Tag, signal: AbortSignal)
     return tryParseJson(detailsSchema, await readText(response)) ?? {};
   } catch (error) {
     const refusalCodes = ['ollama_failed', 'ollama_model_missing', 'ollama_not_found'];
-    if (error instanceof AppError && refusalCodes.includes(error.code)) return {};
+    if (error instanceof SatchelError && refusalCodes.includes(error.code)) return {};
     throw error;
   }
 }
@@ -83,7 +83,7 @@ export async function listOllamaModels(
 ): Promise<Model[]> {
   const response = await client.fetchResponse('/api/tags', { signal });
   const tags = tryParseJson(tagsSchema, await readText(response));
-  if (!tags) throw new AppError('ollama_not_found', '/api/tags did not return a model list');
+  if (!tags) throw new SatchelError('ollama_not_found', '/api/tags did not return a model list');
   const models = await Promise.all(
     (tags.models ?? []).map(async (tag) => toModel(tag, await fetchDetails(client, tag, signal))),
   );

@@ -15,7 +15,7 @@ export interface LocalModelService {
   provider: Provider;
   /** Returns the exact length of the formatted prompt, without image tokens. It loads no weights. */
   countPromptTokens(model: Model, prompt: Prompt): Promise<number>;
-  /** Reads the size and first bytes at `url`. Throws an AppError unless it serves a GGUF file. */
+  /** Reads the size and first bytes at `url`. Throws a SatchelError unless it serves a GGUF file. */
   inspectUrl(url: string): Promise<DownloadSource>;
   /** Starts a download and returns the model's id. The outcome appears in `store`. */
   downloadModel(source: DownloadSource): string;

@@ -1,7 +1,7 @@
 import type { PickedFile } from '@/adapters/Pickers';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { LocalModelStore, TransferStore } from '@/store/localModelStore';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 import type { ModelFile } from '@/types/localModel';
 
 import { copyPickedFile } from './copyPickedFile';

@@ -1,6 +1,6 @@
 import type { FileSystem } from '@/adapters/FileSystem';
 import type { LocalModelStore } from '@/store/localModelStore';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { ModelFile } from '@/types/localModel';
 
 import { assertVisionProjector, describeModel } from './gguf/describeModel';
@@ -20,7 +20,7 @@ async function verifyFile(files: FileSystem, store: LocalModelStore, file: Model
 
   const digest = file.sha256 && (await files.computeSha256(partialPath));
   if (digest !== file.sha256) {
-    throw new AppError('gguf_checksum_mismatch', `SHA-256 ${digest} is not ${file.sha256}`);
+    throw new SatchelError('gguf_checksum_mismatch', `SHA-256 ${digest} is not ${file.sha256}`);
   }
   updateFile(store, file.path, { bytes });
   if (!model || !metadata) return;
@@ -38,7 +38,7 @@ export async function installModelFile(
   try {
     await verifyFile(files, store, file);
   } catch (error) {
-    if (error instanceof AppError) await files.deletePath(partialPath);
+    if (error instanceof SatchelError) await files.deletePath(partialPath);
     throw error;
   }
   await files.movePath(partialPath, file.path);

@@ -6,7 +6,7 @@ import type { AccountService } from '@/services/account/AccountService';
 import { createSyncTask } from '@/services/account/createSyncTask';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { ModelListing } from '@/store/catalogStores';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 
 import type { CatalogState } from './ModelCatalog';
 
@@ -17,7 +17,7 @@ type RefreshStatus = Partial<Pick<CatalogState, 'isRefreshing' | 'refreshFailure
 async function fetchListing(api: ApiClient, listing: StoreApi<ModelListing>): Promise<void> {
   const { etag } = listing.getState();
   const call = api.GET('/models', { headers: etag ? { 'If-None-Match': etag } : {} });
-  // A rejected call is left to readResponse, which converts it to an AppError.
+  // A rejected call is left to readResponse, which converts it to a SatchelError.
   const result = await call.catch(() => null);
   if (result?.response.status === NOT_MODIFIED_STATUS) return;
   const { models } = await readResponse(call);

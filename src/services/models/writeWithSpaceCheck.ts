@@ -1,5 +1,5 @@
 import type { FileSystem } from '@/adapters/FileSystem';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 /**
  * Runs `write` if `requiredBytes` are free. A disk that is full before or during it throws
@@ -13,12 +13,18 @@ export async function writeWithSpaceCheck(
   try {
     const { freeBytes } = await files.getDiskSpace();
     if (requiredBytes > freeBytes) {
-      throw new AppError('disk_full', `requiredBytes ${requiredBytes} exceeds ${freeBytes} free`);
+      throw new SatchelError(
+        'disk_full',
+        `requiredBytes ${requiredBytes} exceeds ${freeBytes} free`,
+      );
     }
     await write();
   } catch (error) {
-    const isDiskFull = error instanceof AppError && error.code === 'disk_full';
+    const isDiskFull = error instanceof SatchelError && error.code === 'disk_full';
     if (!isDiskFull || totalBytes === null) throw error;
-    throw new AppError('not_enough_space', error.message, { params: { totalBytes }, cause: error });
+    throw new SatchelError('not_enough_space', error.message, {
+      params: { totalBytes },
+      cause: error,
+    });
   }
 }

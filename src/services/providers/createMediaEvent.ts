@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { MediaKind } from '@/types/artifact';
 import type { ReplyEvent } from '@/types/reply';
 
@@ -38,13 +38,13 @@ export function createMediaEvent(
   bytes: Uint8Array,
   declaredMimeType?: string | null,
 ): ReplyEvent {
-  if (bytes.length === 0) throw new AppError('reply_media_missing', `${kind} has 0 bytes`);
+  if (bytes.length === 0) throw new SatchelError('reply_media_missing', `${kind} has 0 bytes`);
   const mimeType = detectMimeType(kind, bytes) ?? declaredMimeType;
   if (mimeType === 'audio/pcm') {
     return { type: 'media', kind, mimeType: 'audio/wav', bytes: encodeWav(bytes) };
   }
   if (!mimeType?.startsWith(`${kind}/`)) {
-    throw new AppError('reply_malformed', `mimeType ${mimeType} does not match kind ${kind}`);
+    throw new SatchelError('reply_malformed', `mimeType ${mimeType} does not match kind ${kind}`);
   }
   return { type: 'media', kind, mimeType, bytes };
 }

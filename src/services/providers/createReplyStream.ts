@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 import type { ReplyEvent } from '@/types/reply';
 
 export interface ReplyTimeout {
@@ -62,7 +62,7 @@ export async function* createReplyStream(
     clearTimeout(timer);
     timer = setTimeout(() => {
       const message = `${timeout.kind} timeout of ${timeout.durationMs} ms elapsed`;
-      settleStream({ type: 'error', error: new AppError(timeout.errorCode, message) });
+      settleStream({ type: 'error', error: new SatchelError(timeout.errorCode, message) });
     }, timeout.durationMs);
   }
 

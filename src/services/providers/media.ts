@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import type { ReplyTimeout } from './createReplyStream';
 
@@ -15,6 +15,6 @@ export function decodeBase64(base64: string): Uint8Array {
   try {
     return fromBase64(base64);
   } catch (cause) {
-    throw new AppError('reply_malformed', 'media is not valid base64', { cause });
+    throw new SatchelError('reply_malformed', 'media is not valid base64', { cause });
   }
 }

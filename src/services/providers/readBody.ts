@@ -2,13 +2,13 @@ import { createParser } from 'eventsource-parser';
 
 import { assertMediaSize } from '@/services/artifacts/limits';
 import { concatenateBytes } from '@/services/concatenateBytes';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 /** Bounds the memory of a stream without line breaks. An inline image is the longest valid line. */
 export const MAX_LINE_LENGTH = 64_000_000;
 
-function createLineLengthError(): AppError {
-  return new AppError('reply_malformed', `line exceeds MAX_LINE_LENGTH ${MAX_LINE_LENGTH}`);
+function createLineLengthError(): SatchelError {
+  return new SatchelError('reply_malformed', `line exceeds MAX_LINE_LENGTH ${MAX_LINE_LENGTH}`);
 }
 
 async function* readChunks(response: Response): AsyncIterable<Uint8Array> {
@@ -16,7 +16,7 @@ async function* readChunks(response: Response): AsyncIterable<Uint8Array> {
   if (!reader) return;
   for (;;) {
     const result = await reader.read().catch((cause: unknown) => {
-      throw new AppError('reply_interrupted', 'response body ended early', { cause });
+      throw new SatchelError('reply_interrupted', 'response body ended early', { cause });
     });
     if (result.done) return;
     yield result.value;

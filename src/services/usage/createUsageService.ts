@@ -9,7 +9,7 @@ import {
   markEventsSynced,
   selectPendingEvents,
 } from '@/db/usageEventRepository';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 import type { UsageEvent } from '@/types/usage';
 
 import type { AccountService } from '../account/AccountService';

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceVoice } from '@/adapters/Speech';
 import { isTranslated } from '@/i18n/createI18n';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import type { ServiceContext } from '../ServiceContext';
 import { splitAtLength } from './splitSentences';
@@ -67,7 +67,7 @@ export function createSpeaker({
         rate: speechRate,
       });
     } catch (cause) {
-      throw new AppError('speech_failed', `Speech synthesis failed for language ${language}`, {
+      throw new SatchelError('speech_failed', `Speech synthesis failed for language ${language}`, {
         cause,
       });
     }

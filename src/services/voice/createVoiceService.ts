@@ -1,6 +1,6 @@
 import type { LifecycleEvent } from '@/adapters/Lifecycle';
 import { createVoiceStore } from '@/store/voiceStore';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 
 import type { BlockReason, ChatService } from '../chat/ChatService';
 import type { ServiceContext } from '../ServiceContext';

@@ -1,4 +1,4 @@
-import { AppError, type Failure } from '@/types/AppError';
+import { SatchelError, type Failure } from '@/types/SatchelError';
 import { getModelSource, type Model } from '@/types/model';
 import type { Provider, ReplyEvent, ReplyRequest, ToolDefinition } from '@/types/reply';
 
@@ -40,7 +40,7 @@ export interface RecordedReply {
   events: ReplyEvent[];
   failure: Failure | null;
   hasEnded: boolean;
-  /** Rejects if the stream throws anything but an AppError. */
+  /** Rejects if the stream throws anything but a SatchelError. */
   completion: Promise<RecordedReply>;
   stopReply(): void;
 }
@@ -61,7 +61,7 @@ export function recordEvents(
     try {
       for await (const event of openStream(controller.signal)) reply.events.push(event);
     } catch (error) {
-      if (!(error instanceof AppError)) throw error;
+      if (!(error instanceof SatchelError)) throw error;
       reply.failure = { code: error.code, params: error.params };
     }
     reply.hasEnded = true;

@@ -7,7 +7,7 @@ import { FAILURE_REMEDIES, useRemedies } from '@/components/chat/useRemedies';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Failure } from '@/types/AppError';
+import type { Failure } from '@/types/SatchelError';
 import type { TranscriptMessage } from '@/types/conversation';
 
 import { useTranscriptActions } from './TranscriptActions';

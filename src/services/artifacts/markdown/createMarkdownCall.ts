@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { removeControlCharacters } from '../content/textSchema';
 import { documentSchema } from '../docx/documentSchema';
@@ -13,7 +13,8 @@ export function createMarkdownCall(markdown: string, kind: 'pdf' | 'docx'): Docu
   assertContentSize(markdown);
   const text = removeControlCharacters(markdown).trim();
   const document = parseMarkdownDocument(text);
-  if (document.blocks.length === 0) throw new AppError('file_reply_empty', 'markdown has no text');
+  if (document.blocks.length === 0)
+    throw new SatchelError('file_reply_empty', 'markdown has no text');
 
   const [firstLine = ''] = text.split('\n', 1);
   const fileName = createFileName(firstLine.replace(/[#*_`>|~[\]]/g, ''), kind);
@@ -21,7 +22,7 @@ export function createMarkdownCall(markdown: string, kind: 'pdf' | 'docx'): Docu
 
   const parsed = documentSchema.safeParse(document);
   if (!parsed.success) {
-    throw new AppError('file_render_failed', 'markdown does not fit documentSchema', {
+    throw new SatchelError('file_render_failed', 'markdown does not fit documentSchema', {
       cause: parsed.error,
     });
   }

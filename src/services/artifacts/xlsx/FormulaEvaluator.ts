@@ -1,6 +1,6 @@
 import FormulaParser, { type CellReference, type RangeReference } from 'fast-formula-parser';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { CONTEXT_FUNCTIONS, VALUE_FUNCTIONS } from './formulaFunctions';
 import { inheritNumberFormat } from './numberFormats';
@@ -77,7 +77,7 @@ export class FormulaEvaluator {
   private computeValue({ formula, position }: FormulaCell): CellValue | undefined {
     if (this.readCount > MAX_READ_COUNT) {
       const message = `readCount ${this.readCount} exceeds MAX_READ_COUNT ${MAX_READ_COUNT}`;
-      throw new AppError('file_formulas_too_complex', message);
+      throw new SatchelError('file_formulas_too_complex', message);
     }
     this.missingInputs = [];
     this.inputFormats = new Set();

@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { MAX_EXPANDED_BYTES } from '../limits';
 
@@ -32,7 +32,7 @@ function measureEntry(entry: StreamableEntry, maxBytes: number): Promise<number>
 /** Opens a docx, xlsx or pptx archive. Sizes are measured, since the declared ones can be false. */
 export async function openOfficePackage(bytes: Uint8Array, fileName: string): Promise<JSZip> {
   if (COMPOUND_FILE_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
-    throw new AppError('attachment_password_protected', `${fileName} is a compound file`, {
+    throw new SatchelError('attachment_password_protected', `${fileName} is a compound file`, {
       params: { fileName },
     });
   }
@@ -43,7 +43,7 @@ export async function openOfficePackage(bytes: Uint8Array, fileName: string): Pr
     if (remainingBytes < 0) {
       const message = `${fileName} expands past MAX_EXPANDED_BYTES ${MAX_EXPANDED_BYTES}`;
       const params = { fileName, maxBytes: MAX_EXPANDED_BYTES };
-      throw new AppError('attachment_expands_too_far', message, { params });
+      throw new SatchelError('attachment_expands_too_far', message, { params });
     }
   }
   return archive;

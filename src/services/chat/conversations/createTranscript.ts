@@ -9,7 +9,7 @@ import {
   type MessageRange,
 } from '@/db/messageRepository';
 import { addTranscriptFields } from '@/db/transcriptRepository';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 import type { Message, TranscriptMessage } from '@/types/conversation';
 
 import type { Transcript, TranscriptState } from '../ConversationService';

@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { buildPrompt, type BuiltPrompt, type PromptInput } from './buildPrompt';
 
@@ -27,7 +27,7 @@ export async function buildContinuationPrompt(input: PromptInput): Promise<Built
   const reply = history[history.length - 1];
   if (!reply || reply.text.length < 2 * MIN_SUFFIX_LENGTH) {
     const message = `The turn to continue exceeds contextTokens ${input.model.contextTokens}`;
-    throw new AppError('reply_prompt_too_long', message);
+    throw new SatchelError('reply_prompt_too_long', message);
   }
   const shortenedReply = { ...reply, text: getSecondHalf(reply.text) };
   return buildContinuationPrompt({ ...input, history: [...history.slice(0, -1), shortenedReply] });

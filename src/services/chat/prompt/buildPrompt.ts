@@ -1,5 +1,5 @@
 import { FILE_TOOL } from '@/services/artifacts/fileTool';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { ImageAttachment } from '@/types/attachment';
 import type { Model } from '@/types/model';
 import type { PromptImage, PromptMessage } from '@/types/reply';
@@ -69,7 +69,7 @@ async function countTurnTokens(input: PromptInput, turns: Turn[]): Promise<numbe
   return (exactCount ?? estimate) + imageCount * TOKENS_PER_IMAGE;
 }
 
-/** Throws an AppError that names the part that is too long, unless the last turn fits on its own. */
+/** Throws a SatchelError that names the part that is too long, unless the last turn fits on its own. */
 async function assertLastTurnFits(input: PromptInput, turns: Turn[], limit: number): Promise<void> {
   const tokenCount = await countTurnTokens(input, turns.slice(-1));
   if (tokenCount <= limit) return;
@@ -79,7 +79,7 @@ async function assertLastTurnFits(input: PromptInput, turns: Turn[], limit: numb
   const fixedTokenCount = await countTurnTokens(input, [emptyTurn]);
   const message = `Prompt of ${tokenCount} tokens exceeds the limit of ${limit}`;
   if (fixedTokenCount >= limit) {
-    throw new AppError('context_too_small', message, { params: { modelName } });
+    throw new SatchelError('context_too_small', message, { params: { modelName } });
   }
   const params = {
     modelName,
@@ -92,9 +92,11 @@ async function assertLastTurnFits(input: PromptInput, turns: Turn[], limit: numb
     .sort((first, second) => second.text.length - first.text.length);
   if (longestDocument && longestDocument.text.length > text.length) {
     const { fileName } = longestDocument;
-    throw new AppError('attachment_exceeds_context', message, { params: { ...params, fileName } });
+    throw new SatchelError('attachment_exceeds_context', message, {
+      params: { ...params, fileName },
+    });
   }
-  throw new AppError('message_too_long', message, { params });
+  throw new SatchelError('message_too_long', message, { params });
 }
 
 /** Builds a chat prompt from the newest turns that fit the context with room for the reply. */

@@ -2,7 +2,7 @@ import type { MediaInput } from '@/services/artifacts/ArtifactService';
 import { isMediaCall, type DocumentCall, type MediaCall } from '@/services/artifacts/FileCall';
 import { FILE_TOOL } from '@/services/artifacts/fileTool';
 import { parseFileCall, type FileCallResult } from '@/services/artifacts/parseFileCall';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { MediaKind } from '@/types/artifact';
 import type { FinishReason, Provider, ReplyRequest } from '@/types/reply';
 
@@ -56,8 +56,8 @@ interface CallOutcome {
   rejection: Rejection | null;
 }
 
-function createRejectionError({ failure, message }: Rejection): AppError {
-  return new AppError(failure.code, message, { params: failure.params });
+function createRejectionError({ failure, message }: Rejection): SatchelError {
+  return new SatchelError(failure.code, message, { params: failure.params });
 }
 
 function validateCall(call: ParsedCall): FileCallResult {
@@ -70,11 +70,11 @@ function validateCall(call: ParsedCall): FileCallResult {
   };
 }
 
-function createEmptyReplyError({ reply, finishReason }: RoundResult): AppError {
+function createEmptyReplyError({ reply, finishReason }: RoundResult): SatchelError {
   const message = `Reply has no text and no file; finishReason is ${finishReason}`;
-  if (finishReason === 'content_filter') return new AppError('reply_filtered', message);
+  if (finishReason === 'content_filter') return new SatchelError('reply_filtered', message);
   const isOnlyReasoning = finishReason === 'length' && reply.reasoning !== '';
-  return new AppError(isOnlyReasoning ? 'reply_only_reasoning' : 'reply_empty', message);
+  return new SatchelError(isOnlyReasoning ? 'reply_only_reasoning' : 'reply_empty', message);
 }
 
 /** Produces one reply: it streams, creates the files, and lets the model repair invalid calls once. */
@@ -131,7 +131,7 @@ export class ReplyGeneration {
     try {
       return await this.streamRound(this.request);
     } catch (error) {
-      const isTooLong = error instanceof AppError && error.code === 'reply_prompt_too_long';
+      const isTooLong = error instanceof SatchelError && error.code === 'reply_prompt_too_long';
       const shortened = dropOlderTurns(this.request.messages);
       if (!isTooLong || !shortened || this.rounds[0]?.getUsage()) throw error;
       this.rounds.pop();
@@ -178,7 +178,8 @@ export class ReplyGeneration {
     const { rejection, fileNames } = await this.executeCalls(repairRound, outcome.fileNames);
     if (this.host.signal.aborted) return;
     if (rejection) throw createRejectionError(rejection);
-    if (fileNames.length === 0) throw new AppError('file_invalid', 'Repair reply has no new call');
+    if (fileNames.length === 0)
+      throw new SatchelError('file_invalid', 'Repair reply has no new call');
   }
 
   /** Creates the file of each valid call, except those in `skippedNames`. */
@@ -200,7 +201,7 @@ export class ReplyGeneration {
       outcome.fileNames.push(fileName);
     }
     if (outcome.rejection && round.finishReason === 'length') {
-      throw new AppError('file_call_truncated', 'Reply reached its length limit inside a call');
+      throw new SatchelError('file_call_truncated', 'Reply reached its length limit inside a call');
     }
     return outcome;
   }
@@ -210,11 +211,11 @@ export class ReplyGeneration {
     const params = { kind, prompt: content };
     if (!model.capabilities.includes(kind)) {
       const message = `Model ${model.id} lacks the capability ${kind}`;
-      throw new AppError('missing_capability', message, { params });
+      throw new SatchelError('missing_capability', message, { params });
     }
     if (kind === 'video') {
       const message = 'A video request needs isVideoConfirmed';
-      throw new AppError('video_confirmation_required', message, { params });
+      throw new SatchelError('video_confirmation_required', message, { params });
     }
     await this.streamRound(createMediaRequest(conversationId, model, params), fileName);
   }

@@ -2,7 +2,7 @@ import { updateMessage } from '@/db/messageRepository';
 import { saveOpenRequests, type OpenRequest } from '@/db/openRequestRepository';
 import { getFileProgress } from '@/services/artifacts/getFileProgress';
 import { waitForAbort } from '@/services/waitForAbort';
-import { toFailure, type ErrorCode, type Failure } from '@/types/AppError';
+import { toFailure, type ErrorCode, type Failure } from '@/types/SatchelError';
 import type { NewArtifact } from '@/types/artifact';
 import type { Message } from '@/types/conversation';
 

@@ -5,7 +5,7 @@ import { updateMessage } from '@/db/messageRepository';
 import { closeRequests, type OpenRequest } from '@/db/openRequestRepository';
 import { replaceSearchDocument } from '@/db/searchRepository';
 import { addTranscriptFields } from '@/db/transcriptRepository';
-import { toFailure } from '@/types/AppError';
+import { toFailure } from '@/types/SatchelError';
 import type { NewArtifact } from '@/types/artifact';
 import type { Message, TranscriptMessage } from '@/types/conversation';
 

@@ -1,5 +1,5 @@
 import { getPromptedMediaKind } from '@/services/models/getPromptedMediaKind';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import { MEDIA_KINDS } from '@/types/artifact';
 import type { Message } from '@/types/conversation';
 import type { Model } from '@/types/model';
@@ -31,7 +31,7 @@ export function findMediaOrder(
   const kind = getPromptedMediaKind(model);
   if (!kind) return null;
   if (input?.attachments.length || action.type === 'continue') {
-    throw new AppError('description_required', `Model ${model.id} takes only a text prompt`, {
+    throw new SatchelError('description_required', `Model ${model.id} takes only a text prompt`, {
       params: { modelName: model.name },
     });
   }

@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { ImageAttachment } from '@/types/attachment';
 import type { Model } from '@/types/model';
 import type { PromptImage } from '@/types/reply';
@@ -38,7 +38,7 @@ async function planChatReply(
   const { action, conversation, path, input } = turn;
   const hasNewImage = input?.attachments.some((attachment) => attachment.kind === 'image');
   if (hasNewImage && !model.capabilities.includes('vision')) {
-    throw new AppError('vision_required', `Model ${model.id} lacks the capability vision`, {
+    throw new SatchelError('vision_required', `Model ${model.id} lacks the capability vision`, {
       params: { modelName: model.name },
     });
   }

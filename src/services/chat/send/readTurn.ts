@@ -2,7 +2,7 @@ import { requireConversation } from '@/db/conversationRepository';
 import type { Session } from '@/db/Database';
 import { selectActiveMessages } from '@/db/messageRepository';
 import { selectAttachments, selectMessagePath, type PathMessage } from '@/db/transcriptRepository';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { Attachment } from '@/types/attachment';
 import type { Conversation, Message } from '@/types/conversation';
 
@@ -52,7 +52,7 @@ export async function readTurn(
   const conversation = await requireConversation(session, conversationId);
   const input = await readInput(session, action);
   if (input?.text.trim() === '' && input.attachments.length === 0) {
-    throw new AppError('text_required', 'Message has no text and no attachment');
+    throw new SatchelError('text_required', 'Message has no text and no attachment');
   }
   const lastMessageId = await findLastMessageId(session, conversationId, action);
   const path = lastMessageId === null ? [] : await selectMessagePath(session, lastMessageId);

@@ -1,7 +1,7 @@
 import type { Adapters } from '@/adapters/Adapters';
 import { waitForDelay } from '@/services/providers/waitForDelay';
 import type { LocalModelStore, TransferStore } from '@/store/localModelStore';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { findFile, updateFile } from '../modelRecords';
 import { receiveFile } from './receiveFile';
@@ -33,7 +33,7 @@ async function attemptDownload(
     });
     return true;
   } catch (error) {
-    if (error instanceof AppError && error.code === 'download_interrupted') return false;
+    if (error instanceof SatchelError && error.code === 'download_interrupted') return false;
     throw error;
   }
 }

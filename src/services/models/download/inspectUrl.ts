@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { DownloadSource } from '@/types/localModel';
 
 import { assertGgufMagic, MAGIC_BYTE_COUNT } from '../gguf/parseGgufHeader';
@@ -25,7 +25,7 @@ export async function inspectUrl(
   input: string,
 ): Promise<DownloadSource> {
   const { data } = downloadUrlSchema.safeParse(input.trim());
-  if (!data) throw new AppError('download_url_invalid', 'input is not an http or https URL');
+  if (!data) throw new SatchelError('download_url_invalid', 'input is not an http or https URL');
   const url = new URL(data);
   const download = await openDownload(fetch, url.href, START_OF_FILE);
   try {

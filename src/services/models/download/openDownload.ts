@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 
 const STALL_TIMEOUT_MS = 30_000;
 const PARTIAL_CONTENT_STATUS = 206;
@@ -92,7 +92,7 @@ export async function openDownload(
     try {
       return await rejectOnAbort(operation, requestSignal);
     } catch (cause) {
-      throw new AppError('download_interrupted', 'connection failed or stalled', { cause });
+      throw new SatchelError('download_interrupted', 'connection failed or stalled', { cause });
     } finally {
       clearTimeout(timer);
     }
@@ -112,7 +112,7 @@ export async function openDownload(
       return openDownload(fetch, url, START_OF_FILE, signal);
     }
     const code = ERROR_CODE_BY_STATUS[status] ?? 'download_failed';
-    throw new AppError(code, `GET returned status ${status}`, { params: { status } });
+    throw new SatchelError(code, `GET returned status ${status}`, { params: { status } });
   }
   const reader = body.getReader();
   const readChunk = async () => (await awaitNetwork(reader.read())).value ?? null;

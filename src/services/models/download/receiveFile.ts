@@ -1,6 +1,6 @@
 import type { Adapters } from '@/adapters/Adapters';
 import type { FileSystem } from '@/adapters/FileSystem';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { ModelFile, TransferProgress } from '@/types/localModel';
 
 import { getPartialPath, MODELS_DIRECTORY } from '../modelRecords';
@@ -65,7 +65,7 @@ async function copyBody(
   }
   if (download.totalBytes !== null && receivedBytes < download.totalBytes) {
     const message = `body ended at receivedBytes ${receivedBytes} of ${download.totalBytes}`;
-    throw new AppError('download_interrupted', message);
+    throw new SatchelError('download_interrupted', message);
   }
 }
 

@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { GgufSummary } from '@/types/localModel';
 import type { Capability } from '@/types/model';
 
@@ -39,17 +39,20 @@ function canGenerateText(metadata: GgufMetadata, architecture: string): boolean 
   );
 }
 
-/** Throws an AppError unless the metadata describes a whole chat model. */
+/** Throws a SatchelError unless the metadata describes a whole chat model. */
 export function describeModel(metadata: GgufMetadata): GgufSummary {
   const architecture = getText(metadata, 'general.architecture');
   const splitCount = Number(metadata['split.count'] ?? 1);
   const maxContextTokens = Number(metadata[`${architecture}.context_length`]);
   if (architecture === PROJECTOR_ARCHITECTURE) {
-    throw new AppError('gguf_projector_only', `general.architecture is ${architecture}`);
+    throw new SatchelError('gguf_projector_only', `general.architecture is ${architecture}`);
   }
-  if (splitCount > 1) throw new AppError('gguf_split', `split.count is ${splitCount}`);
+  if (splitCount > 1) throw new SatchelError('gguf_split', `split.count is ${splitCount}`);
   if (!(maxContextTokens > 0) || !canGenerateText(metadata, architecture)) {
-    throw new AppError('gguf_not_chat_model', `architecture "${architecture}" generates no text`);
+    throw new SatchelError(
+      'gguf_not_chat_model',
+      `architecture "${architecture}" generates no text`,
+    );
   }
   return {
     name: getText(metadata, 'general.name') || null,
@@ -66,5 +69,8 @@ export function assertVisionProjector(metadata: GgufMetadata): void {
   if (architecture === PROJECTOR_ARCHITECTURE && metadata['clip.has_vision_encoder'] !== false) {
     return;
   }
-  throw new AppError('gguf_not_projector', `architecture "${architecture}" has no vision encoder`);
+  throw new SatchelError(
+    'gguf_not_projector',
+    `architecture "${architecture}" has no vision encoder`,
+  );
 }

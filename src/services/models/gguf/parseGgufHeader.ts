@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { ByteReader } from './ByteReader';
 import { BLOCK_SIZES } from './ggmlTypes';
@@ -46,7 +46,7 @@ const SCALAR_TYPES: Record<number, ScalarType | undefined> = {
 function getScalarType(valueType: number): ScalarType {
   const scalarType = SCALAR_TYPES[valueType];
   if (!scalarType)
-    throw new AppError('gguf_damaged', `valueType ${valueType} is not a scalar type`);
+    throw new SatchelError('gguf_damaged', `valueType ${valueType} is not a scalar type`);
   return scalarType;
 }
 
@@ -85,14 +85,17 @@ function readTensorEnd(reader: ByteReader): number {
   const name = reader.readString();
   const dimensionCount = reader.readUint32();
   if (dimensionCount > MAX_DIMENSION_COUNT) {
-    throw new AppError('gguf_damaged', `tensor ${name} has dimensionCount ${dimensionCount}`);
+    throw new SatchelError('gguf_damaged', `tensor ${name} has dimensionCount ${dimensionCount}`);
   }
   let elementCount = 1;
   for (let index = 0; index < dimensionCount; index++) elementCount *= reader.readUint64();
   const tensorType = reader.readUint32();
   const blockSize = BLOCK_SIZES[tensorType];
   if (!blockSize) {
-    throw new AppError('gguf_unsupported', `tensor ${name} has unknown tensorType ${tensorType}`);
+    throw new SatchelError(
+      'gguf_unsupported',
+      `tensor ${name} has unknown tensorType ${tensorType}`,
+    );
   }
   const [blockElementCount, blockByteCount] = blockSize;
   return reader.readUint64() + Math.ceil(elementCount / blockElementCount) * blockByteCount;
@@ -101,7 +104,7 @@ function readTensorEnd(reader: ByteReader): number {
 function readEntryCount(reader: ByteReader): number {
   const entryCount = reader.readUint64();
   if (entryCount > MAX_ENTRY_COUNT) {
-    throw new AppError('gguf_damaged', `entryCount ${entryCount} exceeds ${MAX_ENTRY_COUNT}`);
+    throw new SatchelError('gguf_damaged', `entryCount ${entryCount} exceeds ${MAX_ENTRY_COUNT}`);
   }
   return entryCount;
 }
@@ -111,7 +114,10 @@ function getAlignment(metadata: GgufMetadata): number {
   if (typeof alignment === 'number' && Number.isInteger(alignment) && alignment > 0) {
     return alignment;
   }
-  throw new AppError('gguf_damaged', `general.alignment ${alignment} is not a positive integer`);
+  throw new SatchelError(
+    'gguf_damaged',
+    `general.alignment ${alignment} is not a positive integer`,
+  );
 }
 
 /** Throws unless `bytes`, the start of a file, begins with the GGUF magic. */
@@ -119,7 +125,7 @@ export function assertGgufMagic(bytes: Uint8Array): void {
   const startText = String.fromCharCode(...bytes.subarray(0, 64));
   if (startText.startsWith(MAGIC)) return;
   const code = startText.trimStart().startsWith('<') ? 'gguf_web_page' : 'gguf_wrong_format';
-  throw new AppError(code, `file does not start with the magic ${MAGIC}`);
+  throw new SatchelError(code, `file does not start with the magic ${MAGIC}`);
 }
 
 /** Parses the start of a GGUF file. Throws EndOfBytesError if the header continues past `bytes`. */
@@ -129,7 +135,7 @@ export function parseGgufHeader(bytes: Uint8Array): GgufHeader {
   reader.consumeBytes(MAGIC_BYTE_COUNT);
   const version = reader.readUint32();
   if (!SUPPORTED_VERSIONS.includes(version)) {
-    throw new AppError('gguf_unsupported', `version ${version} is not in SUPPORTED_VERSIONS`);
+    throw new SatchelError('gguf_unsupported', `version ${version} is not in SUPPORTED_VERSIONS`);
   }
   const tensorCount = readEntryCount(reader);
   const metadata = readMetadata(reader, readEntryCount(reader));

@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { EndOfBytesError } from './ByteReader';
 import { type GgufMetadata, parseGgufHeader } from './parseGgufHeader';
@@ -9,15 +9,15 @@ const PREFIX_BYTE_COUNTS = [1, 8, 24, 64].map((count) => count * MEBIBYTE);
 
 function assertWithinFile(endOffset: number, fileSize: number): void {
   if (endOffset <= fileSize) return;
-  throw new AppError('gguf_truncated', `endOffset ${endOffset} exceeds fileSize ${fileSize}`);
+  throw new SatchelError('gguf_truncated', `endOffset ${endOffset} exceeds fileSize ${fileSize}`);
 }
 
-/** Reads only the header, and throws an AppError unless the file holds all of its tensors. */
+/** Reads only the header, and throws a SatchelError unless the file holds all of its tensors. */
 export async function readGgufMetadata(
   fileSize: number,
   readPrefix: (byteCount: number) => Promise<Uint8Array>,
 ): Promise<GgufMetadata> {
-  if (fileSize === 0) throw new AppError('gguf_wrong_format', 'fileSize is 0');
+  if (fileSize === 0) throw new SatchelError('gguf_wrong_format', 'fileSize is 0');
   for (const byteCount of PREFIX_BYTE_COUNTS) {
     const prefix = await readPrefix(Math.min(byteCount, fileSize));
     try {
@@ -29,5 +29,5 @@ export async function readGgufMetadata(
       assertWithinFile(error.endOffset, fileSize);
     }
   }
-  throw new AppError('gguf_damaged', 'header exceeds the largest of PREFIX_BYTE_COUNTS');
+  throw new SatchelError('gguf_damaged', 'header exceeds the largest of PREFIX_BYTE_COUNTS');
 }

@@ -7,7 +7,7 @@ import { getMemoryFit } from '@/services/models/getMemoryFit';
 import { findModel } from '@/services/models/modelRecords';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { LocalModelStore } from '@/store/localModelStore';
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 import type { Model } from '@/types/model';
 
 import { createContextSlot, type SlotState } from './createContextSlot';
@@ -48,7 +48,7 @@ export function createLlamaRuntime(
   function getContextConfig(model: Model): ContextConfig {
     const record = findModel(store, model.id);
     if (record?.weights.status.state !== 'ready') {
-      throw new AppError('model_file_missing', `model ${model.id} has no verified file`);
+      throw new SatchelError('model_file_missing', `model ${model.id} has no verified file`);
     }
     const { weights, projector, loadPolicy } = record;
     const { totalMemoryBytes } = adapters.device;
@@ -56,7 +56,7 @@ export function createLlamaRuntime(
     if (reason !== null) {
       const params = { name: model.name, ...getMemoryFit(model, totalMemoryBytes) };
       const code = reason === 'low_memory' ? 'model_memory_low' : 'model_load_crashed';
-      throw new AppError(code, `model ${model.id} is unavailable: ${reason}`, { params });
+      throw new SatchelError(code, `model ${model.id} is unavailable: ${reason}`, { params });
     }
     return {
       modelId: model.id,
@@ -94,7 +94,7 @@ export function createLlamaRuntime(
       pendingTasks.delete(pendingTask);
     }
     if (pendingTask.interruptionCode) {
-      throw new AppError(pendingTask.interruptionCode, `model ${model.id} was unloaded`);
+      throw new SatchelError(pendingTask.interruptionCode, `model ${model.id} was unloaded`);
     }
   }
 
@@ -127,7 +127,7 @@ export function createLlamaRuntime(
           loadTokenizer(adapters, weightsPath),
         );
         return context.countChatTokens(toLlamaChat(prompt)).catch((cause: unknown) => {
-          throw new AppError('model_completion_failed', 'cannot format the prompt', { cause });
+          throw new SatchelError('model_completion_failed', 'cannot format the prompt', { cause });
         });
       }),
   };

@@ -1,6 +1,6 @@
 import type { Adapters } from '@/adapters/Adapters';
 import type { LlamaContext } from '@/adapters/Llama';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 /** More than any model has, so that every layer goes to the GPU where llama.rn finds one. */
 const ALL_GPU_LAYERS = 999;
@@ -18,7 +18,7 @@ export interface ContextConfig {
 }
 
 function throwLoadError(cause: unknown): never {
-  throw new AppError('model_load_failed', `initLlama failed: ${String(cause)}`, { cause });
+  throw new SatchelError('model_load_failed', `initLlama failed: ${String(cause)}`, { cause });
 }
 
 /** `onProgress` receives a fraction from 0 to 1. */
@@ -47,7 +47,7 @@ export async function loadContext(
     throw new Error('initMultimodal returned false');
   } catch (cause) {
     await context.release();
-    throw new AppError('model_projector_mismatch', `cannot load ${projectorPath}`, { cause });
+    throw new SatchelError('model_projector_mismatch', `cannot load ${projectorPath}`, { cause });
   }
 }
 

@@ -1,5 +1,5 @@
 import type { LlamaCompletionParams, CompletionOutput, LlamaContext } from '@/adapters/Llama';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { FinishReason, ReplyRequest } from '@/types/reply';
 
 import { IDLE_TIMEOUT, type ReplyWriter } from '../createReplyStream';
@@ -25,10 +25,10 @@ function getFinishReason(result: CompletionOutput): FinishReason {
   return result.tool_calls?.length ? 'tool_calls' : 'stop';
 }
 
-function toCompletionError(cause: unknown): AppError {
+function toCompletionError(cause: unknown): SatchelError {
   const isContextFull = /context is full/i.test(String(cause));
   const code = isContextFull ? 'reply_prompt_too_long' : 'model_completion_failed';
-  return new AppError(code, `completion failed: ${String(cause)}`, { cause });
+  return new SatchelError(code, `completion failed: ${String(cause)}`, { cause });
 }
 
 /** Streams one completion to `writer`. Resolves only when the context is idle, also after an abort. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { tryParseJson } from '@/api/parseJson';
 import type { OllamaConnection } from '@/services/connections/OllamaService';
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 
 import { formatErrorDetail } from '../formatErrorDetail';
 import { readText } from '../readBody';
@@ -19,24 +19,24 @@ const CODE_BY_STATUS: Partial<Record<number, ErrorCode>> = {
 };
 
 export interface OllamaClient {
-  /** Returns a 2xx response, and throws an AppError otherwise. With `body` the method is POST. */
+  /** Returns a 2xx response, and throws a SatchelError otherwise. With `body` the method is POST. */
   fetchResponse(path: string, request: { body?: object; signal: AbortSignal }): Promise<Response>;
 }
 
 /** Converts the `error` string of a response body or of a line in a stream. */
-export function createOllamaError(errorText: string): AppError {
+export function createOllamaError(errorText: string): SatchelError {
   const detail = formatErrorDetail(errorText);
-  if (/^model .* not found/.test(detail)) return new AppError('ollama_model_missing', detail);
-  if (/exceeds .*context/.test(detail)) return new AppError('reply_prompt_too_long', detail);
-  return new AppError('ollama_failed', detail, { params: { detail } });
+  if (/^model .* not found/.test(detail)) return new SatchelError('ollama_model_missing', detail);
+  if (/exceeds .*context/.test(detail)) return new SatchelError('reply_prompt_too_long', detail);
+  return new SatchelError('ollama_failed', detail, { params: { detail } });
 }
 
-async function createResponseError(response: Response): Promise<AppError> {
+async function createResponseError(response: Response): Promise<SatchelError> {
   const message = `Ollama request failed with HTTP ${response.status}`;
   const code = CODE_BY_STATUS[response.status];
-  if (code) return new AppError(code, message);
+  if (code) return new SatchelError(code, message);
   const body = tryParseJson(errorBodySchema, await readText(response));
-  return body ? createOllamaError(body.error) : new AppError('ollama_not_found', message);
+  return body ? createOllamaError(body.error) : new SatchelError('ollama_not_found', message);
 }
 
 export function createOllamaClient(

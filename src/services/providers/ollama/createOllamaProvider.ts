@@ -1,5 +1,5 @@
 import type { OllamaService } from '@/services/connections/OllamaService';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import { getUpstreamName, type Model } from '@/types/model';
 import type { Provider, ReplyRequest } from '@/types/reply';
 
@@ -95,7 +95,7 @@ async function streamChat(
 export function createOllamaProvider({ fetch, ollama }: OllamaProviderOptions): Provider {
   async function produceReply(request: ReplyRequest, writer: ReplyWriter): Promise<void> {
     const connection = await ollama.getConnection();
-    if (!connection) throw new AppError('ollama_not_configured', 'ollamaUrl is not set');
+    if (!connection) throw new SatchelError('ollama_not_configured', 'ollamaUrl is not set');
     const client = createOllamaClient(fetch, connection);
     try {
       if (!request.model.isRemote) await preloadModel(client, request.model, writer);

@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 
 const MAX_CAUSE_DEPTH = 4;
 
@@ -21,8 +21,8 @@ function describeError(error: unknown, depth: number): string {
 }
 
 /** Converts a rejection of `fetch` to the error whose text gives the matching advice. */
-export function createTransportError(cause: unknown): AppError {
+export function createTransportError(cause: unknown): SatchelError {
   const description = describeError(cause, 0);
   const code = CODE_BY_PATTERN.find(([pattern]) => pattern.test(description))?.[1];
-  return new AppError(code ?? 'ollama_unreachable', 'request to Ollama failed', { cause });
+  return new SatchelError(code ?? 'ollama_unreachable', 'request to Ollama failed', { cause });
 }

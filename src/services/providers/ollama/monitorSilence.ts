@@ -1,4 +1,4 @@
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { IDLE_TIMEOUT, type ReplyWriter } from '../createReplyStream';
 import { readText } from '../readBody';
@@ -35,7 +35,7 @@ export async function monitorSilence(
     if (silenceMs < PROBE_INTERVAL_MS) continue;
     if (silenceMs >= MAX_SILENCE_MS) {
       const message = `silenceMs ${silenceMs} exceeds MAX_SILENCE_MS ${MAX_SILENCE_MS}`;
-      throw new AppError('ollama_work_timeout', message);
+      throw new SatchelError('ollama_work_timeout', message);
     }
     writer.writeEvent({ type: 'phase', phase: 'working' });
     if (await isServerAnswering(client, writer.signal)) writer.startTimeout(IDLE_TIMEOUT);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { parseJson } from '@/api/parseJson';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { ReplyEvent } from '@/types/reply';
 
 import { readLines } from '../readBody';
@@ -62,5 +62,5 @@ export async function* readChatEvents(response: Response): AsyncIterable<ReplyEv
     yield { type: 'finish', reason: line.done_reason === 'length' ? 'length' : completeReason };
     return;
   }
-  throw new AppError('reply_interrupted', 'stream ended without a done line');
+  throw new SatchelError('reply_interrupted', 'stream ended without a done line');
 }

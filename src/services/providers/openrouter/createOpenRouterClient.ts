@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { parseJson, tryParseJson } from '@/api/parseJson';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 
 import { readText } from '../readBody';
 import { createOpenRouterError, openRouterErrorSchema } from './createOpenRouterError';
@@ -16,7 +16,7 @@ export interface OpenRouterRequest {
 
 /** `target` is a path below the base URL, such as `images`, or a URL that OpenRouter returned. */
 export interface OpenRouterClient {
-  /** Returns a 2xx response, and throws an AppError otherwise. */
+  /** Returns a 2xx response, and throws a SatchelError otherwise. */
   fetchResponse(target: string, request: OpenRouterRequest): Promise<Response>;
   fetchJson<Body>(
     schema: z.ZodType<Body>,
@@ -39,7 +39,7 @@ export function createOpenRouterClient(options: OpenRouterClientOptions): OpenRo
   function resolveTarget(target: string): URL {
     const url = URL.canParse(target, baseUrl) ? new URL(target, baseUrl) : null;
     if (url && (url.origin === baseUrl.origin || url.protocol === 'https:')) return url;
-    throw new AppError('reply_malformed', `target is neither HTTPS nor on ${baseUrl.origin}`);
+    throw new SatchelError('reply_malformed', `target is neither HTTPS nor on ${baseUrl.origin}`);
   }
 
   async function fetchResponse(target: string, request: OpenRouterRequest): Promise<Response> {
@@ -54,11 +54,13 @@ export function createOpenRouterClient(options: OpenRouterClientOptions): OpenRo
       body: request.body && JSON.stringify(request.body),
       signal: request.signal,
     }).catch((cause: unknown) => {
-      throw new AppError('openrouter_unreachable', `request to ${url.origin} failed`, { cause });
+      throw new SatchelError('openrouter_unreachable', `request to ${url.origin} failed`, {
+        cause,
+      });
     });
     if (response.ok) return response;
     if (!isOpenRouter) {
-      throw new AppError('reply_upstream_failed', `${url.origin} sent HTTP ${response.status}`);
+      throw new SatchelError('reply_upstream_failed', `${url.origin} sent HTTP ${response.status}`);
     }
     const body = tryParseJson(errorBodySchema, await readText(response));
     throw createOpenRouterError(body?.error ?? {}, response);

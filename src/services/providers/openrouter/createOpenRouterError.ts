@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 
 import { createLimitError } from '../createLimitError';
 import { formatErrorDetail } from '../formatErrorDetail';
@@ -46,7 +46,7 @@ function getResetAt(headers: Headers | undefined): number | null {
 }
 
 /** Converts the error of a failed `response`, or one that arrived in the body of an HTTP 200. */
-export function createOpenRouterError(error: OpenRouterError, response?: Response): AppError {
+export function createOpenRouterError(error: OpenRouterError, response?: Response): SatchelError {
   const status = response?.status ?? Number(error.code);
   const cause = [error.metadata?.error_type, error.metadata?.limit_source, error.message].join(' ');
   const code =
@@ -57,7 +57,7 @@ export function createOpenRouterError(error: OpenRouterError, response?: Respons
   if (code === 'reply_rate_limited' || code === 'reply_daily_limit') {
     return createLimitError(code, message, getResetAt(response?.headers));
   }
-  if (code !== 'openrouter_refused') return new AppError(code, message);
+  if (code !== 'openrouter_refused') return new SatchelError(code, message);
   const detail = formatErrorDetail(error.message ?? `HTTP ${status}`);
-  return new AppError(code, message, { params: { detail } });
+  return new SatchelError(code, message, { params: { detail } });
 }

@@ -1,5 +1,5 @@
 import type { OpenRouterKeyService } from '@/services/connections/OpenRouterKeyService';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { Provider, ReplyRequest } from '@/types/reply';
 
 import { createReplyStream, IDLE_TIMEOUT, type ReplyWriter } from '../createReplyStream';
@@ -37,7 +37,7 @@ export function createOpenRouterProvider(options: OpenRouterProviderOptions): Pr
     writer.writeEvent({ type: 'phase', phase: request.media ? 'makingMedia' : 'waiting' });
     writer.startTimeout(request.media ? MEDIA_TIMEOUT : IDLE_TIMEOUT);
     const key = await openRouterKey.getKey();
-    if (key === null) throw new AppError('openrouter_key_missing', 'openRouterKey is null');
+    if (key === null) throw new SatchelError('openrouter_key_missing', 'openRouterKey is null');
     const client = createOpenRouterClient({ baseUrl, fetch, key });
     await PRODUCER_BY_ENDPOINT[selectEndpoint(request)](client, request, writer);
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { ReplyRequest } from '@/types/reply';
 
 import { createMediaEvent } from '../createMediaEvent';
@@ -24,7 +24,7 @@ export async function generateImage(
     body: getMediaPrompt(request),
     signal: writer.signal,
   });
-  if (data.length === 0) throw new AppError('reply_media_missing', 'response has no image');
+  if (data.length === 0) throw new SatchelError('reply_media_missing', 'response has no image');
   for (const image of data) {
     writer.writeEvent(createMediaEvent('image', decodeBase64(image.b64_json), image.media_type));
   }

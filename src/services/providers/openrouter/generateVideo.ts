@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 import type { ReplyEvent, ReplyRequest } from '@/types/reply';
 
 import { createMediaEvent } from '../createMediaEvent';
@@ -40,15 +40,16 @@ async function fetchVideo(
   signal: AbortSignal,
 ): Promise<ReplyEvent | null> {
   const job = await client.fetchJson(jobSchema, pollingUrl, { signal });
-  if (job.status === 'expired') throw new AppError('reply_video_expired', 'job has expired');
+  if (job.status === 'expired') throw new SatchelError('reply_video_expired', 'job has expired');
   if (job.status === 'failed' || job.status === 'cancelled') {
     const params = { detail: formatErrorDetail(job.error ?? job.status) };
-    throw new AppError('reply_video_failed', `job status is ${job.status}`, { params });
+    throw new SatchelError('reply_video_failed', `job status is ${job.status}`, { params });
   }
   if (job.status !== 'completed') return null;
 
   const videoUrl = job.unsigned_urls?.[0];
-  if (!videoUrl) throw new AppError('reply_media_missing', 'completed job has no unsigned_urls');
+  if (!videoUrl)
+    throw new SatchelError('reply_media_missing', 'completed job has no unsigned_urls');
   const response = await client.fetchResponse(videoUrl, { signal });
   return createMediaEvent('video', await readMediaBytes(response));
 }
@@ -62,10 +63,10 @@ async function pollVideoJob(
   try {
     return await fetchVideo(client, pollingUrl, signal);
   } catch (error) {
-    if (!(error instanceof AppError)) throw error;
+    if (!(error instanceof SatchelError)) throw error;
     if (TRANSIENT_CODES.includes(error.code)) return null;
     if (error.code !== 'reply_model_unknown') throw error;
-    throw new AppError('reply_video_expired', 'job was not found', { cause: error });
+    throw new SatchelError('reply_video_expired', 'job was not found', { cause: error });
   }
 }
 
@@ -102,7 +103,10 @@ export async function generateVideo(
       return;
     }
     if (Date.now() >= deadlineAt) {
-      throw new AppError('reply_media_timeout', `exceeded VIDEO_DEADLINE_MS ${VIDEO_DEADLINE_MS}`);
+      throw new SatchelError(
+        'reply_media_timeout',
+        `exceeded VIDEO_DEADLINE_MS ${VIDEO_DEADLINE_MS}`,
+      );
     }
     await waitForDelay(delayMs, writer.signal);
     delayMs = Math.min(delayMs * 2, MAX_POLL_DELAY_MS);

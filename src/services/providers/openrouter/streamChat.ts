@@ -1,7 +1,7 @@
 import { parseJson } from '@/api/parseJson';
 import { assertMediaSize } from '@/services/artifacts/limits';
 import { concatenateBytes } from '@/services/concatenateBytes';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import { getUpstreamName } from '@/types/model';
 import type { FinishReason, ReplyEvent, ReplyRequest } from '@/types/reply';
 
@@ -42,7 +42,8 @@ async function openChatStream(
     return await client.fetchResponse('chat/completions', { body, signal });
   } catch (error) {
     // The catalogue can list `tools` while no provider that this account may use supports them.
-    const lacksTools = error instanceof AppError && error.code === 'openrouter_tools_unsupported';
+    const lacksTools =
+      error instanceof SatchelError && error.code === 'openrouter_tools_unsupported';
     if (!lacksTools || !body.tools) throw error;
     return openChatStream(client, { ...request, tools: [] }, signal);
   }
@@ -50,7 +51,7 @@ async function openChatStream(
 
 function toImageEvent(dataUrl: string): ReplyEvent {
   const [prefix, mimeType] = /^data:([^;,]+);base64,/.exec(dataUrl) ?? [];
-  if (!prefix) throw new AppError('reply_malformed', 'image_url is not a base64 data URL');
+  if (!prefix) throw new SatchelError('reply_malformed', 'image_url is not a base64 data URL');
   return createMediaEvent('image', decodeBase64(dataUrl.slice(prefix.length)), mimeType);
 }
 
@@ -107,7 +108,8 @@ export async function streamChat(
     finishReason ??= finish_reason ?? null;
   }
 
-  if (!finishReason) throw new AppError('reply_interrupted', 'stream ended without finish_reason');
+  if (!finishReason)
+    throw new SatchelError('reply_interrupted', 'stream ended without finish_reason');
   if (audioByteCount > 0) {
     writer.writeEvent(createMediaEvent('audio', concatenateBytes(audioChunks), 'audio/pcm'));
   }

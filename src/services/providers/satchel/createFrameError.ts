@@ -1,6 +1,6 @@
 import type { components } from '@/api/schema';
 import type { ErrorFrame } from '@/api/serverFrameSchema';
-import { AppError, type ErrorCode } from '@/types/AppError';
+import { SatchelError, type ErrorCode } from '@/types/SatchelError';
 
 import { createLimitError } from '../createLimitError';
 
@@ -23,11 +23,11 @@ const APP_CODE_BY_FRAME_CODE = new Map<string, ErrorCode>(
   } satisfies Record<components['schemas']['ReplyErrorCode'], ErrorCode>),
 );
 
-export function createFrameError(frame: ErrorFrame): AppError {
+export function createFrameError(frame: ErrorFrame): SatchelError {
   const code = APP_CODE_BY_FRAME_CODE.get(frame.code) ?? 'server_error';
   const message = `${frame.code}: ${frame.message}`;
   if (code === 'reply_rate_limited' || code === 'reply_daily_limit') {
     return createLimitError(code, message, frame.resetAt ? Date.parse(frame.resetAt) : null);
   }
-  return new AppError(code, message);
+  return new SatchelError(code, message);
 }

@@ -2,7 +2,7 @@ import type { Network } from '@/adapters/Network';
 import { requestSocketReply } from '@/api/chatSocket';
 import type { DeltaFrame, FinalFrame } from '@/api/serverFrameSchema';
 import type { AccountService } from '@/services/account/AccountService';
-import { AppError } from '@/types/AppError';
+import { SatchelError } from '@/types/SatchelError';
 import type { Provider, ReplyRequest } from '@/types/reply';
 
 import { createMediaEvent } from '../createMediaEvent';
@@ -36,9 +36,9 @@ export function createServerProvider(options: ServerProviderOptions): Provider {
 
   /** Outlives the stream after a stop, so the account may have changed by the time it settles. */
   async function fetchFinalFrame(request: ReplyRequest, writer: ReplyWriter): Promise<FinalFrame> {
-    if (serverUrl === null) throw new AppError('server_not_configured', 'serverUrl is null');
+    if (serverUrl === null) throw new SatchelError('server_not_configured', 'serverUrl is null');
     const token = account.getSessionToken();
-    if (token === null) throw new AppError('reply_sign_in_required', 'session token is null');
+    if (token === null) throw new SatchelError('reply_sign_in_required', 'session token is null');
     try {
       const frame = await requestSocketReply({
         openSocket,
@@ -53,7 +53,7 @@ export function createServerProvider(options: ServerProviderOptions): Provider {
       if (frame.type === 'error' && frame.code === 'plan_required') void account.refreshAccount?.();
       return frame;
     } catch (error) {
-      const isRefused = error instanceof AppError && error.code === 'session_expired';
+      const isRefused = error instanceof SatchelError && error.code === 'session_expired';
       if (isRefused && account.getSessionToken() === token) account.handleUnauthorized();
       throw error;
     }
@@ -65,7 +65,8 @@ export function createServerProvider(options: ServerProviderOptions): Provider {
     const frame = await fetchFinalFrame(request, writer);
     writer.writeEvent({ type: 'usage', outputTokens: frame.outputTokens });
     if (frame.type === 'error') throw createFrameError(frame);
-    if (frame.type === 'stop') throw new AppError('reply_interrupted', 'server stopped the reply');
+    if (frame.type === 'stop')
+      throw new SatchelError('reply_interrupted', 'server stopped the reply');
     writer.writeEvent({ type: 'finish', reason: frame.finishReason });
   }
 

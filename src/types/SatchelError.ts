@@ -5,14 +5,14 @@ export type { ErrorCode };
 /** Interpolation values for the translated text of an error code. */
 export type ErrorParams = Record<string, string | number>;
 
-/** The serialisable form of an AppError, as stored on a message or in a store. */
+/** The serialisable form of a SatchelError, as stored on a message or in a store. */
 export interface Failure {
   code: ErrorCode;
   params?: ErrorParams;
 }
 
 /** A failure that the user can be told about. `message` is for developers; `code` selects the UI text. */
-export class AppError extends Error {
+export class SatchelError extends Error {
   readonly code: ErrorCode;
   readonly params?: ErrorParams;
 
@@ -22,15 +22,15 @@ export class AppError extends Error {
     options: { params?: ErrorParams; cause?: unknown } = {},
   ) {
     super(message, { cause: options.cause });
-    this.name = 'AppError';
+    this.name = 'SatchelError';
     this.code = code;
     this.params = options.params;
   }
 }
 
-/** Converts a thrown value to a Failure. Anything but an AppError is logged and becomes `unexpected`. */
+/** Converts a thrown value to a Failure. Anything but a SatchelError is logged and becomes `unexpected`. */
 export function toFailure(error: unknown): Failure {
-  if (error instanceof AppError) return { code: error.code, params: error.params };
+  if (error instanceof SatchelError) return { code: error.code, params: error.params };
   console.error(error);
   return { code: 'unexpected' };
 }
