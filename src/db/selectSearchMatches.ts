@@ -30,7 +30,7 @@ function formatMatchExpression(phrases: SearchPhrase[]): string {
 function buildQueryByHit(hits: SQL): SQL {
   // SQLite takes a group's `message_id` from the row that has the maximum.
   return sql`
-    SELECT conversation_id, message_id, max(${entryRank})
+    SELECT conversations.id AS match_id, message_id, max(${entryRank})
     FROM ${hits}
     JOIN search_entries ON search_entries.id = search_index.rowid
     JOIN conversations ON conversations.id = conversation_id
@@ -42,10 +42,10 @@ function buildQueryByHit(hits: SQL): SQL {
 function buildQueryByConversation(hits: SQL): SQL {
   // `LIMIT -1` makes SQLite sort before it joins, and `+` keeps it from looping over the hits.
   return sql`
-    SELECT conversation_id, message_id
+    SELECT newest.id AS match_id, message_id
     FROM (
       SELECT id, updated_at FROM conversations
-      WHERE deleted_at IS NULL ORDER BY updated_at DESC LIMIT -1) AS newest
+      WHERE deleted_at IS NULL ORDER BY updated_at DESC, id DESC LIMIT -1) AS newest
     JOIN search_entries ON search_entries.id = (
       SELECT id FROM search_entries
       WHERE conversation_id = newest.id AND +id IN (SELECT rowid FROM ${hits})
@@ -63,7 +63,7 @@ export async function selectSearchMatches(
     sql`SELECT rowid FROM ${hits} LIMIT 1 OFFSET ${MAX_JOINED_HIT_COUNT}`,
   );
   const query = excessHits.length > 0 ? buildQueryByConversation(hits) : buildQueryByHit(hits);
-  const matches = sql`(${query} ORDER BY updated_at DESC LIMIT ${limit}) AS matches`;
+  const matches = sql`(${query} ORDER BY updated_at DESC, match_id DESC LIMIT ${limit}) AS matches`;
   return session
     .select({
       conversation: summaryColumns,
@@ -71,6 +71,6 @@ export async function selectSearchMatches(
       text: sql<string>`coalesce((SELECT text FROM messages WHERE id = matches.message_id), title)`,
     })
     .from(conversations)
-    .innerJoin(matches, eq(conversations.id, sql`matches.conversation_id`))
-    .orderBy(desc(conversations.updatedAt));
+    .innerJoin(matches, eq(conversations.id, sql`matches.match_id`))
+    .orderBy(desc(conversations.updatedAt), desc(conversations.id));
 }

@@ -88,7 +88,7 @@ test('returns the same matches when the hits exceed MAX_JOINED_HIT_COUNT', async
     await seedConversation(session, ['Coffee'], { updatedAt: 101 });
     await seedConversation(session, ['Tea'], { updatedAt: 102, deletedAt: 1 });
     for (let index = 1; index <= 60; index += 1) {
-      const fields = { title: 'Tea', updatedAt: (index * 7) % 61 };
+      const fields = { title: 'Tea', updatedAt: 1 + (index % 3) };
       await seedConversation(session, ['Tea', 'More tea', 'Coffee'], fields);
     }
   });

@@ -114,7 +114,8 @@ export async function exportArchive(
   const sizes = await database.read(selectConversationSizes);
   for (const batchIds of groupIntoBatches(ids, (id) => sizes.get(id) ?? 0)) {
     for (const stored of await database.read((session) => readConversations(session, batchIds))) {
-      const position = manifest.conversationIds.push(stored.conversation.id);
+      manifest.conversationIds.push(stored.conversation.id);
+      const position = manifest.conversationIds.length;
       await exportConversation(context, zip, stored, position);
       onProgress(position / ids.length);
     }
