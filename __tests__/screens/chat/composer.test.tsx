@@ -89,6 +89,18 @@ describe('the composer', () => {
     expect(getComposer()).toHaveProp('value', expectedText);
   });
 
+  test('puts the cursor after an inserted line break', async () => {
+    setWindowSize(1024, 768);
+    await renderFakeChat();
+    fireEvent.changeText(getComposer(), 'One two');
+    const selection = { start: 3, end: 3 };
+    fireEvent(getComposer(), 'selectionChange', { nativeEvent: { selection } });
+
+    await pressButton('New line');
+
+    expect(getComposer()).toHaveProp('selection', { start: 4, end: 4 });
+  });
+
   test('adds a line break after a starter prompt on a tablet', async () => {
     setWindowSize(1024, 768);
     await renderFakeChat();
