@@ -19,3 +19,11 @@ test('returns null for a removed item', () => {
 
   expect(store.getItem('draft')).toBeNull();
 });
+
+test('lists the key of a stored item', () => {
+  const store = createNativeKeyValueStore();
+
+  store.setItem('draft', 'Hello');
+
+  expect(store.listKeys()).toEqual(['draft']);
+});

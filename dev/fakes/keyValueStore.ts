@@ -16,6 +16,7 @@ export function createMemoryKeyValueStore(
   return {
     getEntries,
     getItem: (key) => entries.get(key) ?? null,
+    listKeys: () => [...entries.keys()],
     setItem(key, value) {
       entries.set(key, value);
       onChange?.(getEntries());

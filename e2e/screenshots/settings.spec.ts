@@ -13,6 +13,20 @@ function captureEnd(app: AppDriver, name: string): Promise<void> {
   });
 }
 
+test('settings with a quarantined database', async ({ app, page }) => {
+  await app.continueOffline();
+  await page.evaluate(() =>
+    window.simulator.adapters.files.writeBytes('quarantine/1/satchel.db', Uint8Array.of(1)),
+  );
+  await app.openTab('Settings');
+  await expect(app.getButton('Delete damaged data')).toBeAttached();
+  await captureEnd(app, 'settings-quarantine');
+
+  await app.getButton('Delete damaged data').click();
+  await expect(page.getByText('Delete the damaged data?')).toBeVisible();
+  await app.captureScreen('settings-quarantine-delete');
+});
+
 test('settings of a local profile', async ({ app, page }) => {
   await app.continueOffline();
   await app.installScriptedModel();

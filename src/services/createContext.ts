@@ -7,6 +7,7 @@ import { openDatabase } from '@/db/openDatabase';
 import { createI18n, resolveLocale } from '@/i18n/createI18n';
 import { createPreferencesStore } from '@/store/preferencesStore';
 
+import { hasQuarantinedData } from './recovery/quarantine';
 import type { ServiceContext } from './ServiceContext';
 
 export interface DisposableContext extends ServiceContext {
@@ -19,8 +20,9 @@ export async function createContext(adapters: Adapters): Promise<DisposableConte
   const { device, files, keyValue, network, secrets, sqlite } = adapters;
   const [initialNetworkState] = await Promise.all([network.getState(), files.deletePath('tmp')]);
   const database = await openDatabase(sqlite);
-  // The iOS keychain survives a reinstall, so a new database must not inherit its secrets.
-  if (database.isNew) await Promise.all(SECRET_NAMES.map((name) => secrets.deleteSecret(name)));
+  // The iOS keychain survives a reinstall, so a new installation must not inherit its secrets.
+  const isNewInstallation = database.isNew && !(await hasQuarantinedData(files));
+  if (isNewInstallation) await Promise.all(SECRET_NAMES.map((name) => secrets.deleteSecret(name)));
 
   const deviceLocale = device.getLocale();
   const preferences = createPreferencesStore(keyValue, deviceLocale);

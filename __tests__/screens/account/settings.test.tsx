@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/pressButton';
 import { MOCK_CREDENTIALS, MOCK_PAIRING_CODE } from '../../support/startMockAccountServer';
@@ -79,6 +79,31 @@ test('changes the app language', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Español' }));
 
   expect(await screen.findByText('Eliminar cuenta')).toBeOnTheScreen();
+});
+
+describe('a quarantined database', () => {
+  async function deleteQuarantine(): Promise<AppWithServer> {
+    const app = await renderSignedInApp();
+    await app.adapters.files.writeBytes('quarantine/1/satchel.db', Uint8Array.of(1));
+    await openTab('Settings');
+    await pressButton('Delete damaged data');
+    await pressButton('Delete');
+    return app;
+  }
+
+  test('is deleted after a confirmation', async () => {
+    const { files } = (await deleteQuarantine()).adapters;
+
+    await waitFor(async () => expect(await files.listDirectory('quarantine')).toEqual([]));
+  });
+
+  test('has no row after its deletion', async () => {
+    await deleteQuarantine();
+
+    await waitFor(() =>
+      expect(screen.queryByText('Delete damaged data', { includeHiddenElements: true })).toBeNull(),
+    );
+  });
 });
 
 describe('account deletion', () => {

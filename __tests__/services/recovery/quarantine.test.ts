@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { readDraft, writeDraft } from '@/services/chat/conversations/drafts';
 import { quarantineDatabase } from '@/services/recovery/quarantine';
 
 import { createTestAdapters, type TestAdapters } from '../../support/createTestAdapters';
@@ -49,6 +50,28 @@ test('keeps the secrets through the next launch', async () => {
   await createTestServices(adapters);
 
   expect(await adapters.secrets.getSecret('sessionToken')).toBe('token');
+});
+
+test('keeps the secrets when the first launch with an empty database fails', async () => {
+  const adapters = createCorruptDevice();
+  await adapters.secrets.setSecret('sessionToken', 'token');
+  await quarantineDatabase(adapters);
+  const open = () => Promise.reject(new Error('database or disk is full'));
+  await createTestServices({ ...adapters, sqlite: { ...adapters.sqlite, open } }).catch(() => {});
+
+  await createTestServices(adapters);
+
+  expect(await adapters.secrets.getSecret('sessionToken')).toBe('token');
+});
+
+test('moves drafts from the key-value store to the quarantine', async () => {
+  const adapters = createCorruptDevice();
+  writeDraft(adapters.keyValue, 'chat', 'Unsent');
+
+  await quarantineDatabase(adapters);
+
+  expect(readDraft(adapters.keyValue, 'chat')).toBe('');
+  expect(readDataFile(adapters, 'quarantine/1/drafts.json')).toBe('{"draft.chat":"Unsent"}');
 });
 
 test('does not overwrite an earlier quarantine', async () => {

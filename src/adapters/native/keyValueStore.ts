@@ -8,5 +8,6 @@ export function createNativeKeyValueStore(): KeyValueStore {
     getItem: (key) => storage.getString(key) ?? null,
     setItem: (key, value) => storage.set(key, value),
     removeItem: (key) => void storage.remove(key),
+    listKeys: () => storage.getAllKeys(),
   };
 }

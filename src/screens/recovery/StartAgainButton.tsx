@@ -27,7 +27,7 @@ export function StartAgainButton({
   });
 
   function closeDialog(): void {
-    // Try again must stay out of reach while the files move.
+    // Try again must stay disabled while the files move.
     if (replacement.isPending) return;
     replacement.clearFailure();
     setIsConfirming(false);

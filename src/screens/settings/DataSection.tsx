@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardGroup } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useServices } from '@/hooks/useServices';
 import type { ExportSummary, ImportSummary } from '@/services/backup/BackupService';
+import { hasQuarantinedData } from '@/services/recovery/quarantine';
 
 import { BackupRow } from './BackupRow';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { DeleteQuarantineDialog } from './DeleteQuarantineDialog';
 import { SettingsRow } from './SettingsRow';
 
 interface OperationRowProps {
@@ -67,12 +70,28 @@ function ImportRow({ isLatest, onStart }: OperationRowProps): ReactElement {
   );
 }
 
+/** Checks again whenever `revision` changes. */
+function useHasQuarantinedData(revision: number): boolean {
+  const { files } = useServices().adapters;
+  const checkQuarantine = useCallback(() => hasQuarantinedData(files), [files]);
+  const result = useAsyncValue(checkQuarantine, revision);
+  return result.status === 'ready' && result.value;
+}
+
 export function DataSection(): ReactElement {
   const { t } = useTranslation(['settings', 'account']);
   const navigation = useNavigation();
   const account = useAccount();
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  const [openDialog, setOpenDialog] = useState<'account' | 'quarantine' | null>(null);
+  const [quarantineRevision, setQuarantineRevision] = useState(0);
+  const hasQuarantine = useHasQuarantinedData(quarantineRevision);
   const [latestOperation, setLatestOperation] = useState<'export' | 'import' | null>(null);
+
+  // Both dialogs can delete the quarantine.
+  function closeDialog(): void {
+    setOpenDialog(null);
+    setQuarantineRevision((revision) => revision + 1);
+  }
 
   return (
     <>
@@ -92,20 +111,29 @@ export function DataSection(): ReactElement {
           title={t('privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
         />
+        {hasQuarantine && (
+          <SettingsRow
+            icon="delete-sweep"
+            tone="danger"
+            title={t('quarantine.action')}
+            onPress={() => setOpenDialog('quarantine')}
+          />
+        )}
         {account && (
           <SettingsRow
             icon="delete-outline"
             tone="danger"
             title={t('account:deletion.action')}
-            onPress={() => setIsDeleteDialogOpen(true)}
+            onPress={() => setOpenDialog('account')}
           />
         )}
       </CardGroup>
+      <DeleteQuarantineDialog isOpen={openDialog === 'quarantine'} onClose={closeDialog} />
       {account && (
         <DeleteAccountDialog
           account={account}
-          isOpen={isDeleteDialogOpen}
-          onClose={() => setIsDeleteDialogOpen(false)}
+          isOpen={openDialog === 'account'}
+          onClose={closeDialog}
         />
       )}
     </>

@@ -1,8 +1,10 @@
 import type { Adapters } from '@/adapters/Adapters';
 import type { FileSystem } from '@/adapters/FileSystem';
-import { openDatabase } from '@/db/openDatabase';
 import { ARTIFACT_DIRECTORY } from '@/services/artifacts/fileNames';
+import { listDraftKeys } from '@/services/chat/conversations/drafts';
 import { ATTACHMENT_DIRECTORY } from '@/types/attachment';
+
+type StorageAdapters = Pick<Adapters, 'files' | 'keyValue' | 'sqlite'>;
 
 const QUARANTINE_DIRECTORY = 'quarantine';
 
@@ -22,18 +24,28 @@ async function moveConversationFiles(files: FileSystem, destination: string): Pr
   }
 }
 
-/** Moves the closed database and the conversations' files aside, and creates an empty database. */
-export async function quarantineDatabase({
-  files,
-  sqlite,
-}: Pick<Adapters, 'files' | 'sqlite'>): Promise<void> {
-  const destination = await findUnusedDirectory(files);
-  // The files go first: a launch without the old database would delete them as orphans.
-  await moveConversationFiles(files, destination);
-  await sqlite.moveFiles(destination);
-  // A launch that creates the database takes it for a reinstall and deletes the secrets.
-  const database = await openDatabase(sqlite);
-  await database.close();
+async function moveDrafts(
+  { files, keyValue }: StorageAdapters,
+  destination: string,
+): Promise<void> {
+  const keys = listDraftKeys(keyValue);
+  if (keys.length === 0) return;
+  const json = JSON.stringify(Object.fromEntries(keys.map((key) => [key, keyValue.getItem(key)])));
+  await files.writeBytes(`${destination}/drafts.json`, new TextEncoder().encode(json));
+  for (const key of keys) keyValue.removeItem(key);
+}
+
+/** Moves the closed database, and the conversations' drafts and files, to `quarantine/<n>`. */
+export async function quarantineDatabase(adapters: StorageAdapters): Promise<void> {
+  const destination = await findUnusedDirectory(adapters.files);
+  await moveDrafts(adapters, destination);
+  // The database goes last: a launch without it would delete the files as orphans.
+  await moveConversationFiles(adapters.files, destination);
+  await adapters.sqlite.moveFiles(destination);
+}
+
+export async function hasQuarantinedData(files: FileSystem): Promise<boolean> {
+  return (await files.listDirectory(QUARANTINE_DIRECTORY)).length > 0;
 }
 
 export function deleteQuarantinedData(files: FileSystem): Promise<void> {

@@ -5,14 +5,24 @@ import { tryParseJson } from '@/api/parseJson';
 
 import type { DraftEdit } from '../ConversationService';
 
+const DRAFT_PREFIX = 'draft.';
+const EDIT_PREFIX = 'draftEdit.';
+
 const draftEditSchema = z.object({ messageId: z.string(), text: z.string() });
 
 function getDraftKey(conversationId: string): string {
-  return `draft.${conversationId}`;
+  return DRAFT_PREFIX + conversationId;
 }
 
 function getEditKey(conversationId: string): string {
-  return `draftEdit.${conversationId}`;
+  return EDIT_PREFIX + conversationId;
+}
+
+/** Returns the keys of every conversation's draft and edit. */
+export function listDraftKeys(keyValue: KeyValueStore): string[] {
+  return keyValue
+    .listKeys()
+    .filter((key) => key.startsWith(DRAFT_PREFIX) || key.startsWith(EDIT_PREFIX));
 }
 
 export function readDraft(keyValue: KeyValueStore, conversationId: string): string {
