@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FailureBanner } from '@/components/forms/FailureBanner';
-import { Dialog } from '@/components/ui/Dialog';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { DestructiveDialog } from '@/components/forms/DestructiveDialog';
 import { useServices } from '@/hooks/useServices';
 
 interface RevokeDialogProps {
@@ -14,33 +12,14 @@ interface RevokeDialogProps {
   onClose: () => void;
 }
 
-export function RevokeDialog(props: RevokeDialogProps): ReactElement {
-  const { deviceId, title, message, actionLabel, onClose } = props;
+export function RevokeDialog({ deviceId, ...dialogProps }: RevokeDialogProps): ReactElement {
   const { devices } = useServices();
-  const revocation = useAsyncAction(async () => {
-    if (deviceId) await devices.revokeDevice(deviceId);
-    onClose();
-  });
 
-  function cancelRevocation(): void {
-    revocation.clearFailure();
-    onClose();
+  async function revokeDevice(): Promise<void> {
+    if (deviceId) await devices.revokeDevice(deviceId);
   }
 
   return (
-    <Dialog
-      isOpen={deviceId !== undefined}
-      title={title}
-      message={message}
-      action={{
-        label: actionLabel,
-        variant: 'destructive',
-        isLoading: revocation.isPending,
-        onPress: () => revocation.runAction(),
-      }}
-      onClose={cancelRevocation}
-    >
-      <FailureBanner failure={revocation.failure} />
-    </Dialog>
+    <DestructiveDialog {...dialogProps} isOpen={deviceId !== undefined} onConfirm={revokeDevice} />
   );
 }

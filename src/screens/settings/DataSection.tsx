@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DestructiveDialog } from '@/components/forms/DestructiveDialog';
 import { CardGroup } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useAccount } from '@/hooks/useAccount';
@@ -9,11 +10,10 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useServices } from '@/hooks/useServices';
 import type { ExportSummary, ImportSummary } from '@/services/backup/BackupService';
-import { hasQuarantinedData } from '@/services/recovery/quarantine';
+import { deleteQuarantinedData, hasQuarantinedData } from '@/services/recovery/quarantine';
 
 import { BackupRow } from './BackupRow';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
-import { DeleteQuarantineDialog } from './DeleteQuarantineDialog';
 import { SettingsRow } from './SettingsRow';
 
 interface OperationRowProps {
@@ -79,9 +79,10 @@ function useHasQuarantinedData(revision: number): boolean {
 }
 
 export function DataSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'account']);
+  const { t } = useTranslation(['settings', 'account', 'common']);
   const navigation = useNavigation();
   const account = useAccount();
+  const { files } = useServices().adapters;
   const [openDialog, setOpenDialog] = useState<'account' | 'quarantine' | null>(null);
   const [quarantineRevision, setQuarantineRevision] = useState(0);
   const hasQuarantine = useHasQuarantinedData(quarantineRevision);
@@ -128,7 +129,14 @@ export function DataSection(): ReactElement {
           />
         )}
       </CardGroup>
-      <DeleteQuarantineDialog isOpen={openDialog === 'quarantine'} onClose={closeDialog} />
+      <DestructiveDialog
+        isOpen={openDialog === 'quarantine'}
+        title={t('quarantine.title')}
+        message={t('quarantine.message')}
+        actionLabel={t('common:delete')}
+        onConfirm={() => deleteQuarantinedData(files)}
+        onClose={closeDialog}
+      />
       {account && (
         <DeleteAccountDialog
           account={account}
